@@ -1,0 +1,20 @@
+import { PixelRatio, Platform } from 'react-native'
+import { captureRef } from 'react-native-view-shot'
+import { CARD_PIXELS } from './cardSize'
+
+/** Laid out this wide, a card covers exactly its pixels, so the capture is never stretched. */
+export const CAPTURE_WIDTH = CARD_PIXELS.width / PixelRatio.get()
+
+// view-shot takes the image's size in points on iOS, and in pixels on Android.
+const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1
+
+/** Resolves to the address of a temporary PNG of `view`. */
+export async function captureCard(view) {
+  const location = await captureRef(view, {
+    format: 'png',
+    width: CARD_PIXELS.width / pixelsPerUnit,
+    height: CARD_PIXELS.height / pixelsPerUnit,
+  })
+  // iOS answers with a bare path.
+  return location.startsWith('file://') ? location : `file://${location}`
+}
