@@ -1,0 +1,43 @@
+import expo from 'eslint-config-expo/flat.js'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+
+const TESTS = ['**/*.test.js', '**/testing/**']
+
+/** Data flows one way, so each folder names the folders that it may not import. */
+const barImports = (folder, barred) => ({
+  files: [`${folder}/**`],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ regex: barred, message: 'See docs/architecture.md for what imports what.' }] },
+    ],
+  },
+})
+
+export default defineConfig([
+  globalIgnores(['web', 'app/dist', 'app/ios', 'app/android', '**/.expo', 'test-results']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  { ignores: ['app/src/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  {
+    files: TESTS.map((pattern) => `app/${pattern}`),
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  barImports('rules', '^(?!\\./)'),
+  barImports('server', '/(app|cli|stand-in)/'),
+  barImports('stand-in', '#rules|/(app|cli|rules|server)/'),
+  barImports('app', '\\.\\./(cli|server|stand-in)/'),
+  barImports('cli', '/app/'),
+])
