@@ -1,0 +1,36 @@
+export const REGULATION_PERIODS = 3
+export const PERIOD_SECONDS = 20 * 60
+export const STALE_AFTER_MS = 60_000
+const SHORT_OVERTIME_SECONDS = 5 * 60
+
+export const isInProgress = (game) => game.state === 'live' || game.state === 'intermission'
+
+export const hasStarted = (game) => isInProgress(game) || game.state === 'final'
+
+/** `now` is the server's time in ms: a phone's clock may be wrong. */
+export function isStale(game, now) {
+  return isInProgress(game) && now - Date.parse(game.lastUpdated) > STALE_AFTER_MS
+}
+
+export function periodLength(period, gameType) {
+  const isShortOvertime = period > REGULATION_PERIODS && gameType !== 'playoffs'
+  return isShortOvertime ? SHORT_OVERTIME_SECONDS : PERIOD_SECONDS
+}
+
+/** Seconds from the opening faceoff to a play. Only a game's last period can be a short one. */
+export function playTime({ period, periodSeconds }) {
+  return (period - 1) * PERIOD_SECONDS + periodSeconds
+}
+
+export function clockSeconds(clock) {
+  const [minutes, seconds] = clock.split(':').map(Number)
+  return minutes * 60 + seconds
+}
+
+/** Seconds from the opening faceoff to now. An intermission's clock is not game time. */
+export function elapsedTime({ state, period, periodType, clock, type }) {
+  if (period === 0) return 0
+  if (periodType === 'SO') return REGULATION_PERIODS * PERIOD_SECONDS + SHORT_OVERTIME_SECONDS
+  const left = state === 'intermission' ? 0 : clockSeconds(clock)
+  return playTime({ period, periodSeconds: Math.max(0, periodLength(period, type) - left) })
+}

@@ -1,0 +1,39 @@
+import { shotsAfterLastGoal } from './sslg.js'
+
+const count = (plays, test) => plays.filter(test).length
+
+function groupByPlayer(plays, idsOf) {
+  const groups = new Map()
+  for (const play of plays) {
+    for (const id of idsOf(play)) groups.set(id, [...(groups.get(id) ?? []), play])
+  }
+  return (id) => groups.get(id) ?? []
+}
+
+/**
+ * What each dressed player's game comes to. It is counted afresh from the plays as they stand,
+ * because the league edits them. A goalie who has faced nothing has not played.
+ */
+export function tallyGame({ players, plays }) {
+  const takenBy = groupByPlayer(plays, (play) => [play.playerId])
+  const assistedBy = groupByPlayer(plays, (play) => play.assistIds)
+  const facedBy = groupByPlayer(plays, (play) => [play.goalieId])
+
+  return players.map((player) => {
+    const taken = takenBy(player.id)
+    const faced = facedBy(player.id)
+    const assists = assistedBy(player.id).length
+    return {
+      player,
+      hasPlayed: player.position !== 'G' || faced.length + taken.length + assists > 0,
+      sog: count(taken, (play) => play.isShot),
+      goals: count(taken, (play) => play.isGoal),
+      ppGoals: count(taken, (play) => play.isGoal && play.strength === 'pp'),
+      assists,
+      shotsAfterLastGoal: shotsAfterLastGoal(taken),
+      shotsAgainst: count(faced, (play) => play.isShot),
+      saves: count(faced, (play) => !play.isGoal),
+      goalsAgainst: count(faced, (play) => play.isGoal),
+    }
+  })
+}
