@@ -1,0 +1,40 @@
+const DEFAULT_COLOUR = '#8A94A6'
+
+/** The feed has no colours, and its standings have no ids. An id seen in a game wins over these. */
+export const CLUBS = {
+  ANA: { id: '24', colour: '#F47A38' },
+  ARI: { id: '53', colour: '#8C2633' },
+  BOS: { id: '6', colour: '#FFB81C' },
+  BUF: { id: '7', colour: '#003087' },
+  CAR: { id: '12', colour: '#CE1126' },
+  CBJ: { id: '29', colour: '#002654' },
+  CGY: { id: '20', colour: '#D2001C' },
+  CHI: { id: '16', colour: '#CF0A2C' },
+  COL: { id: '21', colour: '#6F263D' },
+  DAL: { id: '25', colour: '#006847' },
+  DET: { id: '17', colour: '#CE1126' },
+  EDM: { id: '22', colour: '#FF4C00' },
+  FLA: { id: '13', colour: '#C8102E' },
+  LAK: { id: '26', colour: '#A2AAAD' },
+  MIN: { id: '30', colour: '#154734' },
+  MTL: { id: '8', colour: '#AF1E2D' },
+  NJD: { id: '1', colour: '#CE1126' },
+  NSH: { id: '18', colour: '#FFB81C' },
+  NYI: { id: '2', colour: '#00539B' },
+  NYR: { id: '3', colour: '#0038A8' },
+  OTT: { id: '9', colour: '#DA1A32' },
+  PHI: { id: '4', colour: '#F74902' },
+  PIT: { id: '5', colour: '#FCB514' },
+  SEA: { id: '55', colour: '#99D9D9' },
+  SJS: { id: '28', colour: '#006D75' },
+  STL: { id: '19', colour: '#002F87' },
+  TBL: { id: '14', colour: '#002868' },
+  TOR: { id: '10', colour: '#00205B' },
+  UTA: { id: '68', colour: '#6CACE4' },
+  VAN: { id: '23', colour: '#00843D' },
+  VGK: { id: '54', colour: '#B4975A' },
+  WPG: { id: '52', colour: '#004C97' },
+  WSH: { id: '15', colour: '#C8102E' },
+}
+
+export const clubFacts = (abbrev) => ({ id: abbrev, colour: DEFAULT_COLOUR, ...CLUBS[abbrev] })

@@ -1,0 +1,144 @@
+// A game's header, as `score`, `schedule` and `play-by-play` all give it.
+import { z } from 'zod'
+
+import { hasStarted, isInProgress } from '#rules'
+
+import { clockTime, count, id, localized, parse, periodDescriptor } from './shapes.js'
+import { situationShape, toSituation } from './situation.js'
+
+const TYPES = { 1: 'preseason', 2: 'regular', 3: 'playoffs' }
+const STATES = {
+  FUT: 'scheduled',
+  PRE: 'scheduled',
+  LIVE: 'live',
+  CRIT: 'live',
+  OVER: 'final',
+  FINAL: 'final',
+  OFF: 'final',
+}
+// Until a few shots have been taken, a live game may lack its clock, period and counts.
+const OPENING_SHOTS = 5
+
+const decoration = (schema) => schema.optional().catch(undefined)
+
+const team = z.object({
+  id,
+  abbrev: z.string(),
+  name: decoration(localized),
+  commonName: decoration(localized),
+  placeName: decoration(localized),
+  record: decoration(z.string()),
+  score: count.optional(),
+  sog: count.optional(),
+})
+
+const series = z.object({
+  round: count,
+  gameNumberOfSeries: count,
+  topSeedTeamAbbrev: z.string(),
+  topSeedWins: count,
+  bottomSeedWins: count,
+})
+
+const listing = z.object({ gameType: z.int(), gameScheduleState: z.string().default('OK') })
+
+const shape = listing.extend({
+  id,
+  season: id,
+  startTimeUTC: z.iso.datetime({ offset: true }),
+  gameState: z.string(),
+  awayTeam: team,
+  homeTeam: team,
+  periodDescriptor: periodDescriptor.optional(),
+  gameOutcome: z.object({ lastPeriodType: periodDescriptor.shape.periodType }).optional(),
+  clock: z
+    .object({ timeRemaining: clockTime, running: z.boolean(), inIntermission: z.boolean() })
+    .optional(),
+  situation: situationShape.nullish(),
+  seriesStatus: decoration(series),
+})
+
+/** False for cancelled, all-star and international games. */
+export function isListed(game) {
+  const { gameType, gameScheduleState } = parse(listing, game)
+  return gameType in TYPES && gameScheduleState !== 'CNCL'
+}
+
+function stateOf(game, lastKnownState) {
+  if (['PPD', 'SUSP'].includes(game.gameScheduleState)) return 'postponed'
+  const state = STATES[game.gameState] ?? lastKnownState ?? 'scheduled'
+  if (!isInProgress({ state })) return state
+  return game.clock?.inIntermission ? 'intermission' : 'live'
+}
+
+/** Refuses a game under way that has lost a figure, which would otherwise show as zero. */
+function requireFigures({ awayTeam, homeTeam, clock, periodDescriptor }, state, hasLiveFigures) {
+  const isPastOpening =
+    state === 'final' ||
+    periodDescriptor?.number > 1 ||
+    awayTeam.sog + homeTeam.sog > OPENING_SHOTS ||
+    (clock !== undefined && clock.timeRemaining < '15:00')
+  const isClockDue = state !== 'final' && periodDescriptor?.periodType !== 'SO'
+  const missing = Object.entries({
+    score: awayTeam.score === undefined || homeTeam.score === undefined,
+    sog: hasLiveFigures && awayTeam.sog === undefined && homeTeam.sog === undefined,
+    clock: hasLiveFigures && isClockDue && clock === undefined,
+    periodDescriptor: hasLiveFigures && isClockDue && periodDescriptor?.number === undefined,
+  }).find(([, isMissing]) => isMissing)
+  if (isPastOpening && missing) throw new Error(`${missing[0]} is missing from a game under way`)
+}
+
+function teamName({ abbrev, name, commonName = name, placeName = '' }) {
+  if (commonName?.includes(placeName)) return commonName
+  return `${placeName} ${commonName ?? ''}`.trim() || abbrev
+}
+
+function seriesOf({ seriesStatus: status, homeTeam }) {
+  if (!status) return null
+  const wins = [status.topSeedWins, status.bottomSeedWins]
+  const [homeWins, awayWins] = status.topSeedTeamAbbrev === homeTeam.abbrev ? wins : wins.reverse()
+  return { round: status.round, gameNumber: status.gameNumberOfSeries, homeWins, awayWins }
+}
+
+/**
+ * `hasLiveFigures` is false for the schedule, which has no clock or shots. A state that we have
+ * never seen keeps `lastKnownState`, and is named in `unknownState`.
+ */
+export function readHeader(reply, { date, hasLiveFigures, lastKnownState }) {
+  const game = parse(shape, reply)
+  const { awayTeam: away, homeTeam: home, clock } = game
+  const state = stateOf(game, lastKnownState)
+  const isStarted = hasStarted({ state })
+  if (isStarted) requireFigures(game, state, hasLiveFigures)
+  const teamIds = { awayId: away.id, homeId: home.id }
+  const sogOf = ({ sog }) => (isStarted ? (sog ?? (hasLiveFigures ? 0 : null)) : 0)
+  const periodType = game.gameOutcome?.lastPeriodType ?? game.periodDescriptor?.periodType
+
+  return {
+    id: game.id,
+    seasonId: game.season,
+    date,
+    type: TYPES[game.gameType],
+    startTime: new Date(game.startTimeUTC).toISOString(),
+    isStartTimeTbd: game.gameScheduleState === 'TBD',
+    ...teamIds,
+    awayAbbrev: away.abbrev,
+    homeAbbrev: home.abbrev,
+    awayName: teamName(away),
+    homeName: teamName(home),
+    awayRecord: away.record ?? null,
+    homeRecord: home.record ?? null,
+    state,
+    unknownState: game.gameState in STATES ? null : game.gameState,
+    period: isStarted ? game.periodDescriptor?.number || 1 : 0,
+    periodType: (isStarted && periodType) || 'REG',
+    clock: (isStarted && clock?.timeRemaining) || (state === 'final' ? '00:00' : '20:00'),
+    isClockRunning: state === 'live' && Boolean(clock?.running),
+    awayScore: (isStarted && away.score) || 0,
+    homeScore: (isStarted && home.score) || 0,
+    awaySog: sogOf(away),
+    homeSog: sogOf(home),
+    situation: game.situation ? toSituation(game.situation, teamIds) : null,
+    series: seriesOf(game),
+  }
+}

@@ -1,0 +1,7 @@
+export { createLeagueClient } from './client.js'
+export { clubFacts } from './clubs.js'
+export { playByPlay } from './playByPlay.js'
+export { roster } from './roster.js'
+export { schedule } from './schedule.js'
+export { score } from './score.js'
+export { standings } from './standings.js'

@@ -1,0 +1,39 @@
+// Pieces that several endpoints share. Schemas hold only the fields that we use.
+import { z } from 'zod'
+
+const POSITIONS = { C: 'C', L: 'LW', R: 'RW', D: 'D', G: 'G' }
+
+export const id = z.int().transform(String)
+export const count = z.int().nonnegative()
+export const date = z.iso.date()
+export const clockTime = z.string().regex(/^\d{1,2}:\d\d$/)
+export const localized = z.object({ default: z.string() }).transform((name) => name.default)
+
+export const periodDescriptor = z.object({
+  number: count.optional(),
+  periodType: z.enum(['REG', 'OT', 'SO']).optional(),
+})
+
+export const person = z.object({
+  firstName: localized,
+  lastName: localized,
+  sweaterNumber: count.nullish(),
+  positionCode: z.enum(Object.keys(POSITIONS)),
+})
+
+export const toPlayer = (playerId, { firstName, lastName, sweaterNumber, positionCode }) => ({
+  id: playerId,
+  firstName,
+  lastName,
+  position: POSITIONS[positionCode],
+  number: sweaterNumber ?? null,
+})
+
+/** Parses, or throws an error that names the first field at fault. */
+export function parse(schema, value) {
+  const result = schema.safeParse(value)
+  if (result.success) return result.data
+  const [{ path, message }] = result.error.issues
+  const field = path.filter((step) => typeof step === 'string').join('.') || 'the reply'
+  throw new Error(`${field} is not as expected (${message})`)
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod'
+
+import { count, localized, parse } from './shapes.js'
+
+const row = z.object({
+  teamAbbrev: localized,
+  teamName: localized,
+  conferenceAbbrev: z.enum(['E', 'W']),
+  divisionName: z.string(),
+  conferenceSequence: count,
+  divisionSequence: count,
+  gamesPlayed: count,
+  wins: count,
+  losses: count,
+  otLosses: count,
+  points: count,
+  goalDifferential: z.int(),
+  streakCode: z.string().nullish(),
+  streakCount: count.nullish(),
+})
+
+const shape = z.object({ standings: z.array(row) })
+
+/** The league's own table, in its order. It is empty out of season, and its rows have no ids. */
+export const standings = {
+  path: ({ date }) => `standings/${date}`,
+
+  read: (reply) =>
+    parse(shape, reply).standings.map((team) => ({
+      club: {
+        abbrev: team.teamAbbrev,
+        name: team.teamName,
+        conference: team.conferenceAbbrev,
+        division: team.divisionName,
+      },
+      standing: {
+        gp: team.gamesPlayed,
+        w: team.wins,
+        l: team.losses,
+        otl: team.otLosses,
+        pts: team.points,
+        streak: team.streakCode && team.streakCount ? team.streakCode + team.streakCount : null,
+        goalDiff: team.goalDifferential,
+        conferenceRank: team.conferenceSequence,
+        divisionRank: team.divisionSequence,
+      },
+    })),
+}

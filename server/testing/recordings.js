@@ -1,0 +1,18 @@
+// Real replies of the league. They are its data, so they live beside the checkout and not in it.
+import { existsSync, readFileSync, readdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { gunzipSync } from 'node:zlib'
+
+export const RECORDINGS = fileURLToPath(new URL('../../../shared', import.meta.url))
+export const RECORDED_SEASON = join(RECORDINGS, 'nhl/season/20232024')
+export const hasRecordings = existsSync(RECORDED_SEASON)
+
+/** The paths of the recordings in one folder under `nhl/`. */
+export const recordingsIn = (folder) =>
+  readdirSync(join(RECORDINGS, 'nhl', folder)).map((name) => `${folder}/${name}`)
+
+export function readRecording(path) {
+  const bytes = readFileSync(join(RECORDINGS, 'nhl', path))
+  return JSON.parse(path.endsWith('.gz') ? gunzipSync(bytes) : bytes)
+}
