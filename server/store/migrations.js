@@ -1,0 +1,20 @@
+/**
+ * A database's version is how many of these it has had. Append to the list and never edit an
+ * entry. Changing the shape of the stored JSON needs a migration too.
+ */
+export const MIGRATIONS = [
+  `CREATE TABLE games (
+     id TEXT PRIMARY KEY,
+     season_id TEXT NOT NULL,
+     read_at INTEGER NOT NULL,
+     ended_at INTEGER,
+     record TEXT NOT NULL
+   ) STRICT;
+   CREATE INDEX games_by_season ON games (season_id);
+   CREATE TABLE snapshots (
+     kind TEXT NOT NULL,
+     key TEXT NOT NULL,
+     value TEXT NOT NULL,
+     PRIMARY KEY (kind, key)
+   ) STRICT;`,
+]
