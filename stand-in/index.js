@@ -1,0 +1,2 @@
+export { startStandIn } from './http/host.js'
+export { scriptedLeague } from './scripted/league.js'
