@@ -1,0 +1,25 @@
+// How long each kind of data stays fresh, in ms.
+import { isInProgress } from '@hockey/rules'
+import { MAX_BACKOFF_MS } from './client'
+
+export const LIVE_MS = 15_000
+export const MINUTE_MS = 60_000
+export const QUIET_MS = 5 * MINUTE_MS
+export const HOUR_MS = 60 * MINUTE_MS
+
+/** A push that is on its way gets this long to arrive before its data is read instead. */
+export const CATCH_UP_MS = 1000
+
+const FIRST_BACKOFF_MS = 1000
+
+export const backoff = (failures) =>
+  Math.min(FIRST_BACKOFF_MS * 2 ** (failures - 1), MAX_BACKOFF_MS)
+
+/** A day is read every 15 s from its first start time on. `readAt` is on the server's clock. */
+export function dayInterval(games, readAt) {
+  if (games.some(isInProgress)) return LIVE_MS
+  const untilStarts = games
+    .filter((game) => game.state === 'scheduled' && !game.isStartTimeTbd)
+    .map((game) => Date.parse(game.startTime) - readAt)
+  return Math.max(LIVE_MS, Math.min(QUIET_MS, ...untilStarts))
+}

@@ -1,0 +1,70 @@
+import { requestFailed, requestSucceeded, selectServerNow } from '../redux'
+import { describeFailure } from './client'
+import { backoff, CATCH_UP_MS } from './pace'
+import { resourceKey, RESOURCES } from './resources'
+
+/**
+ * Reads one resource and knows when it is next due. Its requests never overlap. Times are
+ * `performance.now()`, which a change to the phone's clock does not move.
+ */
+export function createReader({ kind, id, store, client, onSettled }) {
+  const key = resourceKey(kind, id)
+  const resource = RESOURCES[kind]
+  let isReading = false
+  let isExpired = true
+  let failures = 0
+  let behindSince = null
+  let last = null
+
+  const stampNow = () => resource.stamp?.(store.getState(), id)
+
+  function dueAt() {
+    if (isReading) return Infinity
+    if (isExpired || stampNow() !== last.stamp) return 0
+    if (failures > 0) return last.endedAt + backoff(failures)
+
+    const state = store.getState()
+    const isBehind = resource.select(state, id) === undefined || resource.isBehind?.(state, id)
+    behindSince = isBehind ? (behindSince ?? performance.now()) : null
+    if (isBehind) return behindSince + CATCH_UP_MS
+    return last.startedAt + resource.interval(state, id, last.serverTime)
+  }
+
+  async function fetchAndStore() {
+    let serverTime
+    async function get(path) {
+      const { data, headers } = await client.get(path)
+      serverTime = Date.parse(headers.date)
+      return data
+    }
+    store.dispatch(await resource.read(get, id))
+    store.dispatch(requestSucceeded({ key, now: Date.now(), serverTime }))
+  }
+
+  async function read() {
+    isReading = true
+    isExpired = false
+    behindSince = null
+    last = { stamp: stampNow(), startedAt: performance.now() }
+    try {
+      await fetchAndStore()
+      failures = 0
+    } catch (error) {
+      failures += 1
+      store.dispatch(requestFailed({ key, ...describeFailure(error) }))
+    }
+    last = { ...last, endedAt: performance.now(), serverTime: selectServerNow(store.getState()) }
+    isReading = false
+    onSettled()
+  }
+
+  return {
+    room: resource.room?.(id),
+    dueAt,
+    read,
+    hasFailed: () => failures > 0,
+    expire() {
+      isExpired = true
+    },
+  }
+}

@@ -1,0 +1,103 @@
+import {
+  clockTicked,
+  networkLost,
+  retryRequested,
+  selectIsOffline,
+  selectStripDates,
+} from '../redux'
+import { createPoller } from './poller'
+import { listenForPushes } from './pushes'
+import { resourceKey } from './resources'
+
+/** How often cards are checked for staleness when no reply comes. */
+const TICK_MS = 5000
+
+/**
+ * Keeps the store in step with the server, and does nothing while the app is in the background.
+ * `appState` is React Native's AppState and `network` is expo-network, or anything of their shape.
+ */
+export function createSync({ store, client, socket, appState, network, onPause }) {
+  const poller = createPoller({ store, client })
+  const { updateRooms } = listenForPushes({ socket, store, poller })
+  let ticker = null
+  let strip = { dates: [], releases: [] }
+  let wasOffline = false
+
+  function watch(kind, id) {
+    const release = poller.watch(kind, id)
+    updateRooms()
+    return () => {
+      release()
+      updateRooms()
+    }
+  }
+
+  function followStrip(dates) {
+    const { releases } = strip
+    strip = { dates, releases: dates.map((date) => watch('day', date)) }
+    releases.forEach((release) => release())
+  }
+
+  // The socket may be a minute into its own backoff when the server answers again.
+  function recover() {
+    poller.refreshWhere((reader) => reader.hasFailed())
+    if (ticker !== null && !socket.connected) socket.disconnect().connect()
+  }
+
+  function onStoreChange() {
+    const state = store.getState()
+    const isBackOnline = wasOffline && !selectIsOffline(state)
+    wasOffline = selectIsOffline(state)
+    if (selectStripDates(state) !== strip.dates) followStrip(selectStripDates(state))
+    if (isBackOnline) recover()
+    poller.readWhatIsDue()
+  }
+
+  function resume() {
+    if (ticker !== null) return
+    const tick = () => store.dispatch(clockTicked(Date.now()))
+    ticker = setInterval(tick, TICK_MS)
+    tick()
+    poller.resume()
+    socket.connect()
+  }
+
+  function pause() {
+    clearInterval(ticker)
+    ticker = null
+    poller.pause()
+    socket.disconnect()
+    onPause?.()
+  }
+
+  // iOS is `inactive` under a system dialog or the app switcher, where the cards still show.
+  const onAppState = (status) => (status === 'background' ? pause() : resume())
+
+  // Only a hint: being online means that our own server answers.
+  function onNetwork({ isConnected }) {
+    if (isConnected === false) store.dispatch(networkLost())
+    poller.refreshWhere((reader) => reader.room || reader.hasFailed())
+  }
+
+  /** Runs until the returned function is called. */
+  function start() {
+    const releases = [watch('meta'), watch('teams'), store.subscribe(onStoreChange)]
+    const listeners = [
+      appState.addEventListener('change', onAppState),
+      network.addNetworkStateListener(onNetwork),
+    ]
+    onAppState(appState.currentState)
+    return () => {
+      listeners.forEach((listener) => listener.remove())
+      releases.forEach((release) => release())
+      pause()
+    }
+  }
+
+  function retry(kind, id) {
+    store.dispatch(retryRequested(resourceKey(kind, id)))
+    poller.refreshWhere((reader) => reader.hasFailed())
+  }
+
+  return { start, watch, retry }
+}

@@ -1,0 +1,30 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { createContext, useCallback, useContext } from 'react'
+import { useSelector } from 'react-redux'
+import { selectFailure } from '../redux'
+import { resourceKey, RESOURCES } from './resources'
+
+export const SyncContext = createContext(null)
+
+/** Keeps a resource fresh while the screen is focused, without drawing again when it changes. */
+export function useWatch(kind, id) {
+  const sync = useContext(SyncContext)
+  const lacksId = RESOURCES[kind].hasId && !id
+  useFocusEffect(
+    useCallback(() => (lacksId ? undefined : sync.watch(kind, id)), [sync, kind, id, lacksId]),
+  )
+}
+
+/** A resource's last `failure`, if its last read failed, and the way to `retry`. */
+export function useFailure(kind, id) {
+  const sync = useContext(SyncContext)
+  const failure = useSelector((state) => selectFailure(state, resourceKey(kind, id)))
+  return { failure, retry: () => sync.retry(kind, id) }
+}
+
+/** What a screen needs from the server. The resources are listed in `../redux/README.md`. */
+export function useResource(kind, id) {
+  useWatch(kind, id)
+  const data = useSelector((state) => RESOURCES[kind].select(state, id))
+  return { data, ...useFailure(kind, id) }
+}

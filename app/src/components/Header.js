@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Platform, StyleSheet, View } from 'react-native'
+import { Appbar, Text } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+import { selectSource } from '../redux'
+import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../theme'
+
+// The bar has a fixed height, as the platforms' own have.
+const MAX_FONT_SCALE = 1.3
+
+function Action({ icon, label, onPress }) {
+  return (
+    <Appbar.Action
+      icon={icon}
+      accessibilityLabel={label}
+      onPress={onPress}
+      color={colors.headerContent}
+      animated={false}
+      style={styles.action}
+    />
+  )
+}
+
+export function Header({ title, isSheet, isTab }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const source = useSelector(selectSource)
+  // `pop` returns to the screen if it is open already, rather than stacking a second one.
+  const open = (screen) => () => navigation.navigate(screen, undefined, { pop: true })
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.column}>
+        <Appbar.Header
+          style={styles.appbar}
+          statusBarHeight={isSheet && Platform.OS === 'ios' ? 0 : undefined}
+        >
+          {!isTab && (
+            <Action
+              icon={isSheet ? 'close' : 'arrow-left'}
+              label={t(isSheet ? 'header.close' : 'header.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <View style={[styles.titles, isTab && styles.tabTitles]}>
+            <Text
+              variant="titleLarge"
+              role="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {title}
+            </Text>
+            {source && source !== 'live' && (
+              <Text
+                variant="labelSmall"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.source}
+              >
+                {t(`source.${source}`)}
+              </Text>
+            )}
+          </View>
+          <Action icon="help-circle-outline" label={t('header.guide')} onPress={open('Guide')} />
+          <Action icon="cog" label={t('header.settings')} onPress={open('Settings')} />
+        </Appbar.Header>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.headerBackground },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  appbar: { backgroundColor: colors.headerBackground },
+  titles: { flex: 1, marginLeft: spacing.xs },
+  tabTitles: { marginLeft: spacing.m },
+  source: { color: colors.sourceLabelText },
+  action: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
+})

@@ -1,0 +1,8 @@
+export { EmptyState } from './EmptyState'
+export { Flames, HeatFrame, HeatLabel } from './Heat'
+export { Icon } from './Icon'
+export { failureReason, Loaded, Loading } from './Loaded'
+export { Notice } from './Notice'
+export { RetryButton } from './RetryButton'
+export { Screen } from './Screen'
+export { useMatchupColors, useTeamColor } from './useTeamColors'

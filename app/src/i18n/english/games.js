@@ -1,0 +1,5 @@
+export default {
+  games: {
+    title: { regular: 'Regular Season', playoffs: 'Playoffs', unknown: 'Games' },
+  },
+}

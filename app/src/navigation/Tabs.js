@@ -1,0 +1,61 @@
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+import { Icon } from '../components'
+import UpdateBanner from '../components/UpdateBanner'
+import GamesScreen from '../screens/GamesScreen'
+import LeadersScreen from '../screens/LeadersScreen'
+import PlayersScreen from '../screens/PlayersScreen'
+import StandingsScreen from '../screens/StandingsScreen'
+import { colors } from '../theme'
+import { guardedLayout } from './guardedLayout'
+
+const Tab = createBottomTabNavigator()
+
+const TABS = [
+  { name: 'Games', icon: 'hockey-sticks', component: GamesScreen },
+  { name: 'Leaders', icon: 'podium', component: LeadersScreen },
+  { name: 'Players', icon: 'account-search', component: PlayersScreen },
+  { name: 'Standings', icon: 'format-list-numbered', component: StandingsScreen },
+]
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  tabBarActiveTintColor: colors.tabBarActive,
+  tabBarInactiveTintColor: colors.tabBarInactive,
+  tabBarHideOnKeyboard: true,
+  tabBarLabelPosition: 'below-icon',
+  tabBarLabelStyle: { fontSize: 11 },
+  // At the default height, the web cuts the labels' descenders.
+  tabBarStyle: Platform.select({ web: { height: 56 } }),
+}
+
+const renderTabBar = (props) => (
+  <>
+    <UpdateBanner />
+    <BottomTabBar {...props} />
+  </>
+)
+
+export function Tabs() {
+  const { t } = useTranslation()
+  return (
+    <Tab.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={renderTabBar}
+      screenLayout={guardedLayout}
+    >
+      {TABS.map(({ name, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarIcon: ({ color, size }) => <Icon name={icon} color={color} size={size} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  )
+}

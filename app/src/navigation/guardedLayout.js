@@ -1,0 +1,19 @@
+import { ErrorBoundary } from 'react-error-boundary'
+import { useTranslation } from 'react-i18next'
+import { EmptyState, RetryButton, Screen } from '../components'
+
+function CrashedScreen({ resetErrorBoundary }) {
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('app.name')}>
+      <EmptyState icon="alert-circle-outline" title={t('crash.title')} body={t('crash.body')}>
+        <RetryButton onPress={() => resetErrorBoundary()} />
+      </EmptyState>
+    </Screen>
+  )
+}
+
+/** A screen that throws keeps its header, so the fan can still leave it. */
+export const guardedLayout = ({ children }) => (
+  <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+)

@@ -1,0 +1,46 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import { useTranslation } from 'react-i18next'
+import GuideScreen from '../screens/GuideScreen'
+import LineupScreen from '../screens/LineupScreen'
+import PlayerDetailScreen from '../screens/PlayerDetailScreen'
+import PreviewScreen from '../screens/PreviewScreen'
+import SettingsScreen from '../screens/SettingsScreen'
+import ShareScreen from '../screens/ShareScreen'
+import SummaryScreen from '../screens/SummaryScreen'
+import { navigationTheme } from '../theme'
+import { guardedLayout } from './guardedLayout'
+import { linking } from './linking'
+import { Tabs } from './Tabs'
+
+const Stack = createStackNavigator()
+
+// Without `flex`, a pushed screen grows with its content on the web and cannot scroll.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } }
+
+export function Navigation() {
+  const { t } = useTranslation()
+  const pageTitle = (options) =>
+    options?.title ? t('app.pageTitle', { screen: options.title }) : t('app.name')
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ formatter: pageTitle }}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardedLayout}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
+        <Stack.Screen name="Guide" component={GuideScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="Lineup" component={LineupScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen name="Share" component={ShareScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,25 @@
+/** Every path but the first sits under /app, since the API owns /games, /players and the rest. */
+export const linking = {
+  prefixes: ['hockeyshots://'],
+  config: {
+    // A link straight to a pushed screen still has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Games: '',
+          Leaders: 'app/leaders',
+          Players: 'app/players',
+          Standings: 'app/standings',
+        },
+      },
+      PlayerDetail: 'app/players/:playerId',
+      Guide: 'app/guide',
+      Settings: 'app/settings',
+      Lineup: 'app/games/:gameId/lineup',
+      Preview: 'app/games/:gameId/preview',
+      Summary: 'app/games/:gameId/summary',
+      Share: 'app/games/:gameId/share',
+    },
+  },
+}

@@ -1,0 +1,20 @@
+import { createSlice } from '@reduxjs/toolkit'
+import { NO_RECENT, putRecent } from './recent'
+
+export const PLAYER_LIMIT = 30
+
+const playerSeasonsSlice = createSlice({
+  name: 'playerSeasons',
+  initialState: NO_RECENT,
+  reducers: {
+    playerSeasonReceived(state, { payload: { playerId, ...season } }) {
+      putRecent(state, playerId, season, PLAYER_LIMIT)
+    },
+  },
+})
+
+export default playerSeasonsSlice.reducer
+export const { playerSeasonReceived } = playerSeasonsSlice.actions
+
+/** `{ stats, playoffs, log }`. */
+export const selectPlayerSeason = (state, playerId) => state.playerSeasons.byId[playerId]

@@ -1,0 +1,38 @@
+import { DarkTheme } from '@react-navigation/native'
+import { MD3DarkTheme } from 'react-native-paper'
+import { colors, roleColors } from './colors'
+
+export { colors, heatColors, onCard } from './colors'
+export * from './metrics'
+export * from './teamColors'
+
+const { surface, surfaceVariant } = roleColors
+
+export const theme = {
+  ...MD3DarkTheme,
+  colors: {
+    ...MD3DarkTheme.colors,
+    ...roleColors,
+    ...colors,
+    elevation: {
+      ...MD3DarkTheme.colors.elevation,
+      level1: surface,
+      level2: surfaceVariant,
+      level3: surfaceVariant,
+      level4: surfaceVariant,
+      level5: surfaceVariant,
+    },
+  },
+}
+
+export const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.tabBarActive,
+    background: colors.screenBackground,
+    card: colors.tabBarBackground,
+    text: colors.text,
+    border: colors.tabBarBackground,
+  },
+}

@@ -1,0 +1,52 @@
+/** The third layer, and the only one that components use: a role or tone for each place. */
+export const places = {
+  // Everywhere
+  screenBackground: 'background',
+  cardBackground: 'surface',
+  chipBackground: 'surfaceVariant',
+  text: 'onSurface',
+  mutedText: 'muted',
+  link: 'primary',
+  divider: 'outlineVariant',
+  unknownTeam: 'outline',
+  liveText: 'accent',
+  goalMark: 'accent',
+
+  // Header, tab bar and notices
+  headerBackground: 'surfaceVariant',
+  headerContent: 'onSurface',
+  tabBarBackground: 'surfaceVariant',
+  tabBarActive: 'primary',
+  tabBarInactive: 'muted',
+  noticeBackground: 'primaryContainer',
+  noticeText: 'onPrimaryContainer',
+  sourceLabelText: 'tertiary',
+
+  // Heat
+  heatingUpBorder: 'heatLow',
+  hotBorder: 'heatMedium',
+  onFireBorder: 'heatHigh',
+  textOnHeat: 'onSurfaceVariant',
+
+  // The live card
+  selectedDayBackground: 'primaryContainer',
+  selectedDayText: 'onPrimaryContainer',
+  stickyHeadBackground: 'neutral18',
+  powerPlayBackground: 'primary',
+  powerPlayText: 'onPrimary',
+  emptyNetBackground: 'tertiary',
+  emptyNetText: 'onTertiary',
+  staleText: 'tertiary',
+  meterStep: 'primary',
+  meterTrack: 'outlineVariant',
+  timelinePlayed: 'slate46',
+  timelineAhead: 'neutral24',
+  shotMark: 'onSurface',
+  shotFlash: 'onSurface',
+  hatTrickBackground: 'accent',
+  hatTrickText: 'onAccent',
+  eliteTier: 'accent',
+  solidTier: 'primary',
+  shakyTier: 'onSurfaceVariant',
+  strugglingTier: 'tertiary',
+}

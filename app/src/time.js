@@ -1,0 +1,31 @@
+// The server decides what the league's day is. The phone only formats, in its own zone.
+import { DateTime } from 'luxon'
+
+const calendarDay = (date) => DateTime.fromISO(date, { zone: 'utc' })
+
+/** `moment` is an ISO time or milliseconds. */
+const localTime = (moment) => DateTime.fromJSDate(new Date(moment))
+
+export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODate()
+
+/** "Nov 5", from a league date. */
+export const formatDay = (date) =>
+  calendarDay(date).toLocaleString({ month: 'short', day: 'numeric' })
+
+/** "Sunday, November 5", from a league date. */
+export const formatLongDay = (date) =>
+  calendarDay(date).toLocaleString({ weekday: 'long', month: 'long', day: 'numeric' })
+
+/** "7:30 PM" or "19:30", as the phone prefers. */
+export const formatTime = (moment) => localTime(moment).toLocaleString(DateTime.TIME_SIMPLE)
+
+/** The time alone if it is today, otherwise "Nov 5, 7:30 PM". */
+export function formatMoment(moment) {
+  const time = localTime(moment)
+  if (time.hasSame(DateTime.now(), 'day')) return formatTime(moment)
+  return time.toLocaleString({ month: 'short', day: 'numeric', ...DateTime.TIME_SIMPLE })
+}
+
+/** "1:12", from seconds. */
+export const formatCountdown = (seconds) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
