@@ -1,0 +1,38 @@
+import { foldName } from '#rules'
+
+const GROUPS = { LW: 'F', C: 'F', RW: 'F', D: 'D', G: 'G' }
+
+const surnameKey = ({ lastName }) => foldName(lastName).replaceAll(' ', '')
+const only = (list) => (list.length === 1 ? list[0] : null)
+const shareNumber = (tile, player) => Number.isInteger(tile.number) && tile.number === player.number
+
+export const shareGroup = (tile, player) => GROUPS[tile.position] === GROUPS[player.position]
+
+/** The players with a tile's surname, wherever they play. */
+export function namesakesOf(tile, players) {
+  const key = surnameKey(tile)
+  return players.filter((player) => surnameKey(player) === key)
+}
+
+/** A number settles a tie but cannot veto a lone candidate, since numbers change. */
+function settle(candidates, hasRightNumber) {
+  return only(candidates) ?? only(candidates.filter(hasRightNumber))
+}
+
+/**
+ * The player of each tile (`{ lastName, number, position }`), or null while in doubt. A tile picks
+ * among its namesakes, and a player then picks among the tiles that claim him.
+ */
+export function matchTiles(tiles, players) {
+  const claims = tiles.map((tile) => {
+    const candidates = namesakesOf(tile, players).filter((player) => shareGroup(tile, player))
+    return { tile, player: settle(candidates, (player) => shareNumber(tile, player)) }
+  })
+  return claims.map((claim) => {
+    if (!claim.player) return null
+    const rivals = claims.filter(({ player }) => player === claim.player)
+    return settle(rivals, ({ tile, player }) => shareNumber(tile, player)) === claim
+      ? claim.player
+      : null
+  })
+}
