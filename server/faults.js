@@ -1,44 +1,44 @@
-/** Each source's health. A fault is logged when it begins and when it ends, not on every poll. */
-export function createFaults(log) {
-  const sources = new Map()
-
-  function sourceNamed(name) {
-    if (!sources.has(name)) {
-      sources.set(name, {
-        open: new Map(),
-        lastSuccessAt: null,
-        lastErrorAt: null,
-        lastError: null,
-      })
-    }
-    return sources.get(name)
-  }
+/** One source's faults, by subject. Each is logged when it begins, and not on every poll. */
+export function createSourceFaults(source, log) {
+  const open = new Map()
+  const latest = { lastSuccessAt: null, lastErrorAt: null, lastError: null }
 
   return {
     /** `subject` is what failed within the source, such as one game. */
-    report(name, subject, reason) {
-      const source = sourceNamed(name)
-      const isKnown = [...source.open.values()].includes(reason)
-      source.open.set(subject, reason)
-      source.lastErrorAt = new Date().toISOString()
-      source.lastError = `${subject}: ${reason}`
-      if (!isKnown) log.warn(`Trouble with ${name} (${subject}): ${reason}. Will keep trying.`)
+    report(subject, reason) {
+      const isKnown = [...open.values()].includes(reason)
+      open.set(subject, reason)
+      latest.lastErrorAt = new Date().toISOString()
+      latest.lastError = `${subject}: ${reason}`
+      if (!isKnown) log.warn(`Trouble with the ${source} (${subject}): ${reason}`)
     },
 
-    clear(name, subject) {
-      const source = sourceNamed(name)
-      source.lastSuccessAt = new Date().toISOString()
-      if (source.open.delete(subject) && source.open.size === 0) log.info(`Recovered: ${name}.`)
+    clear(subject) {
+      latest.lastSuccessAt = new Date().toISOString()
+      if (open.delete(subject) && open.size === 0) log.info(`Recovered: the ${source}`)
     },
 
     /** Drops a fault whose subject is no longer read, and so can never recover. */
-    forget: (name, subject) => sourceNamed(name).open.delete(subject),
+    forget: (subject) => open.delete(subject),
+    reasonFor: (subject) => open.get(subject) ?? null,
+    isFailing: () => open.size > 0,
+    latest: () => ({ ...latest }),
+  }
+}
 
-    reasonFor: (name, subject) => sourceNamed(name).open.get(subject) ?? null,
+/** The faults of every source, for `/health`. */
+export function createFaults(log) {
+  const sources = new Map()
+
+  return {
+    of(source) {
+      if (!sources.has(source)) sources.set(source, createSourceFaults(source, log))
+      return sources.get(source)
+    },
 
     summary: () =>
       Object.fromEntries(
-        [...sources].map(([name, { open, ...last }]) => [name, { ...last, isOk: open.size === 0 }]),
+        [...sources].map(([name, one]) => [name, { ...one.latest(), isOk: !one.isFailing() }]),
       ),
   }
 }

@@ -18,12 +18,12 @@ const shape = z.object({
 export const playByPlay = {
   path: ({ gameId }) => `gamecenter/${gameId}/play-by-play`,
 
-  read(reply, { gameId, earlier } = {}) {
+  read(reply, { gameId, listing, earlier } = {}) {
     const game = parse(shape, reply)
     const header = readHeader(reply, {
-      date: game.gameDate,
+      date: listing?.date ?? game.gameDate,
       hasLiveFigures: true,
-      lastKnownState: earlier?.header.state,
+      lastKnownState: listing?.state,
     })
     if (gameId && header.id !== gameId) throw new Error('the reply is for another game')
 

@@ -1,5 +1,5 @@
+import { createSourceFaults } from '../faults.js'
 import { BlockedError, SourceDownError } from './errors.js'
-import { createFaults } from './faults.js'
 import { TrackedTeam } from './trackedTeam.js'
 
 const SOURCE = 'all teams'
@@ -13,7 +13,7 @@ const keyOf = ({ gameId, abbrev }) => `${gameId} ${abbrev}`
 export function watchLineups({ source, log, pace, fixtures, onLineup }) {
   const stopping = new AbortController()
   const options = { signal: stopping.signal, gapMs: pace.lineupGap }
-  const faults = createFaults(log)
+  const faults = createSourceFaults('lineups', log)
   let teams = new Map()
   let pausedUntil = 0
   let lastSuccessAt = null
@@ -103,8 +103,8 @@ export function watchLineups({ source, log, pace, fixtures, onLineup }) {
 
   return {
     health: () => ({
-      lastSuccessAt,
       ...faults.latest(),
+      lastSuccessAt,
       problems: Object.fromEntries([...teams.values()].flatMap(problemOf)),
     }),
 

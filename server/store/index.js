@@ -21,9 +21,9 @@ export function openStore(file, { log, faults }) {
   function write(work) {
     try {
       work()
-      faults.clear('database', 'writes')
+      faults.of('database').clear('writes')
     } catch (error) {
-      faults.report('database', 'writes', error.message)
+      faults.of('database').report('writes', error.message)
     }
   }
 

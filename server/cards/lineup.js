@@ -1,0 +1,33 @@
+import { fullName, lineupAsPlayed } from '#rules'
+
+export const lineupKey = (gameId, teamId) => `${gameId}:${teamId}`
+
+/** Both teams' LineupEntry rows, away first. A team without a lineup has none. */
+export function composeLineup(header, { players, plays }, { lineups, view }) {
+  return [header.awayId, header.homeId].flatMap((teamId) => {
+    const released = lineups.get(lineupKey(header.id, teamId))
+    if (!released) return []
+    const dressed = players.filter((player) => player.teamId === teamId)
+    const playerOf = (id) => dressed.find((player) => player.id === id) ?? view.players.get(id)
+
+    return lineupAsPlayed(released.entries, { dressed, plays })
+      .filter((entry) => playerOf(entry.playerId))
+      .map((entry) => ({
+        gameId: header.id,
+        teamId,
+        ...entry,
+        name: fullName(playerOf(entry.playerId)),
+        number: playerOf(entry.playerId).number,
+        updatedAt: released.updatedAt,
+      }))
+  })
+}
+
+/** Who is expected to play: each team's lineup, or else its roster. */
+export function expectedPlayers(header, lineup, view) {
+  return [header.awayId, header.homeId].flatMap((teamId) => {
+    const listed = lineup.filter((entry) => entry.teamId === teamId)
+    if (listed.length === 0) return view.rosterOf(teamId)
+    return listed.map((entry) => ({ ...view.players.get(entry.playerId), teamId }))
+  })
+}

@@ -1,0 +1,41 @@
+import { goalStreak, seasonSslg, seasonTotals } from '#rules'
+
+/** Totals are the regular season's, with the playoffs' beside them. SSLG and streaks run on. */
+export function composeStats(player, view) {
+  const history = view.histories.soFar(player)
+  const gamesOf = (type) => view.ledger.logOf(player.id).filter(({ game }) => game.type === type)
+  const statsOf = (games) => ({
+    playerId: player.id,
+    ...seasonTotals(games),
+    goalStreak: goalStreak(history),
+    sslg: seasonSslg(history),
+    isComplete: history.isComplete,
+  })
+  const playoffGames = gamesOf('playoffs')
+  return {
+    stats: statsOf(gamesOf('regular')),
+    playoffs: playoffGames.length > 0 ? statsOf(playoffGames) : null,
+  }
+}
+
+/** Newest first, and only as far back as no game of his can be missing. */
+export function composeLog(player, view) {
+  return view.histories.soFar(player).log.map(({ game, teamId, ...figures }) => {
+    const isHome = teamId === game.homeId
+    const { sog, goals, assists, saves, shotsAgainst, goalsAgainst } = figures
+    return {
+      playerId: player.id,
+      gameId: game.id,
+      date: game.date,
+      teamId,
+      opponentId: isHome ? game.awayId : game.homeId,
+      opponentAbbrev: isHome ? game.awayAbbrev : game.homeAbbrev,
+      isHome,
+      isPlayoff: game.type === 'playoffs',
+      sog,
+      goals,
+      assists,
+      ...(player.position === 'G' && { saves, shotsAgainst, goalsAgainst }),
+    }
+  })
+}

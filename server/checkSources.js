@@ -1,0 +1,69 @@
+import { addDays, gameDayAt } from './gameDay.js'
+import {
+  createLeagueClient,
+  playByPlay,
+  roster,
+  schedule,
+  score,
+  standings,
+} from './league/index.js'
+import { checkLineups, createPuckPedia } from './lineups/index.js'
+import { addsUp } from './live/chase.js'
+import { PACE } from './pace.js'
+import { USER_AGENT } from './product.js'
+
+const describeScore = ({ games, unreadable }) => ({
+  understood: [`${games.length} games today`],
+  problems: [
+    ...unreadable.map(({ id, reason }) => `game ${id}: ${reason}`),
+    ...games.filter((game) => game.unknownState).map((game) => `new state ${game.unknownState}`),
+  ],
+})
+
+function describeRecord({ header, players, plays }) {
+  const found = `${header.awayAbbrev} at ${header.homeAbbrev}: ${players.length} players, ${plays.length} shots and goals`
+  const mismatch = 'they do not add up to the score and shots in the header'
+  return { understood: [found], problems: addsUp(header, plays) ? [] : [mismatch] }
+}
+
+/** Reads each endpoint once, and yields `{ source, understood, problems }` for it. */
+export async function* checkAllSources({ leagueUrl: url, leagueRate: rate, puckpediaUrl }) {
+  const { signal } = new AbortController()
+  const league = createLeagueClient({ url, rate, timeoutMs: PACE.requestTimeout, signal })
+  const today = gameDayAt(Date.now())
+
+  async function* check(endpoint, args, describe) {
+    const source = endpoint.path(args)
+    try {
+      const result = await league.read(endpoint, args)
+      yield { source, problems: [], ...describe(result) }
+      return result
+    } catch (error) {
+      yield { source, understood: [], problems: [error.message] }
+    }
+  }
+  const counted = (noun) => (rows) => ({ understood: [`${rows.length} ${noun}`] })
+  const gamesOf = (week) => week?.days.flatMap((day) => day.games) ?? []
+  const unchecked = (source, why) => ({ source, understood: [], problems: [`not checked: ${why}`] })
+
+  const day = yield* check(score, { date: today }, describeScore)
+  const week = yield* check(schedule, { date: addDays(today, -6) }, (read) => ({
+    understood: [`${gamesOf(read).length} games in a season that opens on ${read.span.start}`],
+  }))
+  yield* check(standings, { date: today }, counted('teams'))
+
+  const games = [...gamesOf(week), ...(day?.games ?? [])]
+  const finished = games.findLast((game) => game.state === 'final')
+  if (finished) yield* check(playByPlay, { gameId: finished.id }, describeRecord)
+  else yield unchecked('play-by-play', 'no game is known to have ended this week')
+
+  const { homeAbbrev: abbrev, seasonId } = games.at(-1) ?? {}
+  const players = abbrev && (yield* check(roster, { abbrev, seasonId }, counted('players')))
+
+  if (!puckpediaUrl) yield { source: 'PuckPedia', understood: ['turned off'], problems: [] }
+  else if (!players) yield unchecked('PuckPedia', 'there is no roster to match its names against')
+  else {
+    const source = createPuckPedia({ url: puckpediaUrl, userAgent: USER_AGENT })
+    yield { source: 'PuckPedia', ...(await checkLineups({ source, abbrev, players })) }
+  }
+}

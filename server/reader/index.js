@@ -1,0 +1,98 @@
+import { setMaxListeners } from 'node:events'
+
+import { createBoard } from '../cards/board.js'
+import { createCatalog } from '../catalog/index.js'
+import { createFaults } from '../faults.js'
+import { createLeagueClient } from '../league/index.js'
+import { createPuckPedia } from '../lineups/index.js'
+import { createSlate } from '../live/slate.js'
+import { USER_AGENT } from '../product.js'
+import { createSeason } from '../season/index.js'
+import { openStore } from '../store/index.js'
+import { readFinishedGames } from './finishedGames.js'
+import { readLineups } from './lineups.js'
+import { readLivePlays } from './livePlays.js'
+import { reportProgress } from './progress.js'
+import { createPublisher } from './publisher.js'
+import { readRosters } from './rosters.js'
+import { readSchedule } from './schedule.js'
+import { readScores } from './scores.js'
+import { readStandings } from './standings.js'
+
+const JOBS = [
+  readScores,
+  readLivePlays,
+  readSchedule,
+  readStandings,
+  readRosters,
+  readFinishedGames,
+  reportProgress,
+]
+
+/** The half of the server that reads the league, and keeps a catalog of replies up to date. */
+export function createReader({ settings, source, database, pace, log, outageHint }) {
+  const lifetime = new AbortController()
+  const { signal } = lifetime
+  setMaxListeners(0, signal)
+
+  const faults = createFaults(log)
+  const store = openStore(database, { log, faults })
+  const slate = createSlate({ store, pace })
+  const season = createSeason({ store, slate })
+  const lineups = store.snapshots('lineup')
+  const lineupSource = createPuckPedia({ url: settings.puckpediaUrl, userAgent: USER_AGENT })
+  const board = createBoard()
+  const publisher = createPublisher({ slate, season, board, lineups, pace })
+  const league = createLeagueClient({
+    url: settings.leagueUrl,
+    rate: settings.leagueRate,
+    timeoutMs: pace.requestTimeout,
+    signal,
+  })
+  const context = {
+    league,
+    store,
+    slate,
+    season,
+    lineups,
+    lineupSource,
+    board,
+    publisher,
+    faults,
+    pace,
+    log,
+    signal,
+    outageHint,
+  }
+  const jobs = [publisher.tick, ...JOBS.map((job) => job(context))]
+  let timer
+  let lineupWatch
+  publisher.postSeason()
+
+  function tick() {
+    for (const job of jobs) job(Date.now())
+  }
+
+  return {
+    events: publisher.events,
+    catalog: createCatalog({
+      ...context,
+      settings,
+      source,
+      lineupHealth: () => lineupWatch?.health(),
+    }),
+
+    start() {
+      timer = setInterval(tick, pace.tick)
+      tick()
+      if (settings.puckpediaUrl) lineupWatch = readLineups(context)
+    },
+
+    async close() {
+      clearInterval(timer)
+      lifetime.abort()
+      await lineupWatch?.stop()
+      store.close()
+    },
+  }
+}

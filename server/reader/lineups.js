@@ -1,0 +1,41 @@
+import { ascending } from '#rules'
+
+import { lineupKey } from '../cards/lineup.js'
+import { watchLineups } from '../lineups/index.js'
+import { sidesOf } from '../season/teams.js'
+
+/** Each club's current or next game, with the players whom its lineup may name. */
+function fixturesOf(slate, view) {
+  const unfinished = slate
+    .trackers()
+    .filter(({ header }) => header.date >= slate.today())
+    .filter(({ header }) => !['final', 'postponed'].includes(header.state))
+    .sort(ascending(({ header }) => header.startTime))
+
+  const fixtures = new Map()
+  for (const { header, record } of unfinished) {
+    for (const { id: teamId, abbrev } of sidesOf(header)) {
+      if (fixtures.has(teamId) || !view.clubs.includes(abbrev)) continue
+      const dressed = record?.players.filter((player) => player.teamId === teamId) ?? []
+      const known = new Map([...view.rosterOf(teamId), ...dressed].map((one) => [one.id, one]))
+      const { id: gameId, startTime, state } = header
+      const players = [...known.values()]
+      fixtures.set(teamId, { gameId, teamId, abbrev, startTime, state, players })
+    }
+  }
+  return [...fixtures.values()]
+}
+
+export function readLineups({ slate, season, lineups, lineupSource, publisher, log, pace }) {
+  return watchLineups({
+    source: lineupSource,
+    log,
+    pace,
+    fixtures: () => fixturesOf(slate, season.view()),
+    onLineup({ gameId, teamId, ...lineup }) {
+      const tracker = slate.tracker(gameId)
+      if (!tracker || tracker.header.state === 'final') return
+      publisher.changeGame(tracker, () => lineups.set(lineupKey(gameId, teamId), lineup))
+    },
+  })
+}

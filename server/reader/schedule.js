@@ -1,0 +1,83 @@
+import { addDays, datesBetween } from '../gameDay.js'
+import { schedule } from '../league/index.js'
+import { WEEK_DAYS } from '../season/calendar.js'
+import { createChores } from './chores.js'
+import { PRIORITY } from './priorities.js'
+
+// From an opening night, this lands in the February before.
+const DAYS_BACK_TO_LAST_SEASON = 240
+
+/** Reads this week's schedule often, the past once, and the future daily. */
+export function readSchedule(context) {
+  const { slate, season, pace } = context
+  const { calendar } = season
+  const thisWeek = createChores('schedule', context, { isLive: false })
+  const otherWeeks = createChores('season schedule', context, { isLive: false, atOnce: 4 })
+  let thisWeekRead = { date: null, at: -Infinity }
+  let planned = { view: null, weeks: [] }
+
+  const read = (date, priority, onSaved) => ({
+    endpoint: schedule,
+    args: { date },
+    priority,
+    onRead(week, sentAt) {
+      calendar.saveWeek(date, week, sentAt)
+      onSaved?.(week, sentAt)
+      season.touch()
+    },
+  })
+
+  function isDayDue(date, now) {
+    const day = calendar.day(date)
+    if (date < slate.dates()[0]) return !day?.isClosed
+    return !day || now - day.readAt >= pace.daily
+  }
+
+  /** The first dates of the weeks to read: the past, newest first, and then the future. */
+  function planWeeks({ span }, now) {
+    const yesterday = slate.dates()[0]
+    const weeksOf = (first, last) =>
+      datesBetween(first, last)
+        .filter((date) => isDayDue(date, now))
+        .reduce((weeks, date) => {
+          const isCovered = weeks.length > 0 && date < addDays(weeks.at(-1), WEEK_DAYS)
+          return isCovered ? weeks : [...weeks, date]
+        }, [])
+    const nextWeek = addDays(yesterday, WEEK_DAYS)
+    const hinted = slate.nextDate() ?? ''
+    return [
+      ...weeksOf(span.start, span.isLastSeason ? span.lastDate : addDays(yesterday, -1)).reverse(),
+      ...weeksOf(nextWeek, calendar.currentSpan().end),
+      ...(hinted > calendar.currentSpan().end && hinted >= nextWeek ? weeksOf(hinted, hinted) : []),
+    ]
+  }
+
+  function findLastSeason() {
+    const { start } = calendar.currentSpan()
+    if (calendar.previousSpan()?.foundBefore === start) return
+    const date = addDays(start, -DAYS_BACK_TO_LAST_SEASON)
+    const keepSpan = ({ span }) => calendar.setSpan('previous', { ...span, foundBefore: start })
+    otherWeeks.attempt('last season', read(date, PRIORITY.schedule, keepSpan))
+  }
+
+  return (now) => {
+    const date = slate.dates()[0]
+    if (date !== thisWeekRead.date || now - thisWeekRead.at >= pace.schedule) {
+      const keepSpan = ({ span }, at) => {
+        calendar.setSpan('current', span)
+        thisWeekRead = { date, at }
+      }
+      thisWeek.attempt('this week', read(date, PRIORITY.essential, keepSpan))
+    }
+
+    const view = season.view()
+    if (view.span === null) return
+    if (!view.span.hasOpened) findLastSeason()
+    if (view !== planned.view) planned = { view, weeks: planWeeks(view, now) }
+    otherWeeks.retain((subject) => subject === 'last season' || planned.weeks.includes(subject))
+    for (const first of planned.weeks.filter((first) => isDayDue(first, now))) {
+      const priority = first < date ? PRIORITY.schedule : PRIORITY.roster
+      otherWeeks.attempt(first, read(first, priority))
+    }
+  }
+}

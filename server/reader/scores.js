@@ -1,0 +1,72 @@
+import { isInProgress } from '#rules'
+
+import { score } from '../league/index.js'
+import { createChores } from './chores.js'
+import { PRIORITY } from './priorities.js'
+
+const NEAR_START_MS = 30 * 60_000
+// A game this late is not merely late, and can wait for the slower polls.
+const LATEST_START_MS = 6 * 3_600_000
+// However low the rate, two turns in three are left for the plays.
+const TURNS_PER_SCORE = 3
+
+/** Reads the scoreboard of the slate's three days, briskly while games are on. */
+export function readScores(context) {
+  const { league, slate, pace, faults, log, publisher } = context
+  const chores = createChores('scores', context, { isLive: true })
+  const unknownStates = new Set()
+  let hint = context.outageHint
+
+  function intervalFor(date, now) {
+    const games = slate.headersOn(date)
+    const untilStarts = games
+      .filter((game) => game.state === 'scheduled')
+      .map((game) => Date.parse(game.startTime) - now)
+    const isDueToStart = untilStarts.some((ms) => ms <= 0 && ms > -LATEST_START_MS)
+    if (games.some(isInProgress) || isDueToStart) {
+      return Math.max(pace.scoreLive, league.gap() * TURNS_PER_SCORE) - pace.tick
+    }
+    if (slate.isInDoubt(date)) return pace.setbackRetry
+    if (untilStarts.some((ms) => ms < NEAR_START_MS)) return pace.scoreNearStart
+    return untilStarts.length > 0 && date === slate.today() ? pace.scoreGameDay : pace.schedule
+  }
+
+  function reportOddities(date, { games, unreadable }) {
+    const subject = ['yesterday', 'today', 'tomorrow'][slate.dates().indexOf(date)]
+    if (unreadable.length === 0) faults.of('games').clear(subject)
+    else faults.of('games').report(subject, `in ${unreadable[0].id}, ${unreadable[0].reason}`)
+    for (const { id, unknownState } of games) {
+      if (unknownState === null || unknownStates.has(unknownState)) continue
+      unknownStates.add(unknownState)
+      log.warn(`Game ${id} is in a state never seen before, ${unknownState}. Keeping its last one.`)
+    }
+  }
+
+  function offerHint() {
+    if (hint) log.warn(hint)
+    hint = null
+  }
+
+  function apply(date, day, sentAt) {
+    hint = null
+    if (!slate.dates().includes(date)) return
+    reportOddities(date, day)
+    publisher.changeDay(date, () => slate.applyScore(date, day, sentAt))
+  }
+
+  return (now) => {
+    const [yesterday, today, tomorrow] = slate.dates()
+    chores.retain((date) => date >= yesterday)
+    for (const date of [today, yesterday, tomorrow]) {
+      const waited = now - (slate.day(date)?.readAt ?? -Infinity)
+      if (waited < intervalFor(date, now)) continue
+      chores.attempt(date, {
+        endpoint: score,
+        args: { date, lastKnownState: (gameId) => slate.tracker(gameId)?.header.state },
+        priority: PRIORITY.score,
+        onRead: (day, sentAt) => apply(date, day, sentAt),
+        onFail: offerHint,
+      })
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import { hasStarted } from '#rules'
+
+import { addDays, datesBetween, gameDayEnd } from '../gameDay.js'
+
+export const WEEK_DAYS = 7
+// The Final has run past the end date that the league had published.
+const OVERRUN_DAYS = 14
+
+/** The league's schedule, day by day, and the spans of this season and the one before. */
+export function createCalendar(store) {
+  const days = store.snapshots('schedule')
+  const spans = store.snapshots('span')
+
+  return {
+    day: days.get,
+    dates: () => days.keys().sort(),
+    currentSpan: () => spans.get('current'),
+    previousSpan: () => spans.get('previous'),
+    setSpan: spans.set,
+
+    saveWeek(firstDate, week, readAt) {
+      const asked = datesBetween(firstDate, addDays(firstDate, WEEK_DAYS - 1))
+      const listed = new Map([
+        ...asked.map((date) => [date, []]),
+        ...week.days.map(({ date, games }) => [date, games]),
+      ])
+      for (const [date, games] of listed) {
+        days.set(date, { games, readAt, isClosed: readAt >= gameDayEnd(date) })
+      }
+    },
+
+    /** The span whose figures are on show: last season's, until this one's first regular game. */
+    shownSpan(today, tonightsGames) {
+      const current = spans.get('current')
+      const previous = spans.get('previous')
+      if (!current) return null
+      const hasOpened =
+        today > current.start ||
+        tonightsGames.some((game) => game.type === 'regular' && hasStarted(game))
+      const usePrevious = !hasOpened && previous && previous.start < current.start
+      const span = usePrevious ? previous : current
+      const lastDate = usePrevious ? addDays(span.end, OVERRUN_DAYS) : span.end
+      return { ...span, lastDate, hasOpened, isLastSeason: Boolean(usePrevious) }
+    },
+  }
+}

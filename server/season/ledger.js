@@ -1,0 +1,51 @@
+import { tallyGame } from '#rules'
+
+/** Sorts games by when they were played. */
+export const playOrder = ({ date, startTime, id }) => `${date} ${startTime} ${id}`
+
+/** Each player's finished games in one season, derived from the stored records alone. */
+export function createLedger(store, seasonId) {
+  const games = new Map()
+  const logs = new Map()
+  const players = new Map()
+
+  function remove(gameId) {
+    for (const playerId of games.get(gameId)?.playerIds ?? []) {
+      const others = logs.get(playerId).filter(({ game }) => game.id !== gameId)
+      logs.set(playerId, others)
+    }
+    games.delete(gameId)
+  }
+
+  function addAppearance(game, { player, hasPlayed, ...figures }) {
+    const log = logs.get(player.id) ?? []
+    const older = log.findIndex((entry) => entry.game.order < game.order)
+    const place = older === -1 ? log.length : older
+    logs.set(player.id, log.toSpliced(place, 0, { game, teamId: player.teamId, ...figures }))
+    if (place === 0) players.set(player.id, player)
+  }
+
+  /** Adds a stored game, or replaces the earlier reading of it. */
+  function put({ record, readAt, endedAt }) {
+    const { header } = record
+    remove(header.id)
+    if (endedAt === null || header.seasonId !== seasonId || header.type === 'preseason') return
+    const lines = tallyGame(record).filter((line) => line.hasPlayed)
+    const playerIds = lines.map((line) => line.player.id)
+    const game = { ...header, order: playOrder(header), readAt, endedAt, playerIds }
+    games.set(header.id, game)
+    for (const line of lines) addAppearance(game, line)
+  }
+
+  for (const stored of store.gamesOf(seasonId)) put(stored)
+
+  return {
+    seasonId,
+    games,
+    /** Each player as he was in his newest game. */
+    players,
+    /** Newest first. */
+    logOf: (playerId) => logs.get(playerId) ?? [],
+    put,
+  }
+}

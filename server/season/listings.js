@@ -1,0 +1,44 @@
+import { addDays, datesBetween } from '../gameDay.js'
+
+const isPlayable = (game) => game.state !== 'postponed'
+
+/** Every known game by day and by id: the slate's three days, laid over the schedule. */
+export function listGames({ calendar, slate }) {
+  const days = new Map(calendar.dates().map((date) => [date, calendar.day(date).games]))
+  for (const date of slate.dates()) {
+    if (slate.day(date)) days.set(date, slate.headersOn(date))
+  }
+
+  // A postponed game comes back under the same id, and the old day may go on listing it.
+  const byId = new Map()
+  for (const date of [...days.keys()].sort()) {
+    for (const game of days.get(date)) {
+      if (isPlayable(game) || !byId.has(game.id)) byId.set(game.id, game)
+    }
+  }
+  for (const { header } of slate.trackers()) {
+    if (isPlayable(header)) byId.set(header.id, header)
+  }
+  const on = (date) => days.get(date)?.filter((game) => byId.get(game.id).date === date)
+
+  return {
+    all: [...byId.values()].sort((a, b) => Date.parse(a.date) - Date.parse(b.date)),
+    byId,
+    on,
+
+    nextGameDate(after) {
+      let date = addDays(after, 1)
+      while (days.has(date) && !on(date).some(isPlayable)) date = addDays(date, 1)
+      if (days.has(date)) return date
+      // Past the days that we have read, take the league's word for where the next game is.
+      const hinted = slate.nextDate()
+      if (hinted === null || hinted < date) return null
+      if (!days.has(hinted)) return hinted
+      return on(hinted).some(isPlayable) ? hinted : this.nextGameDate(hinted)
+    },
+
+    /** Whether the result of every day from `first` to `last` is known. */
+    coversResults: (first, last) =>
+      datesBetween(first, last).every((date) => slate.day(date) || calendar.day(date)?.isClosed),
+  }
+}

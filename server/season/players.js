@@ -1,0 +1,24 @@
+/**
+ * Every player once, by id. Later sources win: his last game, then the rosters from the oldest
+ * reading to the newest, then a game that he has dressed for today.
+ */
+export function listPlayers({ ledger, rosters, teams, trackers, today }) {
+  const dressedFor = (test) =>
+    trackers
+      .filter(({ header }) => test(header.date))
+      .flatMap(({ record }) => record?.players ?? [])
+  const rostered = rosters
+    .filter(({ abbrev }) => teams.has(abbrev))
+    .sort((a, b) => a.readAt - b.readAt)
+    .flatMap(({ abbrev, players }) =>
+      players.map((player) => ({ ...player, teamId: teams.get(abbrev).id, isRostered: true })),
+    )
+
+  const everyone = [
+    ...ledger.players.values(),
+    ...dressedFor((date) => date < today),
+    ...rostered,
+    ...dressedFor((date) => date >= today).map((player) => ({ ...player, isRostered: true })),
+  ]
+  return new Map(everyone.map((player) => [player.id, player]))
+}

@@ -1,0 +1,59 @@
+import { addDays } from '../gameDay.js'
+import { createHistories } from './histories.js'
+import { listPlayers } from './players.js'
+import { listClubs, listTeams } from './teams.js'
+
+const counts = (game) => game.type !== 'preseason'
+
+export function seasonIdOf(span, listings) {
+  return listings.all.find((game) => counts(game) && game.date >= span.start)?.seasonId ?? null
+}
+
+/** One consistent picture of the season, made afresh whenever something under it has changed. */
+export function viewSeason({ span, listings, ledger, slate, table, rosters }) {
+  const today = slate.today()
+  const ownGames = listings.all.filter((game) => counts(game) && game.seasonId === ledger.seasonId)
+  const finished = ownGames.filter(
+    (game) => game.state === 'final' && !slate.tracker(game.id)?.isAwaitingLastPlays,
+  )
+  const yesterday = addDays(today, -1)
+  const isScheduleKnown =
+    span !== null &&
+    listings.coversResults(span.start, span.isLastSeason ? span.lastDate : yesterday)
+  const unread = isScheduleKnown ? finished.filter((game) => !ledger.games.has(game.id)) : null
+
+  const nearestGame = listings.all.find((game) => game.date >= today) ?? listings.all.at(-1)
+  // In the summer, rosters are already next season's.
+  const rosterSeasonId = nearestGame?.seasonId ?? null
+  const hasGamesLeft = ownGames.some((game) => game.date >= today)
+  const teams = listTeams(listings.all, table ?? [])
+  const players = listPlayers({ ledger, rosters, teams, trackers: slate.trackers(), today })
+  const rostered = [...players.values()].filter((player) => player.isRostered)
+  const rosterLists = new Map(
+    [...teams.values()].map(({ id }) => [id, rostered.filter((player) => player.teamId === id)]),
+  )
+
+  return {
+    today,
+    span,
+    listings,
+    ledger,
+    unread,
+    table,
+    teams,
+    players,
+    histories: createHistories({ ledger, finished, unread }),
+    progress: { gamesRead: ledger.games.size, gamesToRead: unread?.length ?? null },
+    rosterSeasonId,
+    clubs: listClubs(rosterSeasonId, { listings, table: span?.isLastSeason ? [] : table, today }),
+
+    rosterOf: (teamId) => rosterLists.get(teamId) ?? [],
+
+    season: span && {
+      id: ledger.seasonId ?? rosterSeasonId,
+      phase: nearestGame?.type === 'playoffs' ? 'playoffs' : 'regular',
+      startDate: span.start,
+      isOver: span.isLastSeason || (today > span.end && !hasGamesLeft),
+    },
+  }
+}
