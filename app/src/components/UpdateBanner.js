@@ -1,3 +1,73 @@
+import { compare, validate } from 'compare-versions'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Linking, StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+import { installedVersion, storePageOf } from '../device'
+import { selectMeta } from '../redux'
+import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../theme'
+import { Icon } from './Icon'
+import { ThumbIconButton } from './ThumbButton'
+
+const isNewer = (version) => validate(version) && compare(version, installedVersion(), '>')
+
+/** It stays mounted with the tab bar, so a dismissal lasts exactly until the next launch. */
 export default function UpdateBanner() {
-  return null
+  const { t } = useTranslation()
+  const meta = useSelector(selectMeta)
+  const [isDismissed, setDismissed] = useState(false)
+  const [hasFailed, setFailed] = useState(false)
+  if (isDismissed || !isNewer(meta?.latestVersion)) return null
+
+  const storePage = storePageOf(meta.storeUrls)
+  const openStore = () => Linking.openURL(storePage).catch(() => setFailed(true))
+
+  return (
+    <View style={styles.banner} testID="update-banner">
+      <View style={styles.column}>
+        <TouchableRipple
+          role={storePage ? 'link' : undefined}
+          onPress={storePage ? openStore : undefined}
+          style={styles.message}
+        >
+          <>
+            <Icon name="update" size={24} color={colors.updateBannerText} />
+            <View style={styles.lines}>
+              <Text variant="labelLarge" style={styles.text}>
+                {t('update.available', { version: meta.latestVersion })}
+              </Text>
+              {storePage && (
+                <Text variant="bodySmall" style={styles.text}>
+                  {t(hasFailed ? 'update.storeFailed' : 'update.openStore')}
+                </Text>
+              )}
+            </View>
+          </>
+        </TouchableRipple>
+        <ThumbIconButton
+          icon="close"
+          iconColor={colors.updateBannerText}
+          label={t('update.dismiss')}
+          onPress={() => setDismissed(true)}
+        />
+      </View>
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({
+  banner: { alignItems: 'center', backgroundColor: colors.updateBannerBackground },
+  column: { flexDirection: 'row', alignItems: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: spacing.l,
+    paddingVertical: spacing.xs,
+  },
+  lines: { flex: 1 },
+  text: { color: colors.updateBannerText },
+})

@@ -1,3 +1,87 @@
-export default function PreviewScreen() {
-  return null
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import { useResource } from '../api'
+import { Loaded, Screen } from '../components'
+import { GameHeading, useSheetGame } from '../components/GameHeading'
+import { LineupCredit } from '../components/LineupCredit'
+import { PlayerItem } from '../components/PlayerItem'
+import { Remark, Section, Sections, Subheading } from '../components/Section'
+import { savePercentageOrDash } from '../i18n/screenPhrases'
+import { selectTeam } from '../redux'
+
+function Streaks({ teamId, streaks }) {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Subheading>{t('preview.streaks')}</Subheading>
+      {streaks.length === 0 && <Remark>{t('preview.noStreaks')}</Remark>}
+      {streaks.map(({ playerId, name, goalStreak }) => (
+        <PlayerItem
+          key={playerId}
+          playerId={playerId}
+          teamId={teamId}
+          name={name}
+          figure={t('preview.streak', { count: goalStreak })}
+        />
+      ))}
+    </>
+  )
+}
+
+function Goalies({ teamId, goalies }) {
+  const { t } = useTranslation()
+  const starter = goalies.find((goalie) => goalie.isProbableStarter)
+  return (
+    <>
+      <Subheading>{t(starter ? 'preview.probableGoalie' : 'preview.goalies')}</Subheading>
+      {!starter && <Remark>{t('preview.noStarter')}</Remark>}
+      {(starter ? [starter] : goalies).map(({ playerId, name, gp, svPct }) => (
+        <PlayerItem
+          key={playerId}
+          playerId={playerId}
+          teamId={teamId}
+          name={name}
+          detail={t('preview.gamesPlayed', { count: gp })}
+          figure={t('preview.savePercentage', { svPct: savePercentageOrDash(t, svPct) })}
+        />
+      ))}
+    </>
+  )
+}
+
+function TeamPreview({ teamId, streaks, goalies }) {
+  const { t } = useTranslation()
+  const team = useSelector((state) => selectTeam(state, teamId))
+  return (
+    <Section
+      title={team?.name ?? t('clock.undecided')}
+      teamId={teamId}
+      testID={`preview-${teamId}`}
+    >
+      <Streaks teamId={teamId} streaks={streaks} />
+      <Goalies teamId={teamId} goalies={goalies} />
+    </Section>
+  )
+}
+
+export default function PreviewScreen({ route }) {
+  const { gameId } = route.params
+  const { t } = useTranslation()
+  const game = useSheetGame(gameId)
+  const preview = useResource('preview', gameId)
+  return (
+    <Screen title={t('preview.title')} isSheet>
+      <Loaded resource={preview}>
+        {({ teams }) => (
+          <Sections>
+            <GameHeading game={game} />
+            {teams.map((team, side) => (
+              <TeamPreview key={side} {...team} />
+            ))}
+            <LineupCredit />
+          </Sections>
+        )}
+      </Loaded>
+    </Screen>
+  )
 }

@@ -1,3 +1,75 @@
-export default function SummaryScreen() {
-  return null
+import { hasStarted, summarize } from '@hockey/rules'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import { useResource } from '../api'
+import { EmptyState, Loaded, Notice, Screen } from '../components'
+import { GameHeading } from '../components/GameHeading'
+import { PlayerItem } from '../components/PlayerItem'
+import { Remark, Section, Sections } from '../components/Section'
+import { periodName } from '../i18n/phrases'
+import { dotted } from '../i18n/screenPhrases'
+import { selectGame } from '../redux'
+import { formatCountdown } from '../time'
+
+const LISTS = ['scorers', 'shotLeaders', 'playmakers', 'pointProducers']
+
+/** "2nd 4:12 PP". */
+function goalTime(t, { period, periodSeconds, strength }) {
+  return t(`summary.goalTime.${strength}`, {
+    period: periodName(t, { period }),
+    time: formatCountdown(periodSeconds),
+  })
+}
+
+function Lists({ game, card }) {
+  const { t } = useTranslation()
+  const summary = summarize(card)
+
+  function detailOf(list, { playerId, teamId }) {
+    const abbrev = teamId === game.homeId ? game.homeAbbrev : game.awayAbbrev
+    if (list !== 'scorers') return abbrev
+    const goals = summary.goals.filter((goal) => goal.playerId === playerId)
+    return dotted(abbrev, ...goals.map((goal) => goalTime(t, goal)))
+  }
+
+  return LISTS.map((list) => (
+    <Section key={list} title={t(`summary.${list}.title`)} testID={`summary-${list}`}>
+      {summary[list].length === 0 && <Remark>{t(`summary.${list}.none`)}</Remark>}
+      {summary[list].map((line) => (
+        <PlayerItem
+          key={line.playerId}
+          playerId={line.playerId}
+          teamId={line.teamId}
+          name={line.name}
+          detail={detailOf(list, line)}
+          figure={t(`summary.${list}.count`, { count: line.count })}
+        />
+      ))}
+    </Section>
+  ))
+}
+
+export default function SummaryScreen({ route }) {
+  const { gameId } = route.params
+  const { t } = useTranslation()
+  const resource = useResource('card', gameId)
+  const game = useSelector((state) => selectGame(state, gameId))
+
+  const renderSummary = (card) => (
+    <Sections>
+      <GameHeading game={game} />
+      {hasStarted(game) ? (
+        <Lists game={game} card={card} />
+      ) : (
+        <EmptyState title={t('summary.notStarted')} body={t('summary.notStartedHint')} />
+      )}
+    </Sections>
+  )
+
+  return (
+    <Screen title={t('summary.title')} isSheet>
+      {game?.arePlaysDelayed && <Notice icon="timer-sand" text={t('summary.playsDelayed')} />}
+      <Loaded resource={{ ...resource, data: game && resource.data }}>{renderSummary}</Loaded>
+    </Screen>
+  )
 }

@@ -1,3 +1,44 @@
-export default function PlayerDetailScreen() {
-  return null
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import { useResource, useWatch } from '../../api'
+import { Loaded, Screen } from '../../components'
+import { Sections } from '../../components/Section'
+import { selectPlayer } from '../../redux'
+import { RecentGames } from './chart'
+import { SeasonCard } from './SeasonCard'
+import { TonightStrip } from './TonightStrip'
+import { useTonight } from './useTonight'
+
+export default function PlayerDetailScreen({ route }) {
+  const { playerId } = route.params
+  const { t } = useTranslation()
+  useWatch('players')
+  const player = useSelector((state) => selectPlayer(state, playerId))
+  const season = useResource('playerSeason', playerId)
+  const tonight = useTonight(playerId)
+
+  function renderSeason({ stats, playoffs, log }) {
+    // A goalie called up tonight can be opened before the list of players has him.
+    const isGoalie = player ? player.position === 'G' : Boolean(tonight?.isGoalie)
+    // His row's SSLG already holds the season's, so it replaces that figure and is never added.
+    const sslg = tonight && !isGoalie ? tonight.line.sslg : stats.sslg
+    return (
+      <Sections>
+        <SeasonCard
+          player={player}
+          stats={{ ...stats, sslg }}
+          playoffs={playoffs}
+          isGoalie={isGoalie}
+        />
+        {tonight && <TonightStrip {...tonight} />}
+        <RecentGames log={log} stats={stats} isGoalie={isGoalie} />
+      </Sections>
+    )
+  }
+
+  return (
+    <Screen title={player?.name ?? tonight?.line.name ?? t('player.title')}>
+      <Loaded resource={season}>{renderSeason}</Loaded>
+    </Screen>
+  )
 }

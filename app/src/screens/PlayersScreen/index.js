@@ -1,3 +1,49 @@
+import { useDeferredValue, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Searchbar } from 'react-native-paper'
+import { useResource } from '../../api'
+import { Loaded, Screen } from '../../components'
+import { colors, spacing } from '../../theme'
+import { PlayerList } from './PlayerList'
+import { TeamFilter } from './TeamFilter'
+
 export default function PlayersScreen() {
-  return null
+  const { t } = useTranslation()
+  const resource = useResource('players')
+  const [typed, setTyped] = useState('')
+  const [teamId, setTeamId] = useState(null)
+  // The field answers a key at once, and the list follows without holding up the next one.
+  const query = useDeferredValue(typed)
+
+  return (
+    <Screen title={t('players.title')}>
+      <View style={styles.controls}>
+        <Searchbar
+          value={typed}
+          onChangeText={setTyped}
+          placeholder={t('players.search')}
+          placeholderTextColor={colors.mutedText}
+          aria-label={t('players.search')}
+          searchAccessibilityLabel={t('players.search')}
+          clearAccessibilityLabel={t('players.clearSearch')}
+          autoCorrect={false}
+          style={styles.search}
+          inputStyle={styles.input}
+        />
+        <TeamFilter teamId={teamId} onChange={setTeamId} />
+      </View>
+      <Loaded resource={resource}>
+        {(players) => (
+          <PlayerList players={players} query={query} teamId={teamId} onTeamChange={setTeamId} />
+        )}
+      </Loaded>
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  controls: { padding: spacing.s, gap: spacing.xs, paddingBottom: 0 },
+  search: { backgroundColor: colors.chipBackground },
+  input: { minWidth: 0 },
+})

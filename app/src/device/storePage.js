@@ -1,0 +1,4 @@
+import { Platform } from 'react-native'
+
+/** This device's page among the server's `storeUrls`, or null when it has none. */
+export const storePageOf = (storeUrls) => storeUrls[Platform.OS] ?? null

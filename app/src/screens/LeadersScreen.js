@@ -1,3 +1,0 @@
-export default function LeadersScreen() {
-  return null
-}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { spoken } from '../../i18n/phrases'
+import { savePercentageOrDash } from '../../i18n/screenPhrases'
+import { colors, spacing, tabular } from '../../theme'
+
+// Each figure's least width. Rows of the same figures line up, and wrap alike in large text.
+const SKATER_FIGURES = {
+  gp: 32,
+  goals: 32,
+  assists: 38,
+  points: 40,
+  sogPerGame: 52,
+  ppGoals: 36,
+  sslg: 42,
+}
+const GOALIE_FIGURES = { gp: 40, saves: 60, shotsAgainst: 90, svPct: 60 }
+
+function figureText(t, stats, name) {
+  if (name === 'svPct') return savePercentageOrDash(t, stats.svPct)
+  if (name === 'sogPerGame' && stats.gp > 0) return (stats.sog / stats.gp).toFixed(1)
+  return String(stats[name] ?? t('unknown.figure'))
+}
+
+function Figure({ name, value }) {
+  const { t } = useTranslation()
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spoken(t(`figureInWords.${name}`), value)}
+      style={styles.figure}
+    >
+      <Text variant="titleLarge" style={styles.value}>
+        {value}
+      </Text>
+      <Text variant="bodySmall" style={styles.name}>
+        {t(`figure.${name}`)}
+      </Text>
+    </View>
+  )
+}
+
+/** One set of totals. The figure named by `without` leaves its place empty. */
+export function FigureRow({ stats, isGoalie, without, testID }) {
+  const { t } = useTranslation()
+  const { fontScale } = useWindowDimensions()
+  return (
+    <View style={styles.row} testID={testID}>
+      {Object.entries(isGoalie ? GOALIE_FIGURES : SKATER_FIGURES).map(([name, width]) => (
+        <View key={name} style={[styles.place, { flexBasis: width * fontScale }]}>
+          {name !== without && <Figure name={name} value={figureText(t, stats, name)} />}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.s },
+  place: { flexGrow: 1 },
+  figure: { alignItems: 'center' },
+  value: { ...tabular, fontSize: 20, fontWeight: '700' },
+  name: { color: colors.mutedText },
+})

@@ -1,0 +1,86 @@
+import { isInProgress } from '@hockey/rules'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { HeatFrame, HeatLabel } from '../../components'
+import { gameStatus } from '../../i18n/phrases'
+import {
+  dotted,
+  gameInBrief,
+  goalieTally,
+  savePercentageOrDash,
+  sideOf,
+  skaterTally,
+  versus,
+} from '../../i18n/screenPhrases'
+import { colors, radius, spacing, tabular } from '../../theme'
+import { shownHeat } from './heatArithmetic'
+
+function Detail({ children }) {
+  return (
+    <Text variant="bodyMedium" style={styles.detail}>
+      {children}
+    </Text>
+  )
+}
+
+function HeatSum({ game, line }) {
+  const { t } = useTranslation()
+  const { score, bonus, next } = shownHeat(line)
+  return (
+    <View style={styles.row}>
+      <Detail>{t('tonight.heat', { score, bonus, sog: line.sog })}</Detail>
+      {next && isInProgress(game) && (
+        <Detail>{t('tonight.next', { count: next.shots, level: t(`heat.${next.level}`) })}</Detail>
+      )}
+    </View>
+  )
+}
+
+function Tier({ line: { tier, svPct } }) {
+  const { t } = useTranslation()
+  if (!tier) return null
+  return (
+    <Text variant="labelLarge" style={[tabular, { color: colors[`${tier}Tier`] }]}>
+      {dotted(savePercentageOrDash(t, svPct), t(`tier.${tier}`))}
+    </Text>
+  )
+}
+
+export function TonightStrip({ game, line, isGoalie }) {
+  const { t } = useTranslation()
+  return (
+    <HeatFrame heat={line.heat} style={styles.strip} testID="tonight" accessible>
+      <View style={styles.row}>
+        <Text variant="titleMedium">
+          {t('tonight.title', { matchup: versus(t, sideOf(game, line.teamId)) })}
+        </Text>
+        {isGoalie ? <Tier line={line} /> : <HeatLabel heat={line.heat} size={14} />}
+      </View>
+      <Text variant="bodyLarge" style={tabular}>
+        {isGoalie ? goalieTally(t, line) : skaterTally(t, line)}
+      </Text>
+      {!isGoalie && <HeatSum game={game} line={line} />}
+      <Text variant="bodySmall" style={styles.detail}>
+        {dotted(gameInBrief(t, game), gameStatus(t, game))}
+      </Text>
+    </HeatFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    gap: spacing.xs,
+    padding: spacing.m,
+    borderRadius: radius.card,
+    backgroundColor: colors.cardBackground,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.m,
+  },
+  detail: { ...tabular, color: colors.textOnHeat },
+})

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+import { Icon } from '../../../components'
+import { dotted, versus } from '../../../i18n/screenPhrases'
+import { colors, radius, spacing, TOUCH_TARGET } from '../../../theme'
+import { formatDay } from '../../../time'
+
+/** The selected game in words, and the way to its Summary. */
+export function GameLine({ entry, measure }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const when = `${formatDay(entry.date)} ${versus(t, entry)}`
+
+  return (
+    <TouchableRipple
+      testID="selected-game"
+      role="button"
+      borderless
+      onPress={() => navigation.navigate('Summary', { gameId: entry.gameId })}
+      style={styles.line}
+    >
+      <>
+        <View style={styles.words}>
+          <Text variant="bodySmall" style={styles.when}>
+            {dotted(when, entry.isPlayoff && t('chart.playoffGame'))}
+          </Text>
+          <Text variant="bodyMedium">{measure.tally(t, entry)}</Text>
+        </View>
+        <Text variant="labelLarge" style={styles.link}>
+          {t('chart.openSummary')}
+        </Text>
+        <Icon name="chevron-right" size={20} color={colors.link} />
+      </>
+    </TouchableRipple>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    marginTop: spacing.xs,
+    padding: spacing.s,
+    paddingLeft: spacing.m,
+    borderRadius: radius.row,
+    backgroundColor: colors.chipBackground,
+  },
+  words: { flex: 1, marginRight: spacing.s },
+  when: { color: colors.mutedText },
+  link: { color: colors.link },
+})

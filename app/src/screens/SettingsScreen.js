@@ -1,3 +1,0 @@
-export default function SettingsScreen() {
-  return null
-}

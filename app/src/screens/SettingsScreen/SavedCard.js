@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next'
+import { Image, StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { Icon } from '../../components'
+import { Remark } from '../../components/Section'
+import { ThumbIconButton } from '../../components/ThumbButton'
+import { scoreInBrief } from '../../i18n/screenPhrases'
+import { colors, radius, spacing } from '../../theme'
+import { formatMoment } from '../../time'
+import { useCardImage } from './useCardImage'
+
+export function SavedCard({ card, onSend, onDelete }) {
+  const { t } = useTranslation()
+  const imageUri = useCardImage(card.fileUri)
+  const name = scoreInBrief(t, card.score)
+  const isMissing = imageUri === null
+
+  return (
+    <View style={styles.row} testID={`saved-card-${card.id}`}>
+      <View style={styles.thumbnail}>
+        {imageUri && (
+          <Image source={{ uri: imageUri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+        )}
+        {isMissing && <Icon name="image-off-outline" size={24} color={colors.mutedText} />}
+      </View>
+      <View style={styles.words}>
+        <Text variant="bodyLarge">{name}</Text>
+        <Remark>{t('settings.savedAt', { time: formatMoment(card.createdAt) })}</Remark>
+        {isMissing && <Remark>{t('settings.fileMissing')}</Remark>}
+      </View>
+      {imageUri && (
+        <ThumbIconButton
+          icon="share-variant"
+          label={t('settings.send', { card: name })}
+          onPress={() => onSend(imageUri)}
+        />
+      )}
+      <ThumbIconButton
+        icon="delete-outline"
+        label={t('settings.delete', { card: name })}
+        onPress={() => onDelete(card)}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.s,
+    paddingLeft: spacing.l,
+  },
+  thumbnail: {
+    width: 56,
+    height: 70,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    backgroundColor: colors.chipBackground,
+  },
+  words: { flex: 1, marginLeft: spacing.m },
+})

@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { List } from 'react-native-paper'
+import { useDispatch, useSelector } from 'react-redux'
+import { EmptyState, Screen } from '../../components'
+import { MessageBar } from '../../components/MessageBar'
+import { sendImage } from '../../device'
+import { deleteShareCard, selectShareCards } from '../../redux/ShareCardsSlice'
+import { About } from './About'
+import { DeleteDialog } from './DeleteDialog'
+import { SavedCard } from './SavedCard'
+
+const keyOf = (card) => card.id
+
+export default function SettingsScreen() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const cards = useSelector(selectShareCards)
+  const [cardToDelete, setCardToDelete] = useState(null)
+  const [message, setMessage] = useState(null)
+
+  const send = (imageUri) =>
+    sendImage(imageUri).catch(() => setMessage(t('share.outcome.sendFailed')))
+
+  async function confirmDelete() {
+    setCardToDelete(null)
+    try {
+      await dispatch(deleteShareCard(cardToDelete))
+      setMessage(t('settings.deleted'))
+    } catch {
+      setMessage(t('settings.deleteFailed'))
+    }
+  }
+
+  return (
+    <Screen title={t('settings.title')}>
+      <View style={styles.body}>
+        <FlashList
+          data={cards}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => (
+            <SavedCard card={item} onSend={send} onDelete={setCardToDelete} />
+          )}
+          ListHeaderComponent={<List.Subheader>{t('settings.savedCards')}</List.Subheader>}
+          ListEmptyComponent={
+            <EmptyState
+              icon="image-multiple-outline"
+              title={t('settings.noCards')}
+              body={t('settings.noCardsHint')}
+            />
+          }
+          ListFooterComponent={About}
+        />
+        <MessageBar message={message} onDismiss={() => setMessage(null)} />
+      </View>
+      {cardToDelete && (
+        <DeleteDialog
+          card={cardToDelete}
+          onConfirm={confirmDelete}
+          onCancel={() => setCardToDelete(null)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ body: { flex: 1 } })

@@ -1,0 +1,74 @@
+import { byHeat } from '@hockey/rules'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useMatchupColors } from '../../components'
+import { selectSource } from '../../redux'
+import { colors } from '../../theme'
+import { CardHeadings, CardRow } from './CardRow'
+import { CARD_SIZE, CardText, scaled } from './cardScale'
+import { CardScore } from './CardScore'
+
+const CARD_PLAYERS = 6
+
+const featured = (skaters) =>
+  skaters
+    .filter((line) => line.sog > 0 || line.heat !== 'none')
+    .sort(byHeat)
+    .slice(0, CARD_PLAYERS)
+
+/** The picture that is saved or sent. `ref` is the view to capture. */
+export function ShareCard({ game, skaters, ref }) {
+  const { t } = useTranslation()
+  const source = useSelector(selectSource)
+  const teamColors = useMatchupColors(game)
+  const lines = featured(skaters)
+
+  function renderRow(line) {
+    const side = line.teamId === game.homeId ? 'home' : 'away'
+    const team = { abbrev: game[`${side}Abbrev`], teamColor: teamColors[side] }
+    return <CardRow key={line.playerId} line={line} {...team} />
+  }
+
+  return (
+    // Android drops a view that only lays others out, and then has nothing to capture.
+    <View ref={ref} collapsable={false} style={styles.card} testID="share-card">
+      <CardScore game={game} teamColors={teamColors} />
+      {lines.length > 0 ? (
+        <View style={styles.rows}>
+          <CardHeadings />
+          {lines.map(renderRow)}
+        </View>
+      ) : (
+        <View style={styles.empty}>
+          <CardText size={16} color={colors.mutedText}>
+            {t('share.noShots')}
+          </CardText>
+        </View>
+      )}
+      <View style={styles.footer}>
+        <CardText size={11} isBold color={colors.link}>
+          {t('app.name')}
+        </CardText>
+        {source && source !== 'live' && (
+          <CardText size={11} color={colors.sourceLabelText}>
+            {t(`source.${source}`)}
+          </CardText>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { ...CARD_SIZE, backgroundColor: colors.shareCardBackground },
+  rows: { flex: 1, gap: scaled(4), paddingTop: scaled(8), paddingHorizontal: scaled(12) },
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    height: scaled(36),
+    paddingHorizontal: scaled(14),
+  },
+})

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useResource } from '../../api'
+import { Loaded, Screen } from '../../components'
+import { MessageBar } from '../../components/MessageBar'
+import { ThumbButton } from '../../components/ThumbButton'
+import { selectGame } from '../../redux'
+import { spacing } from '../../theme'
+import { CardFrame } from './CardFrame'
+import { ShareCard } from './ShareCard'
+import { useShareActions } from './useShareActions'
+
+function Composer({ game, skaters }) {
+  const { t } = useTranslation()
+  const { cardRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(game)
+
+  const renderButton = (action, props) => (
+    <ThumbButton
+      {...props}
+      accessibilityLabel={t(`share.${action}`)}
+      loading={busyWith === action}
+      disabled={busyWith !== null}
+      style={styles.button}
+    >
+      {t(`share.${action}`)}
+    </ThumbButton>
+  )
+
+  return (
+    <>
+      <View style={styles.preview}>
+        <CardFrame>
+          <ShareCard ref={cardRef} game={game} skaters={skaters} />
+        </CardFrame>
+        <MessageBar message={outcome && t(`share.outcome.${outcome}`)} onDismiss={clearOutcome} />
+      </View>
+      <View style={styles.buttons}>
+        {renderButton('save', { mode: 'contained-tonal', icon: 'download', onPress: save })}
+        {renderButton('send', { mode: 'contained', icon: 'share-variant', onPress: send })}
+      </View>
+    </>
+  )
+}
+
+export default function ShareScreen({ route }) {
+  const { gameId } = route.params
+  const { t } = useTranslation()
+  const resource = useResource('card', gameId)
+  const game = useSelector((state) => selectGame(state, gameId))
+  return (
+    <Screen title={t('share.title')} isSheet>
+      <Loaded resource={{ ...resource, data: game && resource.data }}>
+        {({ skaters }) => <Composer game={game} skaters={skaters} />}
+      </Loaded>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1, overflow: 'hidden' },
+  buttons: { flexDirection: 'row', gap: spacing.m, padding: spacing.l, paddingTop: spacing.xs },
+  button: { flex: 1 },
+})

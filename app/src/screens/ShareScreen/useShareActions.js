@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react'
+import { useDispatch } from 'react-redux'
+import { addToPhotos, captureCard, sendImage } from '../../device'
+import { saveShareCard } from '../../redux/ShareCardsSlice'
+
+/**
+ * Saves or sends the view behind `cardRef` as it stands. `busyWith` is 'save' or 'send' meanwhile,
+ * and afterwards `outcome` names one of the `share.outcome` messages, if there is anything to say.
+ */
+export function useShareActions(game) {
+  const dispatch = useDispatch()
+  const cardRef = useRef(null)
+  const [busyWith, setBusyWith] = useState(null)
+  const [outcome, setOutcome] = useState(null)
+
+  async function withPicture(action, deliver) {
+    setOutcome(null)
+    setBusyWith(action)
+    try {
+      setOutcome(await deliver(await captureCard(cardRef.current)))
+    } catch {
+      setOutcome(`${action}Failed`)
+    } finally {
+      setBusyWith(null)
+    }
+  }
+
+  // The app keeps its own copy first, so a refused permission loses nothing.
+  const save = () =>
+    withPicture('save', async (imageUri) => {
+      await dispatch(saveShareCard(game, imageUri))
+      return addToPhotos(imageUri).catch(() => 'photosFailed')
+    })
+
+  const send = () =>
+    withPicture('send', async (imageUri) =>
+      (await sendImage(imageUri)) === 'downloaded' ? 'sentAsDownload' : null,
+    )
+
+  return { cardRef, busyWith, outcome, save, send, clearOutcome: () => setOutcome(null) }
+}

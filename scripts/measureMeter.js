@@ -1,0 +1,83 @@
+// Checks the next-goal meter against what happened, at each game minute of a recorded season.
+// The Guide quotes these figures: see METER_CHECK in app/src/screens/GuideScreen.
+import { readFileSync, readdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { gunzipSync } from 'node:zlib'
+
+import { PERIOD_SECONDS, clockSeconds, periodLength, playTime, predictNextGoal } from '#rules'
+
+import { playByPlay } from '../server/league/playByPlay.js'
+import { readSituationCode } from '../server/league/situation.js'
+
+function readReply(path) {
+  const bytes = readFileSync(path)
+  return JSON.parse(path.endsWith('.gz') ? gunzipSync(bytes) : bytes)
+}
+
+/** The reader keeps only shots and goals, but every play says whether a net is empty. */
+function emptyNetTimeline(reply, { homeId, awayId }) {
+  return reply.plays
+    .filter((play) => play.situationCode && play.periodDescriptor.periodType !== 'SO')
+    .map(({ situationCode, periodDescriptor, timeInPeriod }) => {
+      const { home, away } = readSituationCode(situationCode)
+      const periodSeconds = clockSeconds(timeInPeriod)
+      return {
+        time: playTime({ period: periodDescriptor.number, periodSeconds }),
+        teamId: (home.isNetEmpty && homeId) || (away.isNetEmpty && awayId) || null,
+      }
+    })
+}
+
+function gameAt(header, time) {
+  const period = Math.floor(time / PERIOD_SECONDS) + 1
+  const minutesLeft = (periodLength(period, header.type) - (time % PERIOD_SECONDS)) / 60
+  return { ...header, state: 'live', period, periodType: 'REG', clock: `${minutesLeft}:00` }
+}
+
+/** Each whole minute at which the meter named a team and another goal was still to come. */
+function picksOf(reply) {
+  const { header, plays } = playByPlay.read(reply)
+  const emptyNets = emptyNetTimeline(reply, header)
+  const picks = []
+  for (let time = 60; ; time += 60) {
+    const nextGoal = plays.find((play) => play.isGoal && playTime(play) > time)
+    if (!nextGoal) return picks
+    const shots = plays.filter((play) => play.isShot && playTime(play) <= time)
+    const { teamId, confidence } = predictNextGoal(gameAt(header, time), shots)
+    if (teamId === null) continue
+    const pulledTeamId = emptyNets.findLast((moment) => moment.time <= time)?.teamId
+    picks.push({ teamId, confidence, pulledTeamId, homeId: header.homeId, next: nextGoal.teamId })
+  }
+}
+
+const percentOf = (picks, holds) =>
+  Number(((100 * picks.filter(holds).length) / picks.length).toFixed(1))
+
+const [folder] = process.argv.slice(2)
+if (!folder) {
+  console.error('Usage: node scripts/measureMeter.js <recorded season folder>')
+  process.exit(1)
+}
+
+const playsFolder = join(folder, 'play-by-play')
+const files = readdirSync(playsFolder)
+const picks = files.flatMap((file) => picksOf(readReply(join(playsFolder, file))))
+
+function tally(confidence) {
+  const made = picks.filter((pick) => pick.confidence === confidence)
+  return {
+    confidence,
+    minutes: made.length,
+    'pick scored next %': percentOf(made, (pick) => pick.next === pick.teamId),
+    'home scored next %': percentOf(made, (pick) => pick.next === pick.homeId),
+  }
+}
+
+const pulled = picks.filter((pick) => pick.pulledTeamId)
+console.log(`${files.length} games`)
+console.table(['weak', 'moderate', 'strong'].map(tally))
+console.table({
+  'minutes with a goalie pulled': pulled.length,
+  'meter named that team %': percentOf(pulled, (pick) => pick.teamId === pick.pulledTeamId),
+  'that team scored next %': percentOf(pulled, (pick) => pick.next === pick.pulledTeamId),
+})
