@@ -1,9 +1,9 @@
 export const GAME_TYPES = { preseason: 1, regular: 2, playoffs: 3 }
 export const REGULATION_PERIODS = 3
+export const SHOOTOUT_PERIOD = 5
 
-const PERIOD_SECONDS = 1200
+export const PERIOD_SECONDS = 1200
 const SHORT_OVERTIME_SECONDS = 300
-const SHOOTOUT_PERIOD = 5
 
 export function toSeconds(time) {
   const [minutes, seconds] = time.split(':').map(Number)

@@ -1,5 +1,6 @@
 import { toClockTime } from './clock.js'
 
+export const FIVE_ON_FIVE = '1551'
 export const SIDES = ['away', 'home']
 export const otherSide = (side) => (side === 'home' ? 'away' : 'home')
 
@@ -23,14 +24,17 @@ export function fromSituationCode(code) {
   return { away: side(awayGoalie, awayOnIce), home: side(homeGoalie, homeOnIce) }
 }
 
-export const isPenaltyShot = (code) => code === '1010' || code === '0101'
+/** One skater against the goalie, by the side that shoots. Shootout attempts carry these too. */
+export const PENALTY_SHOT_CODES = { away: '0101', home: '1010' }
+
+export const isPenaltyShot = (code) => Object.values(PENALTY_SHOT_CODES).includes(code)
 
 export const hasPowerPlay = (ice, side) => ice[side].skaters > ice[otherSide(side)].skaters
 
 /** The live `situation` field, which the feed leaves out at five on five. */
 export function situation(game, ice, secondsRemaining) {
   const situationCode = toSituationCode(ice)
-  if (situationCode === '1551') return undefined
+  if (situationCode === FIVE_ON_FIVE) return undefined
 
   const team = (side) => {
     const descriptions = [hasPowerPlay(ice, side) && 'PP', ice[side].emptyNet && 'EN']

@@ -1,7 +1,14 @@
-import { depthChart, positionOf, SLOTS } from '../clubs/lineup.js'
+import {
+  DEFENCE_PAIRS,
+  depthChart,
+  FORWARD_LINES,
+  GOALIES,
+  positionOf,
+  SPARE_PAIR,
+} from '../clubs/lineup.js'
 
-const FORWARD_SLOTS = SLOTS.filter((slot) => 'LCR'.includes(positionOf(slot)))
-const DEFENCE_SLOTS = [...SLOTS.filter((slot) => positionOf(slot) === 'D'), 'LD4', 'RD4']
+const FORWARD_SLOTS = FORWARD_LINES.flat()
+const DEFENCE_SLOTS = [...DEFENCE_PAIRS.flat(), ...SPARE_PAIR]
 
 function countPoints(summaries) {
   const points = new Map()
@@ -43,7 +50,7 @@ function slotsFor(game, team, pointsOf) {
   return {
     ...placeForwards(playing('LCR')),
     ...fill(DEFENCE_SLOTS, playing('D')),
-    ...fill(['G1', 'G2'], [...new Set([starter, ...goalies])].filter(Boolean)),
+    ...fill(GOALIES, [...new Set([starter, ...goalies])].filter(Boolean)),
   }
 }
 

@@ -1,12 +1,24 @@
 import { addDays, easternTime } from '../dates.js'
-import { clock, periodDescriptor, periodSeconds, toSeconds } from '../feed/clock.js'
+import {
+  clock,
+  periodDescriptor,
+  periodSeconds,
+  REGULATION_PERIODS,
+  SHOOTOUT_PERIOD,
+  toSeconds,
+} from '../feed/clock.js'
 import { hasBegun } from '../feed/listing.js'
 import { gameOutcome, isFinished, rosterSpot, unplayedGame } from '../feed/play-by-play.js'
-import { evenIce, otherSide, SIDES, situation, toSituationCode } from '../feed/situation.js'
+import {
+  evenIce,
+  otherSide,
+  PENALTY_SHOT_CODES,
+  SIDES,
+  situation,
+  toSituationCode,
+} from '../feed/situation.js'
 import { summarize } from '../feed/summary.js'
 import { headerTotals, toPlays } from './sheet.js'
-
-const SHOOTOUT_PERIOD = 5
 
 /** A game that moves only when it is told to. Teams are named by abbreviation. */
 export class ScriptedGame {
@@ -65,7 +77,7 @@ export class ScriptedGame {
   }
 
   finish(gameState = 'OFF') {
-    if (!hasBegun(this.#status) || this.#period < 3) this.#period = 3
+    this.#period = Math.max(this.#period, REGULATION_PERIODS)
     this.#clock = clock(0)
     return this.evenStrength().state(gameState)
   }
@@ -187,7 +199,6 @@ export class ScriptedGame {
     const dressedFor = SIDES.find((side) => this.#dressed[side].includes(player))
     const side = dressedFor ?? this.#sideOf(team ?? player?.team)
     const defending = otherSide(side)
-    const penaltyShotCode = side === 'home' ? '1010' : '0101'
     const event = {
       eventId: ++this.#lastEventId,
       kind,
@@ -195,7 +206,7 @@ export class ScriptedGame {
       side,
       period: this.#period,
       secondsLeft: this.#clock.inIntermission ? 0 : this.#clock.secondsRemaining,
-      situationCode: penaltyShot ? penaltyShotCode : toSituationCode(this.#ice),
+      situationCode: penaltyShot ? PENALTY_SHOT_CODES[side] : toSituationCode(this.#ice),
       goalie: this.#ice[defending].emptyNet ? null : this.#inNet[defending],
       shotType: 'wrist',
     }

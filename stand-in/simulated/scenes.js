@@ -1,9 +1,9 @@
 import { toSeconds } from '../feed/clock.js'
 import { isGoal, isShotOnGoal, shooterOf } from '../feed/plays.js'
+import { FIVE_ON_FIVE } from '../feed/situation.js'
 import { playTimes } from '../timed/pace.js'
 
 const MINUTE = 60
-const EVEN_STRENGTH = '1551'
 
 const periodOf = (play) => play.periodDescriptor.number
 const elapsed = (play) => toSeconds(play.timeInPeriod)
@@ -35,7 +35,7 @@ const fullPowerPlayIn =
   ({ plays }) => {
     const inPeriod = plays.filter((play) => periodOf(play) === period)
     const penalty = inPeriod.find((play) => play.typeDescKey === 'penalty')
-    if (penalty?.situationCode !== EVEN_STRENGTH || elapsed(penalty) > 600) return undefined
+    if (penalty?.situationCode !== FIVE_ON_FIVE || elapsed(penalty) > 600) return undefined
     const during = inPeriod.filter(
       (play) => elapsed(play) > elapsed(penalty) && elapsed(play) <= elapsed(penalty) + 120,
     )

@@ -3,6 +3,14 @@ import { gameOutcome, rosterSpot, unplayedGame } from '../feed/play-by-play.js'
 import { feedPlay } from '../feed/plays.js'
 import { SIDES } from '../feed/situation.js'
 
+/** A shot's details, renamed as the feed has them for a goal. */
+export const asGoal = ({ shootingPlayerId, ...shot }, score) => ({
+  ...shot,
+  scoringPlayerId: shootingPlayerId,
+  awayScore: score.away,
+  homeScore: score.home,
+})
+
 /** The record of a game as it is played, which ends as the feed's `play-by-play`. */
 export class Scoresheet {
   period = 1

@@ -1,18 +1,18 @@
 import { REGULATION_PERIODS } from '../feed/clock.js'
-import { hasPowerPlay, otherSide, SIDES, toSituationCode } from '../feed/situation.js'
+import { FIVE_ON_FIVE, hasPowerPlay, otherSide, SIDES, toSituationCode } from '../feed/situation.js'
 import { createRandom } from '../random.js'
 import { concede, EMPTY_BOX, penalise, serve, skatersAllowed } from '../timed/penalty-box.js'
 import { createBench } from './bench.js'
-import { Scoresheet } from './scoresheet.js'
+import { asGoal, Scoresheet } from './scoresheet.js'
+import { playShootout } from './shootout.js'
 
 /** About how often each thing happens in sixty minutes, for both teams together. */
 const RATES = { shot: 66, missed: 30, blocked: 32, hit: 45, turnover: 32, whistle: 42, penalty: 7 }
 const EVENTS = Object.keys(RATES)
 const SECONDS_BETWEEN_EVENTS = [2, 26]
-const SCORING_CHANCE = { even: 0.085, powerPlay: 0.14, overtime: 0.17, shootout: 0.32 }
+const SCORING_CHANCE = { even: 0.085, powerPlay: 0.14, overtime: 0.17 }
 const SHARE_OF_PLAY_WITH_EXTRA_MAN = 0.85
 const PULLS_GOALIE_AT_SECONDS_LEFT = 170
-const SHOOTOUT_ROUNDS = 3
 const SHOT_TYPES = ['wrist', 'wrist', 'wrist', 'snap', 'slap', 'backhand', 'tip-in']
 const OFFENCES = ['tripping', 'hooking', 'slashing', 'holding', 'interference', 'high-sticking']
 const STOPPAGES = ['goalie-stopped-after-sog', 'icing', 'offside', 'puck-in-netting', 'puck-frozen']
@@ -33,8 +33,8 @@ class Simulation {
   play() {
     for (const period of [1, 2, 3]) this.#playPeriod(period)
     if (this.#sheet.isTied) this.#playPeriod(4)
-    if (this.#sheet.isTied) this.#playShootout()
-    this.#sheet.note('game-end', '1551')
+    if (this.#sheet.isTied) playShootout(this.#sheet, this.#benches, this.#random)
+    this.#sheet.note('game-end', FIVE_ON_FIVE)
     return this.#sheet
   }
 
@@ -168,25 +168,6 @@ class Simulation {
     })
   }
 
-  #playShootout() {
-    const sheet = Object.assign(this.#sheet, { period: 5, elapsed: 0 })
-    const goals = { away: 0, home: 0 }
-    sheet.note('period-start', '1010')
-    for (let round = 1; round <= SHOOTOUT_ROUNDS || goals.away === goals.home; round += 1) {
-      for (const side of SIDES) {
-        const attempt = { ...this.#attempt(side), eventOwnerTeamId: this.#benches[side].teamId }
-        const code = side === 'home' ? '1010' : '0101'
-        const scores = this.#random.chance(SCORING_CHANCE.shootout)
-        if (scores) sheet.note('goal', code, asGoal(attempt, sheet.score))
-        else sheet.note('shot-on-goal', code, attempt)
-        goals[side] += Number(scores)
-      }
-    }
-    sheet.note('shootout-complete', '1010')
-    sheet.note('period-end', '1010')
-    sheet.score[goals.home > goals.away ? 'home' : 'away'] += 1
-  }
-
   #note(type, details) {
     this.#sheet.note(type, toSituationCode(this.#ice), details)
   }
@@ -199,15 +180,6 @@ class Simulation {
       ...details,
       eventOwnerTeamId: this.#benches[side].teamId,
     })
-  }
-}
-
-function asGoal({ shootingPlayerId, ...attempt }, score) {
-  return {
-    ...attempt,
-    scoringPlayerId: shootingPlayerId,
-    awayScore: score.away,
-    homeScore: score.home,
   }
 }
 

@@ -1,4 +1,4 @@
-import { toSeconds } from '../feed/clock.js'
+import { PERIOD_SECONDS, toSeconds } from '../feed/clock.js'
 import { isGoal } from '../feed/plays.js'
 import { fromSituationCode, hasPowerPlay, isPenaltyShot, otherSide } from '../feed/situation.js'
 import { concede, EMPTY_BOX, penalise, serve } from './penalty-box.js'
@@ -9,7 +9,7 @@ const MAJOR_MINUTES = 5
 const MINOR_MINUTES = 2
 
 const gameSecond = (play) =>
-  (play.periodDescriptor.number - 1) * 1200 + toSeconds(play.timeInPeriod)
+  (play.periodDescriptor.number - 1) * PERIOD_SECONDS + toSeconds(play.timeInPeriod)
 
 const costsAMan = (play) =>
   play.typeDescKey === 'penalty' && SHORT_HANDED_TYPES.includes(play.details.typeCode)
