@@ -3,8 +3,12 @@ import { DateTime } from 'luxon'
 
 const calendarDay = (date) => DateTime.fromISO(date, { zone: 'utc' })
 
-/** `moment` is an ISO time or milliseconds. */
-const localTime = (moment) => DateTime.fromJSDate(new Date(moment))
+/**
+ * The phone's wall time at an ISO time or milliseconds. It is held as UTC because luxon's cached
+ * formatters would keep the old zone after the phone moves to another.
+ */
+const localTime = (moment) =>
+  DateTime.fromJSDate(new Date(moment)).toUTC(0, { keepLocalTime: true })
 
 export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODate()
 
@@ -22,7 +26,7 @@ export const formatTime = (moment) => localTime(moment).toLocaleString(DateTime.
 /** The time alone if it is today, otherwise "Nov 5, 7:30 PM". */
 export function formatMoment(moment) {
   const time = localTime(moment)
-  if (time.hasSame(DateTime.now(), 'day')) return formatTime(moment)
+  if (time.hasSame(localTime(Date.now()), 'day')) return formatTime(moment)
   return time.toLocaleString({ month: 'short', day: 'numeric', ...DateTime.TIME_SIMPLE })
 }
 

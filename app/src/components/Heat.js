@@ -34,7 +34,7 @@ export function Flames({ heat, size = FLAME.height }) {
 }
 
 /** The flames and the word, so that heat never rests on colour alone. */
-export function HeatLabel({ heat, size = FLAME.height }) {
+export function HeatLabel({ heat, size = FLAME.height, ...textProps }) {
   const { t } = useTranslation()
   if (!heatColors[heat]) return null
   return (
@@ -42,6 +42,7 @@ export function HeatLabel({ heat, size = FLAME.height }) {
       <Flames heat={heat} size={size} />
       <Text
         numberOfLines={1}
+        {...textProps}
         style={[styles.word, { color: heatColors[heat].color, fontSize: size }]}
       >
         {t(`heat.${heat}`)}

@@ -2,15 +2,15 @@ import { createSlice } from '@reduxjs/toolkit'
 import { datesAround, selectStripDates } from './MetaSlice'
 import { dayReceived } from './sharedActions'
 
-const TODAY_INDEX = 1
+export const STRIP_DAYS = ['yesterday', 'today', 'tomorrow']
 
 const gamesTabSlice = createSlice({
   name: 'gamesTab',
   // The chosen day is a place on the strip, not a date, so that it moves on when the day does.
-  initialState: { dayIndex: TODAY_INDEX, openCards: {} },
+  initialState: { day: 'today', openCards: {} },
   reducers: {
-    daySelected(state, { payload: dayIndex }) {
-      state.dayIndex = dayIndex
+    daySelected(state, { payload: day }) {
+      state.day = day
     },
     cardToggled(state, { payload: game }) {
       if (state.openCards[game.id]) delete state.openCards[game.id]
@@ -29,6 +29,7 @@ const gamesTabSlice = createSlice({
 export default gamesTabSlice.reducer
 export const { daySelected, cardToggled } = gamesTabSlice.actions
 
-export const selectDayIndex = (state) => state.gamesTab.dayIndex
-export const selectChosenDate = (state) => selectStripDates(state)[selectDayIndex(state)]
+export const selectChosenDay = (state) => state.gamesTab.day
+export const selectChosenDate = (state) =>
+  selectStripDates(state)[STRIP_DAYS.indexOf(selectChosenDay(state))]
 export const selectOpenCards = (state) => state.gamesTab.openCards

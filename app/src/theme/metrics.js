@@ -6,3 +6,6 @@ export const radius = { chip: 8, row: 12, card: 16, pill: 999 }
 
 /** Figures keep their width as they change. */
 export const tabular = { fontVariant: ['tabular-nums'] }
+
+/** What a plain Pressable looks like under a thumb. */
+export const pressedStyle = { opacity: 0.6 }

@@ -32,6 +32,7 @@ export const places = {
   selectedDayBackground: 'primaryContainer',
   selectedDayText: 'onPrimaryContainer',
   stickyHeadBackground: 'neutral18',
+  pressedCardBackground: 'neutral13',
   powerPlayBackground: 'primary',
   powerPlayText: 'onPrimary',
   emptyNetBackground: 'tertiary',

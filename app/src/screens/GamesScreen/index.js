@@ -1,7 +1,34 @@
 import { useTranslation } from 'react-i18next'
-import { Screen } from '../../components'
+import { useSelector } from 'react-redux'
+import { useResource } from '../../api'
+import { Loaded, Screen } from '../../components'
+import { selectChosenDate, selectSeason } from '../../redux'
+import { DateStrip } from './DateStrip'
+import { GameList } from './GameList'
+import { NoGames } from './NoGames'
+
+function Day({ date }) {
+  const day = useResource('day', date)
+  return (
+    <Loaded resource={day}>
+      {({ gameIds }) => (gameIds.length > 0 ? <GameList key={date} date={date} /> : <NoGames />)}
+    </Loaded>
+  )
+}
+
+/** On a first launch, the app does not know the league's day until `/meta` answers. */
+function UnknownDay() {
+  return <Loaded resource={useResource('meta')}>{() => null}</Loaded>
+}
 
 export default function GamesScreen() {
   const { t } = useTranslation()
-  return <Screen title={t('games.title.unknown')} />
+  const phase = useSelector((state) => selectSeason(state)?.phase ?? 'unknown')
+  const date = useSelector(selectChosenDate)
+  return (
+    <Screen title={t(`games.title.${phase}`)}>
+      <DateStrip />
+      {date ? <Day date={date} /> : <UnknownDay />}
+    </Screen>
+  )
 }

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
+import { StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import { useWatch } from '../../api'
+import { cardToggled } from '../../redux'
+import { spacing } from '../../theme'
+import { ListItem } from './ListItem'
+import { areSameItems, selectListItems } from './listItems'
+import { OpeningContext, useOpening } from './LiveCard'
+import { useCardAnchor } from './useCardAnchor'
+
+const NO_ROW_ANCHOR = { disabled: true }
+// About two rows. Each one drawn off screen makes a card slower to open.
+const DRAW_DISTANCE = 120
+
+const idOf = (item) => item.id
+const typeOf = (item) => item.type
+
+const stickyIndicesOf = (items) =>
+  items.flatMap(({ type }, index) => (type === 'toolbar' || type === 'foot' ? [index] : []))
+
+// Outside the list, so that a card stays live while it is scrolled out of sight.
+function CardWatcher({ gameId }) {
+  useWatch('card', gameId)
+  return null
+}
+
+export function GameList({ date }) {
+  const dispatch = useDispatch()
+  const items = useSelector((state) => selectListItems(state, date), areSameItems)
+  const stickyIndices = useMemo(() => stickyIndicesOf(items), [items])
+  const opening = useOpening()
+  const listRef = useRef(null)
+  const { revealHead, ...anchorProps } = useCardAnchor(listRef, items)
+
+  // Read through a ref, since a new `onToggle` would draw every cell again.
+  const revealHeadRef = useRef(revealHead)
+  useLayoutEffect(() => {
+    revealHeadRef.current = revealHead
+  })
+
+  const onToggle = useCallback(
+    (game) => {
+      revealHeadRef.current(game.id)
+      opening.begin(game.id)
+      dispatch(cardToggled(game))
+    },
+    [dispatch, opening],
+  )
+
+  const renderItem = useCallback(
+    ({ item, target }) => (
+      <ListItem {...item} isStuck={target === 'StickyHeader'} onToggle={onToggle} />
+    ),
+    [onToggle],
+  )
+
+  return (
+    <OpeningContext value={opening}>
+      {items.map(({ gameId, isOpen }) => isOpen && <CardWatcher key={gameId} gameId={gameId} />)}
+      <FlashList
+        testID="games-list"
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={idOf}
+        getItemType={typeOf}
+        stickyHeaderIndices={stickyIndices}
+        maintainVisibleContentPosition={NO_ROW_ANCHOR}
+        drawDistance={DRAW_DISTANCE}
+        contentContainerStyle={styles.content}
+        {...anchorProps}
+      />
+    </OpeningContext>
+  )
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.s } })

@@ -1,0 +1,38 @@
+import { memo } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
+import {
+  CardFoot,
+  CardHead,
+  CardToolbar,
+  CrashedPart,
+  FormRow,
+  GoalieRow,
+  RowMotion,
+  SkaterRow,
+  StickyHead,
+} from './LiveCard'
+
+const ROWS = { skater: SkaterRow, goalie: GoalieRow, form: FormRow }
+
+function Part({ id, type, gameId, isOpen, line, rank, isStuck, onToggle }) {
+  // A toolbar sticks as the compact head, until its card's foot pushes it away.
+  if (isStuck) return type === 'toolbar' ? <StickyHead gameId={gameId} onClose={onToggle} /> : null
+  if (type === 'head') return <CardHead gameId={gameId} isOpen={isOpen} onToggle={onToggle} />
+  if (type === 'toolbar') return <CardToolbar gameId={gameId} />
+  if (type === 'foot') return <CardFoot gameId={gameId} />
+  const Row = ROWS[type]
+  return (
+    <RowMotion id={id} gameId={gameId} rank={rank} sog={line.sog}>
+      <Row line={line} />
+    </RowMotion>
+  )
+}
+
+/** One cell of the list. If it throws, the rest of the night stays on screen. */
+export const ListItem = memo(function ListItem(props) {
+  return (
+    <ErrorBoundary FallbackComponent={CrashedPart} resetKeys={[props.id, props.line]}>
+      <Part {...props} />
+    </ErrorBoundary>
+  )
+})

@@ -1,0 +1,73 @@
+import { hasStarted } from '@hockey/rules'
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useFailure } from '../../../api'
+import { failureReason, Icon, Notice, RetryButton } from '../../../components'
+import { selectCard } from '../../../redux'
+import { colors, pressedStyle, spacing, TOUCH_TARGET } from '../../../theme'
+import { CardText } from './CardText'
+import { cardStyles, useCardLayout } from './layout'
+import { ColumnHeadings } from './rows/ColumnHeadings'
+import { useGameFields } from './useGameFields'
+
+const SHEETS = [
+  { name: 'Lineup', icon: 'clipboard-list-outline', fits: () => true },
+  { name: 'Preview', icon: 'binoculars', fits: (game) => game.state === 'scheduled' },
+  { name: 'Summary', icon: 'text-box-outline', fits: (game) => game.state === 'final' },
+  { name: 'Share', icon: 'share-variant', fits: hasStarted },
+]
+
+function SheetButton({ name, icon, gameId }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { isStacked } = useCardLayout()
+  return (
+    <Pressable
+      role="button"
+      testID={`${name.toLowerCase()}-button-${gameId}`}
+      onPress={() => navigation.navigate(name, { gameId })}
+      style={({ pressed }) => [cardStyles.line, styles.button, pressed && pressedStyle]}
+    >
+      {!isStacked && <Icon name={icon} size={18} color={colors.link} />}
+      <CardText style={styles.buttonText}>{t(`card.buttons.${name}`)}</CardText>
+    </Pressable>
+  )
+}
+
+function RowsFailure({ gameId, hasRows }) {
+  const { t } = useTranslation()
+  const { failure, retry } = useFailure('card', gameId)
+  // With rows on show, the offline bar or the stale mark says the rest.
+  if (!failure || (hasRows && failure.cause !== 'refused')) return null
+  return (
+    <Notice icon="cloud-alert-outline" text={failureReason(t, failure)}>
+      <RetryButton mode="text" onPress={retry} isRetrying={failure.isRetrying} />
+    </Notice>
+  )
+}
+
+/** Between an open card's head and its rows: its sheets, any trouble, and the column headings. */
+export function CardToolbar({ gameId }) {
+  const { t } = useTranslation()
+  const game = useGameFields(gameId, ['state', 'arePlaysDelayed'])
+  const hasRows = useSelector((state) => selectCard(state, gameId)?.skaters.length > 0)
+  return (
+    <View style={cardStyles.body}>
+      <View style={cardStyles.line}>
+        {SHEETS.filter(({ fits }) => fits(game)).map(({ name, icon }) => (
+          <SheetButton key={name} name={name} icon={icon} gameId={gameId} />
+        ))}
+      </View>
+      {game.arePlaysDelayed && <Notice icon="timer-sand" text={t('card.playsDelayed')} />}
+      <RowsFailure gameId={gameId} hasRows={hasRows} />
+      {hasRows && <ColumnHeadings gameId={gameId} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, minHeight: TOUCH_TARGET },
+  buttonText: { color: colors.link, fontSize: 14, fontWeight: '500' },
+})

@@ -1,0 +1,95 @@
+import { isInProgress } from '@hockey/rules'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useMatchupColors } from '../../../../components'
+import { selectGame, selectTeamsById } from '../../../../redux'
+import { colors, spacing } from '../../../../theme'
+import { CardText } from '../CardText'
+import { cardStyles, useCardLayout } from '../layout'
+import { Badges } from './Badges'
+import { HotChips } from './HotChips'
+import { Meter } from './Meter'
+import { Scoreboard } from './Scoreboard'
+import { StaleMark, useStaleMinutes } from './StaleMark'
+import { describeGame, hasMeter, meterBasis, occasion } from './wording'
+
+/** A game in progress keeps room for all that may appear, so the list never jumps under a thumb. */
+function LiveLines({ game, teamColors, staleMinutes, isOpen }) {
+  const { t } = useTranslation()
+  const { scale } = useCardLayout()
+  return (
+    <>
+      <View style={[cardStyles.line, styles.badges, { minHeight: 22 * scale }]}>
+        <Badges game={game} teamId={game.awayId} />
+        <StaleMark minutes={staleMinutes} />
+        <Badges game={game} teamId={game.homeId} />
+      </View>
+      <Meter game={game} teamColors={teamColors} />
+      {isOpen ? (
+        <CardText style={[cardStyles.muted, styles.basis, { minHeight: 16 * scale }]}>
+          {hasMeter(game) && meterBasis(t, game.prediction)}
+        </CardText>
+      ) : (
+        <HotChips players={game.hottest} />
+      )}
+    </>
+  )
+}
+
+export function CardHead({ gameId, isOpen, onToggle }) {
+  const game = useSelector((state) => selectGame(state, gameId))
+  // A game that has left the day is gone from the store a moment before its cell is.
+  return game ? <Head game={game} isOpen={isOpen} onToggle={onToggle} /> : null
+}
+
+function Head({ game, isOpen, onToggle }) {
+  const { t } = useTranslation()
+  const teams = useSelector(selectTeamsById)
+  const teamColors = useMatchupColors(game)
+  const staleMinutes = useStaleMinutes(game)
+  const tag = occasion(t, game)
+  const hasFinalChips = game.state === 'final' && !isOpen && game.hottest.length > 0
+
+  return (
+    <Pressable
+      testID={`game-${game.id}`}
+      role="button"
+      aria-expanded={isOpen}
+      aria-label={describeGame(t, game, { teams, staleMinutes })}
+      onPress={() => onToggle(game)}
+      style={({ pressed }) => [
+        cardStyles.body,
+        cardStyles.top,
+        styles.head,
+        isOpen ? styles.open : cardStyles.bottom,
+        pressed && styles.pressed,
+      ]}
+    >
+      {tag && (
+        <CardText numberOfLines={2} style={styles.occasion}>
+          {tag}
+        </CardText>
+      )}
+      <Scoreboard game={game} teamColors={teamColors} isStale={staleMinutes !== null} />
+      {isInProgress(game) && (
+        <LiveLines
+          game={game}
+          teamColors={teamColors}
+          staleMinutes={staleMinutes}
+          isOpen={isOpen}
+        />
+      )}
+      {hasFinalChips && <HotChips players={game.hottest} />}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  head: { padding: spacing.m },
+  open: { paddingBottom: 0 },
+  pressed: { backgroundColor: colors.pressedCardBackground },
+  occasion: { marginBottom: spacing.s, color: colors.mutedText, textAlign: 'center' },
+  badges: { justifyContent: 'space-between', flexWrap: 'wrap', marginVertical: spacing.xs },
+  basis: { marginTop: spacing.xs },
+})

@@ -1,0 +1,56 @@
+import { isInProgress } from '@hockey/rules'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { gameStatus, periodName } from '../../../../i18n/phrases'
+import { colors, spacing } from '../../../../theme'
+import { CardText } from '../CardText'
+import { cardStyles } from '../layout'
+
+/** The clock's two lines. Only the first is always there. */
+function clockLines(t, game) {
+  const status = gameStatus(t, game)
+  switch (game.state) {
+    case 'live':
+      if (game.periodType === 'SO') return [status, t('clock.shootoutInFull')]
+      return [game.clock, periodName(t, game)]
+    case 'intermission':
+      return [status, t('clock.timeLeft', { clock: game.clock })]
+    case 'postponed':
+      return [status, t('clock.postponedInFull')]
+    case 'scheduled':
+      return [status, game.lineupUpdatedAt && t('card.lineupsOut')]
+    default:
+      return [status]
+  }
+}
+
+export function GameClock({ game, isStale, isInline }) {
+  const { t } = useTranslation()
+  const [main, detail] = clockLines(t, game)
+  const isLive = isInProgress(game) && !isStale
+  return (
+    <View style={isInline ? [cardStyles.line, styles.inline] : styles.column}>
+      <CardText style={styles.main}>{main}</CardText>
+      {detail && (
+        <View style={cardStyles.line}>
+          {isLive && <View style={styles.dot} />}
+          <CardText style={isLive ? styles.live : cardStyles.muted}>{detail}</CardText>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: { width: '31%', alignItems: 'center' },
+  inline: { justifyContent: 'center', gap: spacing.s, marginBottom: spacing.xs },
+  main: { fontSize: 17, fontWeight: '500' },
+  live: { color: colors.liveText },
+  dot: {
+    width: 6,
+    height: 6,
+    borderRadius: 3,
+    marginRight: spacing.xs,
+    backgroundColor: colors.liveText,
+  },
+})

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { colors, onCard, spacing } from '../../../../theme'
+import { CardText } from '../CardText'
+import { cardStyles, useCardLayout } from '../layout'
+import { abbrevOf, hasMeter } from './wording'
+
+const STEPS = ['weak', 'moderate', 'strong']
+const BAR_OPACITY = 0.75
+
+function whyNoMeter(game) {
+  if (game.state === 'intermission') return 'intermission'
+  return game.periodType === 'SO' ? 'shootout' : 'tooFewShots'
+}
+
+function Steps({ confidence }) {
+  const lit = STEPS.indexOf(confidence)
+  return (
+    <View style={styles.steps}>
+      {STEPS.map((step, index) => (
+        <View
+          key={step}
+          style={[styles.step, { height: 5 + 4 * index }, index <= lit && styles.lit]}
+        />
+      ))}
+    </View>
+  )
+}
+
+function Share({ weight, color }) {
+  if (weight === 0) return null
+  return (
+    <View style={[styles.share, { flex: weight, backgroundColor: onCard(color, BAR_OPACITY) }]} />
+  )
+}
+
+/** Who is pressing. Without a prediction, its room holds the reason. */
+export function Meter({ game, teamColors }) {
+  const { t } = useTranslation()
+  const { scale } = useCardLayout()
+  const room = [styles.room, { height: 10 + 18 * scale }]
+
+  if (!hasMeter(game)) {
+    return (
+      <View style={room}>
+        <CardText style={cardStyles.muted}>{t(`card.meter.${whyNoMeter(game)}`)}</CardText>
+        <View style={styles.rule} />
+      </View>
+    )
+  }
+
+  const { teamId, confidence, awayWeighted, homeWeighted } = game.prediction
+  return (
+    <View testID={`meter-${game.id}`} style={room}>
+      <View style={cardStyles.line}>
+        <CardText style={styles.label}>
+          {t('card.meter.nextGoal')}{' '}
+          <CardText style={styles.team}>
+            {teamId ? abbrevOf(game, teamId) : t('card.meter.even')}
+          </CardText>
+        </CardText>
+        <Steps confidence={confidence} />
+        <CardText style={styles.confidence}>{t(`card.meter.${confidence}`)}</CardText>
+      </View>
+      <View style={styles.bar}>
+        <Share weight={awayWeighted} color={teamColors.away} />
+        <Share weight={homeWeighted} color={teamColors.home} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  room: { justifyContent: 'space-between' },
+  rule: { height: StyleSheet.hairlineWidth, marginBottom: 1, backgroundColor: colors.divider },
+  label: { flex: 1, fontSize: 13, color: colors.mutedText },
+  team: { fontSize: 13, fontWeight: '700' },
+  confidence: { fontSize: 13 },
+  steps: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginHorizontal: spacing.xs },
+  step: { width: 4, borderRadius: 1, backgroundColor: colors.meterTrack },
+  lit: { backgroundColor: colors.meterStep },
+  bar: { flexDirection: 'row', gap: 2 },
+  share: { height: 4, borderRadius: 2 },
+})

@@ -1,0 +1,47 @@
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import { colors, COLUMN_WIDTH, radius, spacing } from '../../../theme'
+
+export const MAX_FONT_SCALE = 1.5
+
+/** Below this width, in units of the text's size, a row's parts no longer fit side by side. */
+const STACK_BELOW = 310
+const THREE_CHIPS_FROM = 370
+const TWO_CHIPS_FROM = 250
+const STACKED_TIMELINE_INSET = 44
+
+/** The card's measurements at a window's width and the phone's text size. */
+export function cardLayout(windowWidth, fontScale) {
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)
+  const width = Math.min(windowWidth, COLUMN_WIDTH)
+  const room = width / scale
+  const isStacked = room < STACK_BELOW
+  return {
+    scale,
+    isStacked,
+    chipCount: 1 + Number(room >= TWO_CHIPS_FROM) + Number(room >= THREE_CHIPS_FROM),
+    rowHeight: Math.ceil(isStacked ? 38 + 44 * scale : 18 + 36 * scale),
+    slotWidth: 36 * scale,
+    sogWidth: 32 * scale,
+    formWidth: 46 * scale,
+    sslgWidth: 32 * scale,
+    timelineWidth: isStacked ? width - STACKED_TIMELINE_INSET : Math.round(64 + (room - 320) * 0.4),
+  }
+}
+
+export function useCardLayout() {
+  const { width, fontScale } = useWindowDimensions()
+  return cardLayout(width, fontScale)
+}
+
+/** A card is many cells of the list, so each cell draws its own stretch of it. */
+export const cardStyles = StyleSheet.create({
+  body: { marginHorizontal: spacing.s, backgroundColor: colors.cardBackground },
+  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    marginBottom: spacing.s,
+  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  muted: { color: colors.mutedText },
+})

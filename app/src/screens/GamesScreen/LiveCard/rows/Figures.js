@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { CardText } from '../CardText'
+import { useCardLayout } from '../layout'
+
+/** A skater's large figure, and his SSLG beside it. */
+export function Figures({ line: { gameId, playerId, sslg }, main, mainName, color, detailColor }) {
+  const { t } = useTranslation()
+  const layout = useCardLayout()
+  return (
+    <>
+      <CardText
+        testID={`${mainName}-${gameId}-${playerId}`}
+        style={[styles.main, { width: layout[`${mainName}Width`], color }]}
+      >
+        {main ?? t('unknown.figure')}
+      </CardText>
+      <CardText
+        testID={`sslg-${gameId}-${playerId}`}
+        style={[styles.sslg, { width: layout.sslgWidth, color: detailColor }]}
+      >
+        {sslg ?? t('unknown.figure')}
+      </CardText>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  main: { fontSize: 22, fontWeight: '700', textAlign: 'right' },
+  sslg: { fontSize: 13, textAlign: 'right' },
+})

@@ -1,0 +1,36 @@
+import { hatTrickMark } from '@hockey/rules'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Icon } from '../../../../components'
+import { colors, radius } from '../../../../theme'
+import { CardText } from '../CardText'
+import { cardStyles } from '../layout'
+
+/** A plain hat at two goals. From three it is filled in, with the count. */
+export function HatMark({ line: { gameId, playerId, goals } }) {
+  const { t } = useTranslation()
+  const mark = hatTrickMark(goals)
+  if (!mark) return null
+  const isHatTrick = mark === 'hatTrick'
+  return (
+    <View
+      testID={`${isHatTrick ? 'hat-trick' : 'hat-watch'}-${gameId}-${playerId}`}
+      role="img"
+      aria-label={t(`hat.${mark}`)}
+      style={isHatTrick && [cardStyles.line, styles.hatTrick]}
+    >
+      <Icon name="hat-fedora" size={16} color={isHatTrick ? colors.hatTrickText : colors.text} />
+      {isHatTrick && <CardText style={styles.goals}>{goals}</CardText>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  hatTrick: {
+    gap: 1,
+    paddingHorizontal: 4,
+    borderRadius: radius.chip,
+    backgroundColor: colors.hatTrickBackground,
+  },
+  goals: { fontSize: 11, fontWeight: '700', color: colors.hatTrickText },
+})
