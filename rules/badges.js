@@ -64,7 +64,8 @@ function rememberPowerPlay(memory, game, now) {
 /** The feed goes on showing a power play until the faceoff after the goal that ended it. */
 function isEndedByGoal({ powerPlay, endsAtBeforeGoal }, game, plays) {
   const goal = plays.filter((play) => play.isGoal).pop()
-  if (game.isClockRunning || goal?.teamId !== powerPlay.teamId || goal.advantage !== 1) return false
+  if (game.isClockRunning || goal?.teamId !== powerPlay.teamId || !goal.couldEndPowerPlay)
+    return false
   const scoredAt = playTime(goal)
   const secondsLeft = Math.max(endsAtBeforeGoal ?? 0, powerPlay.endsAt ?? 0) - scoredAt
   const isSameWhistle = elapsedTime(game) - scoredAt <= SAME_WHISTLE_SECONDS

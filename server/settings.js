@@ -10,14 +10,13 @@ const webAddress = address(/^https?$/, 'must be an http or https address')
 const PORT_RULE = 'must be a port number, 0 to 65535'
 const RATE_RULE = 'must be a number of requests a second, above 0'
 const LIMIT_RULE = 'must be a whole number of requests a minute, or 0 for no limit'
-const PROXY_RULE = "must be true, false, a number of proxies, or a list of the proxies' addresses"
+const PROXY_RULE = "must be true, false, or a list of the proxies' addresses"
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
 const trustProxy = z.union(
   [
-    z.string().regex(/^\d+$/).transform(Number),
-    // Trusting every hop would let a client name its own address, so "true" is one proxy.
-    z.stringbool().transform(Number),
+    // Trusting every hop would let a client name its own address.
+    z.stringbool().transform((isOn) => isOn && ['loopback', 'linklocal', 'uniquelocal']),
     z
       .string()
       .transform((list) => list.split(/\s*,\s*/))
@@ -44,7 +43,7 @@ const VARIABLES = {
   PLAY_STORE_URL: webAddress.nullable().default(null),
   // An arena's Wi-Fi is one address: 20,000 phones at five requests a minute.
   RATE_LIMIT: number(LIMIT_RULE).int(LIMIT_RULE).min(0, LIMIT_RULE).default(100_000),
-  TRUST_PROXY: trustProxy.default(0),
+  TRUST_PROXY: trustProxy.default(false),
   REDIS_URL: address(/^rediss?$/, 'must be a redis:// or rediss:// address').optional(),
   ROLE: z
     .string()

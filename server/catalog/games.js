@@ -3,10 +3,11 @@ import { bySlateOrder, hasStarted } from '#rules'
 import { composeCard } from '../cards/card.js'
 import { composePreview } from '../cards/preview.js'
 import { addDays, datesBetween } from '../gameDay.js'
+import { LINEUP_CREDIT } from '../lineups/index.js'
 import { found, notFound, notYet } from './answers.js'
 
 /** The replies about days and games. */
-export function gameEntries({ slate, season, board, store, lineups, lineupSource, faults }) {
+export function gameEntries({ slate, season, board, store, lineups, faults }) {
   const { view } = season
 
   /** A game off the slate changes only when it is read again, so that time is its revision. */
@@ -85,7 +86,7 @@ export function gameEntries({ slate, season, board, store, lineups, lineupSource
     lineup: aboutGame(({ lineup }) =>
       lineup.length === 0
         ? notFound('Lineup not yet released.')
-        : found({ entries: lineup, credit: lineupSource.credit }),
+        : found({ entries: lineup, credit: LINEUP_CREDIT }),
     ),
 
     preview: aboutGame(({ lineup }, header) => found(composePreview(header, lineup, view()))),

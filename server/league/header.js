@@ -76,6 +76,7 @@ function requireFigures({ awayTeam, homeTeam, clock, periodDescriptor }, state, 
   const isPastOpening =
     state === 'final' ||
     periodDescriptor?.number > 1 ||
+    awayTeam.score + homeTeam.score > 1 ||
     awayTeam.sog + homeTeam.sog > OPENING_SHOTS ||
     (clock !== undefined && clock.timeRemaining < '15:00')
   const isClockDue = state !== 'final' && periodDescriptor?.periodType !== 'SO'

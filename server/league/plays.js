@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { ascending, clockSeconds, inTurn, playTime } from '#rules'
 
+import { readMajors } from './majors.js'
 import { clockTime, id, parse, periodDescriptor } from './shapes.js'
 import { readSituationCode, situationCode } from './situation.js'
 
@@ -58,7 +59,7 @@ function strengthOf(advantage, isNetEmpty) {
   return isNetEmpty ? 'en' : 'ev'
 }
 
-function toPlay(play, header, teamOf) {
+function toPlay(play, { header, teamOf, isOnAMajor }) {
   const { details } = play
   const dressed = (playerId) => (teamOf.has(String(playerId)) ? String(playerId) : null)
   const playerId = dressed(isGoal(play) ? details.scoringPlayerId : details.shootingPlayerId)
@@ -68,6 +69,10 @@ function toPlay(play, header, teamOf) {
   const advantage = own.skaters - other.skaters
   const hasShotType = Boolean(details.shotType)
   const isNetEmpty = !details.goalieInNetId && (other.isNetEmpty || (isGoal(play) && hasShotType))
+  const time = {
+    period: play.periodDescriptor.number,
+    periodSeconds: clockSeconds(play.timeInPeriod),
+  }
 
   return {
     id: play.eventId,
@@ -75,13 +80,13 @@ function toPlay(play, header, teamOf) {
     playerId,
     goalieId: dressed(details.goalieInNetId),
     assistIds: [details.assist1PlayerId, details.assist2PlayerId].map(dressed).filter(Boolean),
-    period: play.periodDescriptor.number,
-    periodSeconds: clockSeconds(play.timeInPeriod),
+    ...time,
     isGoal: isGoal(play),
     isShot: isSave(play) || hasShotType,
     isShotAssumed: false,
     strength: strengthOf(advantage, isNetEmpty),
-    advantage,
+    // One of two men stays in the box after a goal, and a major is served in full.
+    couldEndPowerPlay: isGoal(play) && advantage === 1 && !isOnAMajor(teamId, playTime(time)),
   }
 }
 
@@ -110,10 +115,11 @@ export function readPlays(allPlays, { header, players, earlierPlays }) {
   requireDetails(attempts)
 
   const teamOf = new Map(players.map((player) => [player.id, player.teamId]))
+  const isOnAMajor = readMajors(allPlays)
   const distinct = new Map(attempts.map((play) => [play.eventId, play]))
   const sortOrder = (play) => distinct.get(play.id).sortOrder
   const plays = [...distinct.values()]
-    .map((play) => toPlay(play, header, teamOf))
+    .map((play) => toPlay(play, { header, teamOf, isOnAMajor }))
     .filter((play) => play.teamId === header.homeId || play.teamId === header.awayId)
     .sort(inTurn(ascending(playTime), ascending(sortOrder)))
 

@@ -21,6 +21,10 @@ const row = z.object({
 
 const shape = z.object({ standings: z.array(row) })
 
+// On opening day a team with no games can still carry a streak from before the season.
+const streakOf = ({ gamesPlayed, streakCode, streakCount }) =>
+  gamesPlayed > 0 && streakCode && streakCount ? streakCode + streakCount : null
+
 /** The league's own table, in its order. It is empty out of season, and its rows have no ids. */
 export const standings = {
   path: ({ date }) => `standings/${date}`,
@@ -39,7 +43,7 @@ export const standings = {
         l: team.losses,
         otl: team.otLosses,
         pts: team.points,
-        streak: team.streakCode && team.streakCount ? team.streakCode + team.streakCount : null,
+        streak: streakOf(team),
         goalDiff: team.goalDifferential,
         conferenceRank: team.conferenceSequence,
         divisionRank: team.divisionSequence,

@@ -1,3 +1,3 @@
 export { checkLineups } from './check.js'
-export { createPuckPedia } from './puckpedia/source.js'
+export { LINEUP_CREDIT, createPuckPedia } from './puckpedia/source.js'
 export { watchLineups } from './watch.js'

@@ -4,9 +4,7 @@ import { createBoard } from '../cards/board.js'
 import { createCatalog } from '../catalog/index.js'
 import { createFaults } from '../faults.js'
 import { createLeagueClient } from '../league/index.js'
-import { createPuckPedia } from '../lineups/index.js'
 import { createSlate } from '../live/slate.js'
-import { USER_AGENT } from '../product.js'
 import { createSeason } from '../season/index.js'
 import { openStore } from '../store/index.js'
 import { readFinishedGames } from './finishedGames.js'
@@ -40,7 +38,6 @@ export function createReader({ settings, source, database, pace, log, outageHint
   const slate = createSlate({ store, pace })
   const season = createSeason({ store, slate })
   const lineups = store.snapshots('lineup')
-  const lineupSource = createPuckPedia({ url: settings.puckpediaUrl, userAgent: USER_AGENT })
   const board = createBoard()
   const publisher = createPublisher({ slate, season, board, lineups, pace })
   const league = createLeagueClient({
@@ -55,7 +52,6 @@ export function createReader({ settings, source, database, pace, log, outageHint
     slate,
     season,
     lineups,
-    lineupSource,
     board,
     publisher,
     faults,
@@ -85,7 +81,7 @@ export function createReader({ settings, source, database, pace, log, outageHint
     start() {
       timer = setInterval(tick, pace.tick)
       tick()
-      if (settings.puckpediaUrl) lineupWatch = readLineups(context)
+      if (settings.puckpediaUrl) lineupWatch = readLineups(settings.puckpediaUrl, context)
     },
 
     async close() {

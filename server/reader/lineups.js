@@ -1,7 +1,8 @@
 import { ascending } from '#rules'
 
 import { lineupKey } from '../cards/lineup.js'
-import { watchLineups } from '../lineups/index.js'
+import { createPuckPedia, watchLineups } from '../lineups/index.js'
+import { USER_AGENT } from '../product.js'
 import { sidesOf } from '../season/teams.js'
 
 /** Each club's current or next game, with the players whom its lineup may name. */
@@ -26,9 +27,9 @@ function fixturesOf(slate, view) {
   return [...fixtures.values()]
 }
 
-export function readLineups({ slate, season, lineups, lineupSource, publisher, log, pace }) {
+export function readLineups(url, { slate, season, lineups, publisher, log, pace }) {
   return watchLineups({
-    source: lineupSource,
+    source: createPuckPedia({ url, userAgent: USER_AGENT }),
     log,
     pace,
     fixtures: () => fixturesOf(slate, season.view()),

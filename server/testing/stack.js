@@ -16,6 +16,9 @@ export const TEST_PACE = {
   lineupGap: 5,
 }
 
+// A kept connection would be reused after a restart has closed it.
+const NO_KEEP_ALIVE = { headers: { connection: 'close' } }
+
 export const loopbackSettings = (standIn, variables) => ({
   PORT: '0',
   LEAGUE_URL: standIn.leagueUrl,
@@ -65,7 +68,7 @@ export async function startStack(league, options = {}) {
     },
 
     /** A route's JSON, whatever its status. */
-    get: async (path) => (await fetch(stack.url + path)).json(),
+    get: async (path) => (await fetch(stack.url + path, NO_KEEP_ALIVE)).json(),
 
     async close() {
       await stack.stop()

@@ -6,12 +6,12 @@ import { toPuckPediaCode } from './teamCodes.js'
 // Without the query the page may hold today's games alone.
 const STARTING_GOALIES = 'starting-goalies?dayCount=2&timezone=America/New_York'
 
+export const LINEUP_CREDIT = 'Lineups: PuckPedia'
+
 /** A lineup source that reads PuckPedia's pages. docs/lineups.md describes the interface. */
 export function createPuckPedia({ url, userAgent }) {
   const client = createPoliteClient({ url, userAgent })
   return {
-    credit: 'Lineups: PuckPedia',
-
     async readChart(abbrev, options) {
       return parseDepthChart(await client.get(toPuckPediaCode(abbrev), options), new Date())
     },

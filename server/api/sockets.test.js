@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest'
+
+import { bostonAtToronto, times } from '../testing/stories.js'
+import { SOCKET_LIMITS } from './sockets.js'
+
+test('each room hears of a shot, with the changed rows alone, until it is left', async () => {
+  const { stack, game, winger } = await bostonAtToronto()
+  const { socket, heard } = await stack.connect(`game:${game.id}`, 'games', 'leaders')
+  const last = (name) => heard.findLast(({ event }) => event === name)
+  game.shot(winger)
+
+  await expect
+    .poll(() => last('leaders:update'))
+    .toMatchObject({ leaders: [{ playerId: winger.id, sog: 1 }] })
+  expect(last('game:update')).toMatchObject({
+    game: { homeSog: 1 },
+    skaters: [{ playerId: winger.id }],
+  })
+  expect(last('games:update').changes.revision).toBe(last('game:update').game.revision)
+
+  await socket.emitWithAck('leave', `game:${game.id}`)
+  game.shot(winger)
+  await expect.poll(() => last('leaders:update')).toMatchObject({ leaders: [{ sog: 2 }] })
+  expect(last('game:update').game.homeSog).toBe(1)
+})
+
+test('junk and rooms past the limit are refused', async () => {
+  const { stack } = await bostonAtToronto()
+  const { socket } = await stack.connect(...times(SOCKET_LIMITS.rooms, (_, id) => `game:${id}`))
+  expect(await socket.emitWithAck('join', 'games')).toMatchObject({ error: 'Too Many Rooms' })
+  expect(await socket.emitWithAck('join', 'game:1')).toEqual({ ok: true })
+  for (const junk of [null, ['games'], { toString: 1 }, socket.id]) {
+    expect(await socket.emitWithAck('join', junk)).toMatchObject({ error: 'Bad Request' })
+  }
+})
+
+test.each([
+  ['a huge message', (socket) => socket.emit('join', 'x'.repeat(2_000_000))],
+  ['a flood', (socket) => times(5000, (_, id) => socket.emit('join', `game:${id}`))],
+])('%s closes that socket and no other', async (_, misbehave) => {
+  const { stack, game, winger } = await bostonAtToronto()
+  const [rude, polite] = [await stack.connect('games'), await stack.connect('games')]
+  const closed = new Promise((resolve) => rude.socket.once('disconnect', resolve))
+  misbehave(rude.socket)
+  await closed
+  game.shot(winger)
+  await expect.poll(() => polite.heard.some(({ changes }) => changes.homeSog === 1)).toBe(true)
+})

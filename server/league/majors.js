@@ -1,0 +1,33 @@
+import { z } from 'zod'
+
+import { clockSeconds, playTime } from '#rules'
+
+import { clockTime, count, id } from './shapes.js'
+
+const MAJOR_MINUTES = 5
+
+const major = z.object({
+  periodDescriptor: z.object({ number: count }),
+  timeInPeriod: clockTime,
+  details: z.object({ duration: z.literal(MAJOR_MINUTES), eventOwnerTeamId: id }),
+})
+
+/** Says whether a team's opponents are a man short for a major at a moment. Fights cancel out. */
+export function readMajors(allPlays) {
+  const majors = allPlays
+    .filter((play) => play.typeDescKey === 'penalty')
+    .flatMap((play) => major.safeParse(play).data ?? [])
+    .map(({ periodDescriptor, timeInPeriod, details }) => ({
+      teamId: details.eventOwnerTeamId,
+      from: playTime({
+        period: periodDescriptor.number,
+        periodSeconds: clockSeconds(timeInPeriod),
+      }),
+    }))
+
+  return (teamId, time) => {
+    const served = majors.filter(({ from }) => from <= time && time < from + MAJOR_MINUTES * 60)
+    const own = served.filter((penalty) => penalty.teamId === teamId)
+    return served.length - own.length > own.length
+  }
+}
