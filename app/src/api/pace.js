@@ -7,7 +7,7 @@ export const MINUTE_MS = 60_000
 export const QUIET_MS = 5 * MINUTE_MS
 export const HOUR_MS = 60 * MINUTE_MS
 
-/** A push that is on its way gets this long to arrive before its data is read instead. */
+/** How long data that is behind waits for its push, and the least time between two reads of it. */
 export const CATCH_UP_MS = 1000
 
 const FIRST_BACKOFF_MS = 1000

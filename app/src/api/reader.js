@@ -1,4 +1,4 @@
-import { requestFailed, requestSucceeded, selectServerNow } from '../redux'
+import { requestFailed, requestSucceeded, selectIsSocketUp, selectServerNow } from '../redux'
 import { describeFailure } from './client'
 import { backoff, CATCH_UP_MS } from './pace'
 import { resourceKey, RESOURCES } from './resources'
@@ -26,7 +26,10 @@ export function createReader({ kind, id, store, client, onSettled }) {
     const state = store.getState()
     const isBehind = resource.select(state, id) === undefined || resource.isBehind?.(state, id)
     behindSince = isBehind ? (behindSince ?? performance.now()) : null
-    if (isBehind) return behindSince + CATCH_UP_MS
+    if (isBehind) {
+      const pushWait = selectIsSocketUp(state) ? CATCH_UP_MS : 0
+      return Math.max(behindSince + pushWait, last.endedAt + CATCH_UP_MS)
+    }
     return last.startedAt + resource.interval(state, id, last.serverTime)
   }
 

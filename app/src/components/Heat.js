@@ -57,7 +57,11 @@ export function HeatFrame({ heat, style, children, ...props }) {
   return (
     <View style={[styles.frame, palette && { borderColor: palette.color }, style]} {...props}>
       {palette && (
-        <LinearGradient colors={palette.gradient} {...GRADIENT} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={palette.gradient}
+          {...GRADIENT}
+          style={[StyleSheet.absoluteFill, styles.gradient]}
+        />
       )}
       {children}
     </View>
@@ -66,6 +70,8 @@ export function HeatFrame({ heat, style, children, ...props }) {
 
 const styles = StyleSheet.create({
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2, flexShrink: 1 },
+  // On the web it would otherwise cover any SVG in the frame.
+  gradient: { zIndex: -1 },
   word: { fontWeight: '500', flexShrink: 1 },
   frame: {
     borderWidth: 1,

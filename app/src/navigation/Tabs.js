@@ -7,7 +7,7 @@ import GamesScreen from '../screens/GamesScreen'
 import LeadersScreen from '../screens/LeadersScreen'
 import PlayersScreen from '../screens/PlayersScreen'
 import StandingsScreen from '../screens/StandingsScreen'
-import { colors } from '../theme'
+import { colors, theme } from '../theme'
 import { guardedLayout } from './guardedLayout'
 
 const Tab = createBottomTabNavigator()
@@ -25,7 +25,7 @@ const SCREEN_OPTIONS = {
   tabBarInactiveTintColor: colors.tabBarInactive,
   tabBarHideOnKeyboard: true,
   tabBarLabelPosition: 'below-icon',
-  tabBarLabelStyle: { fontSize: 11 },
+  tabBarLabelStyle: { fontSize: 11, fontFamily: theme.fonts.labelSmall.fontFamily },
   // At the default height, the web cuts the labels' descenders.
   tabBarStyle: Platform.select({ web: { height: 56 } }),
 }

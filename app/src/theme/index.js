@@ -4,7 +4,7 @@ import { colors, roleColors } from './colors'
 
 export { colors, heatColors, onCard } from './colors'
 export * from './metrics'
-export * from './teamColors'
+export { matchupColors, visibleColor } from './teamColors'
 
 const { surface, surfaceVariant } = roleColors
 

@@ -1,7 +1,7 @@
 import Color from 'color'
 import { colors } from './colors'
 
-const MIN_CONTRAST = 3
+const MIN_CONTRAST = 4
 const MIN_DISTANCE = 40
 const LIGHTNESS_STEP = 2
 const AWAY_LIGHTNESS = 90
@@ -9,7 +9,7 @@ const AWAY_LIGHTNESS = 90
 const chip = Color(colors.chipBackground)
 
 /** Distance in Lab space, which follows how different two colours look. */
-function distance(a, b) {
+export function colorDistance(a, b) {
   const [first, second] = [a, b].map((color) => Color(color).lab().array())
   return Math.hypot(...first.map((value, axis) => value - second[axis]))
 }
@@ -26,7 +26,10 @@ export function visibleColor(teamColor = colors.unknownTeam) {
 /** Two visible colours that differ. As on the ice, the visitors wear white when they would clash. */
 export function matchupColors(awayColor, homeColor) {
   const [away, home] = [visibleColor(awayColor), visibleColor(homeColor)]
-  if (distance(away, home) >= MIN_DISTANCE) return { away, home }
+  if (colorDistance(away, home) >= MIN_DISTANCE) return { away, home }
   const white = Color(away).desaturate(0.6).lightness(AWAY_LIGHTNESS).hex()
-  return { away: white, home: distance(white, home) >= MIN_DISTANCE ? home : colors.unknownTeam }
+  return {
+    away: white,
+    home: colorDistance(white, home) >= MIN_DISTANCE ? home : colors.unknownTeam,
+  }
 }

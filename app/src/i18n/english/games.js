@@ -15,7 +15,8 @@ export default {
   card: {
     crashed: 'This part of the game can’t be shown.',
     teamSog: '{{count}} SOG',
-    lineupsOut: 'Lineups out',
+    lineupsPosted: 'Lineups posted',
+    scoreDash: '–',
     preseason: 'Preseason',
     series: {
       game: 'Round {{round}} · Game {{gameNumber}}',

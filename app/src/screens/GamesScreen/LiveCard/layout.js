@@ -20,6 +20,8 @@ export function cardLayout(windowWidth, fontScale) {
     isStacked,
     chipCount: 1 + Number(room >= TWO_CHIPS_FROM) + Number(room >= THREE_CHIPS_FROM),
     rowHeight: Math.ceil(isStacked ? 38 + 44 * scale : 18 + 36 * scale),
+    /** A stacked row with no timeline has one line fewer. */
+    plainRowHeight: Math.ceil(18 + (isStacked ? 44 : 36) * scale),
     slotWidth: 36 * scale,
     sogWidth: 32 * scale,
     formWidth: 46 * scale,

@@ -18,7 +18,7 @@ function clockLines(t, game) {
     case 'postponed':
       return [status, t('clock.postponedInFull')]
     case 'scheduled':
-      return [status, game.lineupUpdatedAt && t('card.lineupsOut')]
+      return [status, game.lineupUpdatedAt && t('card.lineupsPosted')]
     default:
       return [status]
   }

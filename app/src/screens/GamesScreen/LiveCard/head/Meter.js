@@ -6,7 +6,7 @@ import { cardStyles, useCardLayout } from '../layout'
 import { abbrevOf, hasMeter } from './wording'
 
 const STEPS = ['weak', 'moderate', 'strong']
-const BAR_OPACITY = 0.75
+const BAR_OPACITY = 0.65
 
 function whyNoMeter(game) {
   if (game.state === 'intermission') return 'intermission'

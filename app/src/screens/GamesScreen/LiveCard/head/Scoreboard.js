@@ -1,7 +1,7 @@
 import { hasStarted } from '@hockey/rules'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { spacing } from '../../../../theme'
+import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 import { GameClock } from './GameClock'
@@ -43,14 +43,16 @@ function Side({ game, side, color }) {
 
 /** Away on the left and home on the right, with the clock between them or, in large text, above. */
 export function Scoreboard({ game, teamColors, isStale }) {
+  const { t } = useTranslation()
   const { isStacked } = useCardLayout()
+  const dash = hasStarted(game) && <CardText style={styles.dash}>{t('card.scoreDash')}</CardText>
   const clock = <GameClock game={game} isStale={isStale} isInline={isStacked} />
   return (
     <>
       {isStacked && clock}
       <View style={cardStyles.line}>
         <Side game={game} side="away" color={teamColors.away} />
-        {isStacked ? <View style={styles.gap} /> : clock}
+        {isStacked ? dash : clock}
         <Side game={game} side="home" color={teamColors.home} />
       </View>
     </>
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
   abbrev: { fontSize: 19, fontWeight: '700' },
   score: { flexGrow: 1, flexShrink: 0, fontSize: 32, fontWeight: '700', textAlign: 'right' },
   homeScore: { textAlign: 'left' },
-  gap: { width: spacing.l },
+  dash: { marginHorizontal: spacing.xs, fontSize: 16, color: colors.mutedText },
 })

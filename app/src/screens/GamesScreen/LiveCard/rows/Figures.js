@@ -11,7 +11,11 @@ export function Figures({ line: { gameId, playerId, sslg }, main, mainName, colo
     <>
       <CardText
         testID={`${mainName}-${gameId}-${playerId}`}
-        style={[styles.main, { width: layout[`${mainName}Width`], color }]}
+        style={[
+          styles.main,
+          main === 0 && styles.zero,
+          { width: layout[`${mainName}Width`], color },
+        ]}
       >
         {main ?? t('unknown.figure')}
       </CardText>
@@ -27,5 +31,6 @@ export function Figures({ line: { gameId, playerId, sslg }, main, mainName, colo
 
 const styles = StyleSheet.create({
   main: { fontSize: 22, fontWeight: '700', textAlign: 'right' },
+  zero: { fontSize: 17, fontWeight: '400' },
   sslg: { fontSize: 13, textAlign: 'right' },
 })

@@ -19,7 +19,8 @@ function SlotChip({ slot, color, width, isDim }) {
 /** What every player's row shares. In large text its parts go on lines of their own. */
 export function RowFrame({ line, team, label, testID, isDim, mark, detail, extra, figures }) {
   const navigation = useNavigation()
-  const { isStacked, rowHeight, slotWidth } = useCardLayout()
+  const { isStacked, rowHeight, plainRowHeight, slotWidth } = useCardLayout()
+  const height = extra ? rowHeight : plainRowHeight
 
   const chip = <SlotChip slot={line.slot} color={team.color} width={slotWidth} isDim={isDim} />
   const name = (
@@ -35,7 +36,7 @@ export function RowFrame({ line, team, label, testID, isDim, mark, detail, extra
       role="button"
       aria-label={label}
       onPress={() => navigation.navigate('PlayerDetail', { playerId: line.playerId })}
-      style={({ pressed }) => [styles.row, { height: rowHeight }, pressed && pressedStyle]}
+      style={({ pressed }) => [styles.row, { height }, pressed && pressedStyle]}
     >
       {isStacked ? (
         <HeatFrame heat={line.heat} style={[styles.frame, styles.stacked]}>

@@ -2,7 +2,7 @@
 import { periodLength, PERIOD_SECONDS, playTime, REGULATION_PERIODS, sum } from '@hockey/rules'
 
 export const TICK_ROOM = 4
-export const GOAL_ROOM = 9
+const GOAL_ROOM = 9
 const SEGMENT_GAP = 3
 const OVERTIME_WEIGHT = 0.75
 

@@ -1,0 +1,189 @@
+import { isStale } from '@hockey/rules'
+import { aGame, aMeta, NOW, TODAY } from '../../testing/rows'
+import { pass, startSync } from '../../testing/syncBench'
+import {
+  selectDay,
+  selectFailure,
+  selectGame,
+  selectIsOffline,
+  selectLineup,
+  selectServerNow,
+  selectToday,
+} from '../redux'
+
+const TONIGHT = `/games?date=${TODAY}`
+const startingIn = (seconds) =>
+  aGame({ state: 'scheduled', startTime: new Date(NOW + seconds * 1000).toISOString() })
+const isGameStale = ({ select }) => isStale(select(selectGame, 'g1'), select(selectServerNow))
+
+afterEach(() => jest.useRealTimers())
+
+describe('the pace', () => {
+  test.each(['live', 'intermission'])('a day with a game %s is read every 15 s', async (state) => {
+    const { readsOf } = await startSync({ games: [aGame({ state })] })
+    await pass(45)
+    expect(readsOf(TONIGHT)).toEqual([0, 15, 30, 45])
+    expect(readsOf('/games?date=2024-01-14')).toEqual([0])
+  })
+
+  test('the schedule, the standings and the version are read every 5 minutes', async () => {
+    const { readsOf, sync } = await startSync({ games: [startingIn(3600)] })
+    sync.watch('standings')
+    await pass(600)
+    for (const path of [TONIGHT, '/standings', '/meta'])
+      expect(readsOf(path)).toEqual([0, 300, 600])
+  })
+
+  test('a scheduled game is read every 15 s from its start time on', async () => {
+    const { readsOf } = await startSync({ games: [startingIn(100)] })
+    await pass(130)
+    expect(readsOf(TONIGHT)).toEqual([0, 100, 115, 130])
+  })
+
+  test.each([{ progress: { gamesRead: 1, gamesToRead: 9 } }, { leagueProblem: 'No answer.' }])(
+    '/meta is read every 15 s while it says %j',
+    async (fields) => {
+      const { readsOf } = await startSync({ meta: aMeta(fields) })
+      await pass(30)
+      expect(readsOf('/meta')).toEqual([0, 15, 30])
+    },
+  )
+
+  test('a list is left alone off screen, and not read again on return while fresh', async () => {
+    const { readsOf, sync } = await startSync()
+    sync.watch('standings')()
+    await pass(100)
+    sync.watch('standings')()
+    await pass(600)
+    expect(readsOf('/standings')).toEqual([0])
+  })
+
+  test('nothing runs in the background, and everything is read at once on return', async () => {
+    const { readsOf, server, setAppState, socket } = await startSync({ games: [aGame()] })
+    setAppState('background')
+    const before = server.requests.length
+    await pass(3600)
+    expect(server.requests).toHaveLength(before)
+    expect(jest.getTimerCount()).toBe(0)
+    expect(socket.isWanted).toBe(false)
+
+    setAppState('active')
+    await pass(0)
+    expect(readsOf(TONIGHT)).toEqual([0, 3600])
+    expect(socket.isWanted).toBe(true)
+  })
+
+  test('the strip moves on when a reply names a new day', async () => {
+    const { select, server } = await startSync({ games: [aGame()] })
+    server.meta = aMeta({ today: '2024-01-14' })
+    await pass(15)
+    expect(select(selectToday)).toBe('2024-01-14')
+    expect(select(selectDay, '2024-01-15')).toBeDefined()
+    expect(select(selectDay, '2024-01-12')).toBeUndefined()
+  })
+})
+
+describe('staleness', () => {
+  test('a game turns stale after 60 s, and fresh when confirmed with no change', async () => {
+    const bench = await startSync({ games: [aGame()] })
+    await pass(60)
+    expect(isGameStale(bench)).toBe(false)
+    await pass(5)
+    expect(isGameStale(bench)).toBe(true)
+
+    bench.server.games = [aGame({ lastUpdated: new Date().toISOString() })]
+    await pass(10)
+    expect(isGameStale(bench)).toBe(false)
+  })
+
+  test('a phone whose clock is 10 minutes fast sees nothing stale', async () => {
+    const lastUpdated = new Date(NOW - 600_000).toISOString()
+    const bench = await startSync({ games: [aGame({ lastUpdated })], clockAhead: -600_000 })
+    await pass(30)
+    expect(isGameStale(bench)).toBe(false)
+  })
+})
+
+describe('failures', () => {
+  test('an unreachable server means offline, with backoff up to 60 s', async () => {
+    const { readsOf, select } = await startSync({ fault: 'unreachable' })
+    await pass(183)
+    expect(readsOf('/meta')).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183])
+    expect(select(selectIsOffline)).toBe(true)
+  })
+
+  test('a refusal is not offline, and Retry does not wait for the backoff', async () => {
+    const { select, server, sync } = await startSync({ fault: 503 })
+    await pass(70)
+    expect(select(selectIsOffline)).toBe(false)
+    expect(select(selectFailure, 'meta')).toEqual({ cause: 'refused', message: 'Not now' })
+
+    server.fault = undefined
+    sync.retry('meta')
+    await pass(0)
+    expect(select(selectFailure, 'meta')).toBeUndefined()
+    expect(select(selectDay, TODAY)).toBeDefined()
+  })
+
+  test('a silent server is given 10 s, one request at a time, and the data stays', async () => {
+    const { readsOf, select, server, setConnected } = await startSync({ games: [aGame()] })
+    server.fault = 'silent'
+    await pass(20)
+    setConnected(true)
+    await pass(17)
+    expect(readsOf(TONIGHT)).toEqual([0, 15, 25, 37])
+    expect(select(selectIsOffline)).toBe(false)
+    expect(select(selectGame, 'g1')).toBeDefined()
+  })
+
+  test('losing the network shows at once, and so does its return', async () => {
+    const { select, server, setConnected } = await startSync()
+    server.fault = 'unreachable'
+    setConnected(false)
+    expect(select(selectIsOffline)).toBe(true)
+    await pass(100)
+
+    server.fault = undefined
+    setConnected(true)
+    await pass(0)
+    expect(select(selectIsOffline)).toBe(false)
+  })
+})
+
+describe('what a screen is showing', () => {
+  const LINEUP = '/games/g1/lineup'
+
+  test('a lineup 404 is "not released", and is read again when the game says so', async () => {
+    const { readsOf, select, server, sync } = await startSync({ games: [aGame()] })
+    sync.watch('lineup', 'g1')
+    await pass(20)
+    expect(select(selectLineup, 'g1').entries).toEqual([])
+    expect(select(selectFailure, 'lineup:g1')).toBeUndefined()
+
+    server.games = [aGame({ revision: 11, lineupUpdatedAt: new Date().toISOString() })]
+    await pass(40)
+    expect(readsOf(LINEUP)).toEqual([0, 30])
+  })
+
+  test("a player's season is read again when a game ends", async () => {
+    const { readsOf, server, sync } = await startSync({ games: [aGame()] })
+    sync.watch('playerSeason', 'p1')
+    await pass(20)
+    server.games = [aGame({ revision: 11, state: 'final' })]
+    await pass(40)
+    expect(readsOf('/players/p1/stats')).toEqual([0, 30])
+  })
+
+  test("the demo's games are forgotten when the same address turns live", async () => {
+    const { select, server, sync } = await startSync({
+      meta: aMeta({ source: 'demo' }),
+      games: [aGame()],
+    })
+    sync.watch('card', 'g1')()
+    await pass(0)
+    Object.assign(server, { meta: aMeta(), games: [] })
+    await pass(301)
+    expect(select(selectGame, 'g1')).toBeUndefined()
+    expect(select(selectDay, TODAY).gameIds).toEqual([])
+  })
+})

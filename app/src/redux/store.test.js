@@ -1,0 +1,99 @@
+import { aCard, aDay, aGame, aMeta, aSkater, TODAY } from '../../testing/rows'
+import { addDays } from '../time'
+import { SAVE_DELAY_MS } from './cache'
+import {
+  cardReceived,
+  cardToggled,
+  createStore,
+  dayReceived,
+  metaReceived,
+  playerSeasonReceived,
+  playersReceived,
+  selectCard,
+  selectPlayers,
+  selectTodayGames,
+} from '.'
+
+function fakeDisk(files = {}) {
+  return {
+    files,
+    getItem: async (key) => files[key] ?? null,
+    setItem: jest.fn(async (key, text) => Object.assign(files, { [key]: text })),
+  }
+}
+
+async function launch(disk) {
+  const { store, saveNow } = createStore(disk)
+  await jest.advanceTimersByTimeAsync(10)
+  return { ...store, saveNow }
+}
+
+async function diskAfterOneNight() {
+  const disk = fakeDisk()
+  const { dispatch, saveNow } = await launch(disk)
+  dispatch(metaReceived(aMeta()))
+  dispatch(dayReceived(aDay([aGame()])))
+  dispatch(cardReceived(aCard(aGame(), [aSkater('sniper', { sog: 4 })])))
+  dispatch(playersReceived({ players: [{ id: 'sniper', name: 'A Sniper' }] }))
+  await saveNow()
+  return disk
+}
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+test("the next launch has the last one's games and rows", async () => {
+  const state = (await launch(await diskAfterOneNight())).getState()
+  expect(selectTodayGames(state)).toEqual([aGame()])
+  expect(selectCard(state, 'g1').skaters[0].sog).toBe(4)
+})
+
+test.each([
+  ['cut short', '{"days":{"2024'],
+  ['not an object', '[1,2]'],
+  ['of the wrong shape', '{"days":7,"byId":{},"openedIds":[]}'],
+  ['wrong deep inside', '{"days":{},"byId":{"g1":{"id":"g1"}},"openedIds":[]}'],
+])('a slice that is %s starts clean, and the others are kept', async (_, text) => {
+  const disk = await diskAfterOneNight()
+  disk.files['cache:games'] = text
+  const state = (await launch(disk)).getState()
+  expect(state.games).toMatchObject({ days: {}, openedIds: [] })
+  expect(state.games.byId).toEqual({})
+  expect(selectPlayers(state)).toHaveLength(1)
+})
+
+test('a hundred updates make one write, of the slice that changed', async () => {
+  const disk = await diskAfterOneNight()
+  const { dispatch, saveNow } = await launch(disk)
+  await saveNow()
+  disk.setItem.mockClear()
+
+  for (let revision = 11; revision <= 110; revision += 1) {
+    dispatch(dayReceived(aDay([aGame({ revision })])))
+    await jest.advanceTimersByTimeAsync(10)
+  }
+  await jest.advanceTimersByTimeAsync(SAVE_DELAY_MS)
+  expect(disk.setItem.mock.calls.map(([key]) => key)).toEqual(['cache:games'])
+  expect(JSON.parse(disk.files['cache:games']).byId.g1.revision).toBe(110)
+})
+
+test('the cache does not grow with the days', async () => {
+  const disk = fakeDisk()
+  const { dispatch, saveNow } = await launch(disk)
+
+  async function sizeAfterNights(first, last) {
+    for (let night = first; night <= last; night += 1) {
+      const date = addDays(TODAY, night)
+      const game = aGame({ id: `game-${date}`, date })
+      dispatch(dayReceived(aDay([game], { date, today: date })))
+      dispatch(cardToggled(game))
+      dispatch(cardReceived(aCard(game, [aSkater('sniper')])))
+      dispatch(playerSeasonReceived({ playerId: `player-${date}`, stats: {}, log: [] }))
+    }
+    await saveNow()
+    return JSON.stringify(disk.files).length
+  }
+
+  const afterFortyNights = await sizeAfterNights(1, 40)
+  expect(await sizeAfterNights(41, 200)).toBe(afterFortyNights)
+})

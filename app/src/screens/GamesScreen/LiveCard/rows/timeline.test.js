@@ -1,0 +1,42 @@
+import { aGame } from '../../../../../testing/rows'
+import { TICK_ROOM, timelineMarks, timelineSegments } from './timeline'
+
+const WIDTH = 64
+const shot = (period, periodSeconds) => ({ period, periodSeconds, isGoal: false })
+
+function positions(shots, game = aGame()) {
+  return timelineMarks(shots, timelineSegments(game, WIDTH), WIDTH).map((mark) => mark.x)
+}
+
+const gaps = (xs) => xs.slice(1).map((x, index) => x - xs[index])
+
+test('a shot halfway through the game is halfway along', () => {
+  expect(positions([shot(2, 600)])[0]).toBeCloseTo(WIDTH / 2)
+})
+
+test.each([
+  ['a regulation game', { period: 3 }, 3],
+  ['overtime', { period: 4, periodType: 'OT' }, 4],
+  ['a shootout', { period: 5, periodType: 'SO' }, 4],
+  ['a fourth overtime', { period: 7, periodType: 'OT', type: 'playoffs' }, 4],
+])('%s fills the width with its segments', (_, fields, count) => {
+  const segments = timelineSegments(aGame(fields), WIDTH)
+  expect(segments).toHaveLength(count)
+  expect(segments.at(-1).x + segments.at(-1).width).toBeCloseTo(WIDTH)
+})
+
+test('fourteen shots in the last minute can each be counted', () => {
+  const xs = positions(Array.from({ length: 14 }, (_, index) => shot(3, 1150 + index)))
+  expect(Math.min(...gaps(xs))).toBeCloseTo(TICK_ROOM)
+  expect(Math.max(...xs)).toBeLessThan(WIDTH)
+})
+
+test('more shots than there is room for still stay inside, in order', () => {
+  const xs = positions(Array.from({ length: 20 }, () => shot(1, 5)))
+  expect(Math.min(...xs, ...gaps(xs))).toBeGreaterThan(0)
+  expect(Math.max(...xs)).toBeLessThan(WIDTH)
+})
+
+test('an overtime shot that runs ahead of the header stays on the line', () => {
+  expect(positions([shot(4, 30)], aGame({ period: 3 }))[0]).toBeLessThan(WIDTH)
+})

@@ -1,0 +1,59 @@
+// The Games tab as the browser tests see it.
+import { scriptedLeague } from '../stand-in/index.js'
+
+/** Boston at Toronto, halfway through the first period, with no shot yet. */
+export function leafsNight(options) {
+  const league = scriptedLeague(options)
+  const game = league.addGame({ away: 'BOS', home: 'TOR', type: options?.phase }).at(1, '10:00')
+  return { league, game, sniper: league.player('TOR', 'RW1'), rival: league.player('BOS', 'C1') }
+}
+
+export function shoot(game, player, count) {
+  for (let shot = 0; shot < count; shot += 1) game.shot(player)
+}
+
+export function cardOf(page, game) {
+  const part = (name) => page.getByTestId(`${name}-${game.id}`)
+  const ofPlayer = (name) => (player) => page.getByTestId(`${name}-${game.id}-${player.id}`)
+  const badge = (name) => (teamId) => page.getByTestId(`${name}-${game.id}-${teamId}`)
+  return {
+    head: part('game'),
+    stickyHead: part('sticky'),
+    meter: part('meter'),
+    pp: badge('pp'),
+    en: badge('en'),
+    row: ofPlayer('skater'),
+    goalie: ofPlayer('goalie'),
+    sog: ofPlayer('sog'),
+    sslg: ofPlayer('sslg'),
+  }
+}
+
+export async function openCard(page, stack, game) {
+  await page.goto(stack.url)
+  const card = cardOf(page, game)
+  await card.head.click()
+  return card
+}
+
+export const scrollGamesTo = (page, top) =>
+  page.getByTestId('games-list').evaluate((list, y) => {
+    list.scrollTop = y
+  }, top)
+
+/** Lets a test cut the app's socket, and keep it cut. */
+export async function tapSocket(page) {
+  const open = []
+  let isCut = false
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    if (isCut) return socket.close()
+    socket.connectToServer()
+    open.push(socket)
+  })
+  return {
+    async cut() {
+      isCut = true
+      await Promise.all(open.map((socket) => socket.close()))
+    },
+  }
+}
