@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { dotted } from '../i18n/screenPhrases'
 import { selectSource } from '../redux'
-import { colors, spacing } from '../theme'
+import { colors } from '../theme'
 
 /** PuckPedia's credit, which must not pass off a demo's or a replay's lines as theirs. */
 export function LineupCredit() {
@@ -19,5 +19,5 @@ export function LineupCredit() {
 }
 
 const styles = StyleSheet.create({
-  credit: { padding: spacing.s, textAlign: 'center', color: colors.mutedText },
+  credit: { textAlign: 'center', color: colors.mutedText },
 })

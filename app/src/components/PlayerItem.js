@@ -16,7 +16,7 @@ export function PlayerItem({ playerId, teamId, name, detail, figure, testID }) {
     >
       <TeamEdge teamId={teamId} />
       <View style={styles.names}>
-        <Text variant="bodyLarge" numberOfLines={1}>
+        <Text variant="bodyLarge" numberOfLines={2}>
           {name}
         </Text>
         {detail && (

@@ -2,6 +2,7 @@ import html2canvas from 'html2canvas'
 import { CARD_PIXELS } from './cardSize'
 
 const SCALE = 3
+const UNFRAMED = { transform: 'none', top: 0, left: 0 }
 
 export const CAPTURE_WIDTH = CARD_PIXELS.width / SCALE
 
@@ -12,8 +13,8 @@ export async function captureCard(view) {
     width: CAPTURE_WIDTH,
     height: CARD_PIXELS.height / SCALE,
     logging: false,
-    // The preview's frame shrinks the card to fit the screen, which the picture must not inherit.
-    onclone: (_page, card) => card.parentElement.style.setProperty('transform', 'none'),
+    // The preview's frame scales and centres the card. The picture needs it whole, on whole pixels.
+    onclone: (_page, card) => Object.assign(card.parentElement.style, UNFRAMED),
   })
   return canvas.toDataURL('image/png')
 }

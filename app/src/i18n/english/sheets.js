@@ -9,7 +9,7 @@ export default {
     notReleasedHint: 'Lines usually come out on the day of the game, and appear here when they do.',
     updatedAt: 'Updated {{time}}',
     credit: 'Lineups: PuckPedia',
-    simulated: 'simulated here, not their real lines',
+    simulated: 'simulated here',
   },
   preview: {
     title: 'Preview',

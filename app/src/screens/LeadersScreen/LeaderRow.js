@@ -62,7 +62,7 @@ export const LeaderRow = memo(function LeaderRow({ line, rank }) {
         <Text style={[styles.minor, styles.centred, widths.rank]}>{rank}</Text>
         <TeamEdge teamId={line.teamId} />
         <View style={styles.names}>
-          <Text variant="bodyLarge" numberOfLines={1}>
+          <Text variant="bodyLarge" numberOfLines={2}>
             {name}
           </Text>
           <View style={styles.details}>

@@ -12,6 +12,7 @@ function Lineups({ game, entries }) {
   return (
     <Sections>
       <GameHeading game={game} />
+      <LineupCredit />
       {entries.length === 0 ? (
         <EmptyState
           icon="clipboard-text-clock-outline"
@@ -38,7 +39,6 @@ export default function LineupScreen({ route }) {
   const lineup = useResource('lineup', gameId)
   return (
     <Screen title={t('lineup.title')} isSheet>
-      <LineupCredit />
       <Loaded resource={lineup}>
         {({ entries }) => <Lineups game={game} entries={entries} />}
       </Loaded>

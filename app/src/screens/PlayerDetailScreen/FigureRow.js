@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.s },
   place: { flexGrow: 1 },
   figure: { alignItems: 'center' },
-  value: { ...tabular, fontSize: 20, fontWeight: '700' },
+  value: { ...tabular, fontSize: 18, fontWeight: '700' },
   name: { color: colors.mutedText },
 })

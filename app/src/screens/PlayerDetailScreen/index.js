@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useResource, useWatch } from '../../api'
 import { Loaded, Screen } from '../../components'
@@ -9,6 +10,9 @@ import { SeasonCard } from './SeasonCard'
 import { TonightStrip } from './TonightStrip'
 import { useTonight } from './useTonight'
 
+/** On a narrower screen, or in larger text, the header would cut off his surname. */
+const FULL_NAME_WIDTH = 360
+
 export default function PlayerDetailScreen({ route }) {
   const { playerId } = route.params
   const { t } = useTranslation()
@@ -16,6 +20,8 @@ export default function PlayerDetailScreen({ route }) {
   const player = useSelector((state) => selectPlayer(state, playerId))
   const season = useResource('playerSeason', playerId)
   const tonight = useTonight(playerId)
+  const { width, fontScale } = useWindowDimensions()
+  const name = width >= FULL_NAME_WIDTH * fontScale ? player?.name : player?.lastName
 
   function renderSeason({ stats, playoffs, log }) {
     // A goalie called up tonight can be opened before the list of players has him.
@@ -37,7 +43,7 @@ export default function PlayerDetailScreen({ route }) {
   }
 
   return (
-    <Screen title={player?.name ?? tonight?.line.name ?? t('player.title')}>
+    <Screen title={name ?? tonight?.line.name ?? t('player.title')}>
       <Loaded resource={season}>{renderSeason}</Loaded>
     </Screen>
   )

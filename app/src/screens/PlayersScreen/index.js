@@ -24,6 +24,7 @@ export default function PlayersScreen() {
           onChangeText={setTyped}
           placeholder={t('players.search')}
           placeholderTextColor={colors.mutedText}
+          role="searchbox"
           aria-label={t('players.search')}
           searchAccessibilityLabel={t('players.search')}
           clearAccessibilityLabel={t('players.clearSearch')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, Text, View } from 'react-native'
+import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Icon } from '../../../components'
 import { spoken } from '../../../i18n/phrases'
@@ -10,11 +10,16 @@ import { formatDay, formatLongDay } from '../../../time'
 
 // Beyond this, "MTL" no longer fits a fifth of a small phone.
 const MAX_LABEL_SCALE = 1.5
+const LABEL_WIDTH = 46
 
 /** One game's touch target: its value above the bar, and its opponent and date below. */
 export function Column({ entry, measure, layout, top, isSelected, onPress }) {
   const { t } = useTranslation()
   const opponent = useSelector((state) => selectTeam(state, entry.opponentId)?.name)
+  const { fontScale } = useWindowDimensions()
+  // Every label breaks if the longest would, so that the five stay level.
+  const isNarrow = layout.columnWidth < LABEL_WIDTH * fontScale
+  const fitted = (text) => (isNarrow ? text.replace(' ', '\n') : text)
   const label = spoken(
     formatLongDay(entry.date),
     t(entry.isHome ? 'matchup.homeInWords' : 'matchup.awayInWords', {
@@ -40,12 +45,12 @@ export function Column({ entry, measure, layout, top, isSelected, onPress }) {
           </View>
           <View style={[styles.below, (isSelected || pressed) && styles.selected]}>
             <Text style={styles.opponent} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {versus(t, entry)}
+              {fitted(versus(t, entry))}
             </Text>
             <Text style={styles.date} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {formatDay(entry.date)}
+              {fitted(formatDay(entry.date))}
             </Text>
-            {entry.isPlayoff && <Icon name="trophy" size={12} color={colors.playoffMark} />}
+            {entry.isPlayoff && <Icon name="trophy" size={14} color={colors.playoffMark} />}
           </View>
         </>
       )}

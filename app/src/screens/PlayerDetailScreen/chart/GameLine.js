@@ -22,16 +22,16 @@ export function GameLine({ entry, measure }) {
       style={styles.line}
     >
       <>
-        <View style={styles.words}>
-          <Text variant="bodySmall" style={styles.when}>
+        <View style={styles.top}>
+          <Text variant="bodyMedium" style={styles.when}>
             {dotted(when, entry.isPlayoff && t('chart.playoffGame'))}
           </Text>
-          <Text variant="bodyMedium">{measure.tally(t, entry)}</Text>
+          <Text variant="labelLarge" style={styles.link}>
+            {t('chart.openSummary')}
+          </Text>
+          <Icon name="chevron-right" size={20} color={colors.link} />
         </View>
-        <Text variant="labelLarge" style={styles.link}>
-          {t('chart.openSummary')}
-        </Text>
-        <Icon name="chevron-right" size={20} color={colors.link} />
+        <Text variant="bodyMedium">{measure.tally(t, entry)}</Text>
       </>
     </TouchableRipple>
   )
@@ -39,8 +39,6 @@ export function GameLine({ entry, measure }) {
 
 const styles = StyleSheet.create({
   line: {
-    flexDirection: 'row',
-    alignItems: 'center',
     minHeight: TOUCH_TARGET,
     marginTop: spacing.xs,
     padding: spacing.s,
@@ -48,7 +46,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
     backgroundColor: colors.chipBackground,
   },
-  words: { flex: 1, marginRight: spacing.s },
-  when: { color: colors.mutedText },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  when: { flex: 1, color: colors.mutedText },
   link: { color: colors.link },
 })

@@ -38,7 +38,7 @@ export function Legend({ measure, average, hasPlayoffGame }) {
       )}
       {hasPlayoffGame && (
         <Key label={t('chart.playoffGame')}>
-          <Icon name="trophy" size={12} color={colors.playoffMark} />
+          <Icon name="trophy" size={14} color={colors.playoffMark} />
         </Key>
       )}
     </View>

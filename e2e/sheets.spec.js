@@ -1,0 +1,107 @@
+import { scriptedLeague } from '../stand-in/index.js'
+import { expect, test } from './fixtures.js'
+
+const openSheet = (page, { url }, game, sheet) => page.goto(`${url}/app/games/${game.id}/${sheet}`)
+
+test('acceptance 11: one assist reads "1 Assist" in the Summary, and two "2 Assists"', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const [scorer, centre, winger] = ['RW1', 'C1', 'LW1'].map((slot) => league.player('TOR', slot))
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  game.at(1, '15:00').goal(scorer, { assists: [centre, winger] })
+  game.at(2, '09:30').goal(scorer, { assists: [centre] })
+  game.at(3, '00:00').finish()
+  await page.goto((await serve(league)).url)
+  await page.getByTestId(`game-${game.id}`).click()
+  await page.getByRole('button', { name: 'Summary' }).click()
+
+  const rows = (list) => page.getByTestId(`summary-${list}`).getByRole('button')
+  await expect(rows('playmakers')).toHaveText([
+    `${centre.name}TOR2 Assists`,
+    `${winger.name}TOR1 Assist`,
+  ])
+  await expect(rows('scorers')).toHaveText([`${scorer.name}TOR · 1st 5:00 · 2nd 10:302 Goals`])
+  await expect(rows('shotLeaders')).toHaveText([/2 Shots$/])
+  await expect(rows('pointProducers')).toHaveText([/2 Points$/, /2 Points$/, /1 Point$/])
+})
+
+test('a game settled by a shootout alone has no scorers to list', async ({ page, serve }) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  game.shootout([league.player('TOR', 'C1'), 'goal'], [league.player('BOS', 'C1'), 'shot']).finish()
+  await openSheet(page, await serve(league), game, 'summary')
+
+  await expect(page.getByTestId('summary-scorers')).toContainText('No goals.')
+  await expect(page.getByTestId('summary-playmakers')).toContainText('No assists.')
+})
+
+test('the Lineup sheet fills in for each team as its lines are released', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  await openSheet(page, await serve(league), game, 'lineup')
+  await expect(page.getByText('Lineup not yet released.')).toBeVisible()
+
+  league.releaseLineup('TOR', {}, { starter: 'Confirmed' })
+  const toronto = page.getByTestId(`lineup-${game.homeId}`)
+  await expect(toronto.getByRole('button')).toHaveCount(20)
+  await expect(toronto.getByRole('button').nth(2)).toHaveAccessibleName(
+    `${league.player('TOR', 'RW1').name}, right wing line 1`,
+  )
+  await expect(toronto.getByRole('button', { name: 'Probable starter' })).toContainText(
+    league.player('TOR', 'G1').name,
+  )
+  await expect(toronto).toContainText(/Updated .*\d:\d\d/)
+  await expect(page.getByTestId(`lineup-${game.awayId}`)).toContainText('Lineup not yet released.')
+  await expect(page.getByText('Lineups: PuckPedia', { exact: true })).toBeVisible()
+})
+
+test('a demo’s lineups are said to be simulated', async ({ page, serve }) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  await openSheet(page, await serve(league, { source: 'demo' }), game, 'lineup')
+  await expect(page.getByText(/Lineups: PuckPedia.*simulated/)).toBeVisible()
+})
+
+test('the Preview has goal streaks and the starter, or says that there are none', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const sniper = league.player('TOR', 'RW1')
+  league.history(sniper, [{ sog: 2 }, { sog: 4, goals: 1 }, { sog: 4, goals: 1 }])
+  league.releaseLineup('SEA', {}, { starter: 'Confirmed' })
+  const game = league.addGame({ away: 'SEA', home: 'TOR' })
+  await openSheet(page, await serve(league), game, 'preview')
+
+  const toronto = page.getByTestId(`preview-${game.homeId}`)
+  await expect(toronto.getByRole('button').first()).toHaveText(`${sniper.name}2 Games`)
+  await expect(toronto).toContainText('No starter has been named yet.')
+  await expect(toronto).toContainText(league.player('TOR', 'G2').name)
+
+  const seattle = page.getByTestId(`preview-${game.awayId}`)
+  await expect(seattle).toContainText('Probable goalie')
+  await expect(seattle.getByRole('button').last()).toHaveText(
+    `${league.player('SEA', 'G1').name}3 games played.800 SV%`,
+  )
+})
+
+test('the Guide opens from a header, with the thresholds, slots and acronyms', async ({
+  page,
+  serve,
+}) => {
+  await page.goto((await serve(scriptedLeague())).url)
+  await page.getByRole('button', { name: 'Guide' }).click()
+
+  for (const text of ['Heating Up3 or more', 'Hot4 or more', 'On Fire5 or more']) {
+    await expect(page.getByText(text, { exact: true })).toBeVisible()
+  }
+  for (const term of ['RW1', '.930 or better', 'SOG', 'SSLG', 'PP', 'EN', 'SV%', 'PPG']) {
+    await expect(page.getByText(term, { exact: true })).toBeVisible()
+  }
+  await expect(page.getByText('It shows who is pressing')).toBeVisible()
+})
