@@ -10,6 +10,7 @@ export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', h
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.js',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs'
 
 import { expect, onTestFinished, test } from 'vitest'
 
-import { VERSION } from '../server/index.js'
+import { VERSION } from '../server/product.js'
 import { freePort, launchCommand, launchServer } from '../server/testing/processes.js'
 import { loopbackSettings } from '../server/testing/stack.js'
 import { scratchFolder } from '../server/testing/stories.js'

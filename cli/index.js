@@ -2,9 +2,14 @@
 import { InvalidArgumentError, program } from 'commander'
 import { z } from 'zod'
 
-import { DESCRIPTION, NAME, VERSION, typedDate } from '../server/index.js'
-import { checkSources } from './checkSources.js'
-import { serveDemo, serveLive, serveReplay } from './serve.js'
+import { DESCRIPTION, NAME, VERSION } from '../server/product.js'
+import { typedDate } from '../server/typedDate.js'
+
+// The server is loaded only when it is needed, so that --help answers at once.
+const action =
+  (module, name) =>
+  async (...args) =>
+    (await import(module))[name](...args)
 
 const checked = (schema) => (text) => {
   const result = schema.safeParse(text)
@@ -24,12 +29,12 @@ program
 program
   .command('serve', { isDefault: true })
   .description("serve the API and the app on the league's live feed (the default)")
-  .action(serveLive)
+  .action(action('./serve.js', 'serveLive'))
 
 program
   .command('demo')
   .description('serve them on a simulated league, with no network')
-  .action(serveDemo)
+  .action(action('./serve.js', 'serveDemo'))
 
 program
   .command('replay')
@@ -37,12 +42,12 @@ program
   .argument('<folder>', 'a folder that holds play-by-play/<game id>.json.gz')
   .requiredOption('--date <date>', 'the night to play, such as 2023-11-04', checked(typedDate))
   .option('--speed <times>', 'how many times faster than life', speed, 1)
-  .action(serveReplay)
+  .action(action('./serve.js', 'serveReplay'))
 
 program
   .command('check-sources')
   .description('read the league and PuckPedia once, and print what was understood')
-  .action(checkSources)
+  .action(action('./checkSources.js', 'checkSources'))
 
 try {
   await program.parseAsync()

@@ -7,9 +7,8 @@ import { mirrorToRedis } from './relay/mirror.js'
 
 export { checkAllSources } from './checkSources.js'
 export { paceFor } from './pace.js'
-export { DESCRIPTION, NAME, VERSION } from './product.js'
+export { NAME } from './product.js'
 export { readSettings } from './settings.js'
-export { typedDate } from './typedDate.js'
 
 function readLeague(options) {
   const { settings, log } = options

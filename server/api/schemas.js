@@ -195,7 +195,13 @@ export const REPLIES = {
     leagueProblem: z.string().nullable(),
   }),
   teams: row({ teams: z.array(Team) }),
-  day: row({ date, today: date, nextGameDate: date.nullable(), games: z.array(Game) }),
+  day: row({
+    date,
+    today: date,
+    nextGameDate: date.nullable(),
+    leadersRevision: count.nullable(),
+    games: z.array(Game),
+  }),
   game: row({
     game: Game,
     skaters: z.array(SkaterGameLine),

@@ -52,7 +52,8 @@ export function gameEntries({ slate, season, board, store, lineups, faults }) {
       return notYet(`The league's schedule for ${date} is not known: ${reason}.`)
     }
     const nextGameDate = view().listings.nextGameDate(date)
-    return found({ date, today, nextGameDate, games: games.sort(bySlateOrder) })
+    const leadersRevision = slate.dates().includes(date) ? board.leaders().revision : null
+    return found({ date, today, nextGameDate, leadersRevision, games: games.sort(bySlateOrder) })
   }
 
   const aboutGame = (answer) => ({

@@ -9,7 +9,7 @@ import { PRIORITY } from './priorities.js'
 export function readFinishedGames(context) {
   const { slate, season, pace } = context
   const chores = createChores('season', context, { isLive: false, atOnce: 6 })
-  let planned = { view: null, games: new Set() }
+  let planned = { view: null, games: new Map() }
 
   function plan({ unread, ledger, today }, now) {
     const tonight = new Set(slate.headersOn(today).flatMap((game) => [game.homeId, game.awayId]))
@@ -26,13 +26,15 @@ export function readFinishedGames(context) {
   function keep(listing, record, readAt) {
     if (record.header.state !== 'final') throw new Error('the reply is from before the game ended')
     season.keep({ record, readAt, endedAt: listing.endedAt ?? estimateEnd(listing, readAt) })
-    planned.games.delete(listing)
+    planned.games.delete(listing.id)
+    if (planned.games.size === 0) season.touch()
   }
 
   function readMore(now) {
     const view = season.view()
-    if (view !== planned.view) planned = { view, games: new Set(plan(view, now)) }
-    for (const listing of planned.games) {
+    if (view !== planned.view)
+      planned = { view, games: new Map(plan(view, now).map((game) => [game.id, game])) }
+    for (const listing of planned.games.values()) {
       if (!chores.hasRoom()) return
       const reading = chores.attempt(listing.id, {
         endpoint: playByPlay,

@@ -36,10 +36,10 @@ export function createReader({ settings, source, database, pace, log, outageHint
   const faults = createFaults(log)
   const store = openStore(database, { log, faults })
   const slate = createSlate({ store, pace })
-  const season = createSeason({ store, slate })
+  const season = createSeason({ store, slate, pace })
   const lineups = store.snapshots('lineup')
   const board = createBoard()
-  const publisher = createPublisher({ slate, season, board, lineups, pace })
+  const publisher = createPublisher({ slate, season, board, lineups })
   const league = createLeagueClient({
     url: settings.leagueUrl,
     rate: settings.leagueRate,

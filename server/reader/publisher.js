@@ -6,9 +6,8 @@ import { composeCard } from '../cards/card.js'
  * Turns each change into what fans see. It emits `change` with the keys of the replies that are
  * out of date, whether the whole season's are, and the pushes to send.
  */
-export function createPublisher({ slate, season, board, lineups, pace }) {
+export function createPublisher({ slate, season, board, lineups }) {
   const events = new EventEmitter()
-  let refreshedAt = -Infinity
 
   const keysOf = ({ header: { id, date } }) => [
     `game/${id}`,
@@ -28,7 +27,6 @@ export function createPublisher({ slate, season, board, lineups, pace }) {
 
   function postSeason(keys = []) {
     season.refresh()
-    refreshedAt = Date.now()
     const days = slate.dates().map((date) => `day/${date}`)
     post(slate.trackers(), { keys: [...keys, ...days], isSeasonChanged: true })
   }
@@ -80,8 +78,7 @@ export function createPublisher({ slate, season, board, lineups, pace }) {
     },
 
     tick(now) {
-      const isRefreshDue = season.isTouched() && now - refreshedAt >= pace.seasonRefresh
-      if (slate.turnOver(now) || isRefreshDue) postSeason()
+      if (slate.turnOver(now) || season.isRefreshDue(now)) postSeason()
       events.emit('change', { keys: ['health', 'meta'], isSeasonChanged: false, pushes: [] })
     },
 

@@ -4,16 +4,18 @@ import { listGames } from './listings.js'
 import { seasonIdOf, viewSeason } from './view.js'
 
 /** All that is known beyond tonight's plays. Readers write to its parts and call `touch`. */
-export function createSeason({ store, slate }) {
+export function createSeason({ store, slate, pace }) {
   const calendar = createCalendar(store)
   const rosters = store.snapshots('roster')
   const standings = store.snapshots('standings')
   let ledger = createLedger(store, null)
   let view
-  let isTouched = false
+  let refreshedAt
+  let refreshDueAt
 
   function refresh() {
-    isTouched = false
+    refreshedAt = Date.now()
+    refreshDueAt = Infinity
     const listings = listGames({ calendar, slate })
     const span = calendar.shownSpan(slate.today(), slate.headersOn(slate.today()))
     const seasonId = span && seasonIdOf(span, listings)
@@ -29,14 +31,16 @@ export function createSeason({ store, slate }) {
     standings,
     view: () => view,
     refresh,
-    isTouched: () => isTouched,
-    touch: () => (isTouched = true),
+    isRefreshDue: (now) => now >= refreshDueAt,
+    touch: () => (refreshDueAt = 0),
 
     /** Stores a reading of a game. One with an `endedAt` goes into the season's figures. */
     keep(game) {
       store.saveGame(game)
-      if (game.endedAt !== null || ledger.games.has(game.record.header.id)) isTouched = true
       ledger.put(game)
+      // A cold start brings hundreds of these, so they share a refresh.
+      if (game.endedAt !== null)
+        refreshDueAt = Math.min(refreshDueAt, refreshedAt + pace.seasonRefresh)
     },
   }
 }

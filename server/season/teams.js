@@ -9,6 +9,8 @@ export const sidesOf = (game) => [
   { id: game.homeId, abbrev: game.homeAbbrev, name: game.homeName },
 ]
 
+const knownSidesOf = (games) => games.flatMap(sidesOf).filter((side) => side.id !== UNDECIDED_ID)
+
 /** Teams by abbreviation: the standings' clubs, and any other that has a game. */
 export function listTeams(games, table) {
   const teams = new Map()
@@ -21,10 +23,7 @@ export function listTeams(games, table) {
       ...facts,
     })
   // Games come oldest first, so a club with a new id ends up with it.
-  games
-    .flatMap(sidesOf)
-    .filter((side) => side.id !== UNDECIDED_ID)
-    .forEach(learn)
+  new Map(knownSidesOf(games).map((side) => [side.abbrev, side])).forEach(learn)
   table.forEach((row) => learn(row.club))
   return new Map([...teams].sort(ascending(([abbrev]) => abbrev)))
 }
@@ -32,11 +31,7 @@ export function listTeams(games, table) {
 /** The abbreviations of the league's own clubs in one season, with tonight's first. */
 export function listClubs(seasonId, { listings, table = [], today }) {
   if (seasonId === null) return []
-  const abbrevsOf = (games) =>
-    games
-      .flatMap(sidesOf)
-      .filter((side) => side.id !== UNDECIDED_ID)
-      .map((side) => side.abbrev)
+  const abbrevsOf = (games) => knownSidesOf(games).map((side) => side.abbrev)
   const counted = listings.all.filter(
     (game) => game.seasonId === seasonId && game.type !== 'preseason',
   )
