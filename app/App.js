@@ -3,9 +3,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { BackendProvider } from './src/BackendProvider'
+import { Icon } from './src/components'
 import './src/i18n'
 import { Navigation } from './src/navigation'
 import { colors, theme } from './src/theme'
+
+// Paper's own icons reach a browser's screen reader as images without a name.
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} />,
+}
 
 export default function App() {
   return (
@@ -13,7 +19,7 @@ export default function App() {
       <SafeAreaProvider>
         <StatusBar style="light" />
         <BackendProvider>
-          <PaperProvider theme={theme}>
+          <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <Navigation />
           </PaperProvider>
         </BackendProvider>

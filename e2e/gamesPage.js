@@ -1,5 +1,6 @@
 // The Games tab as the browser tests see it.
 import { scriptedLeague } from '../stand-in/index.js'
+import { expect } from './fixtures.js'
 
 /** Boston at Toronto, halfway through the first period, with no shot yet. */
 export function leafsNight(options) {
@@ -41,16 +42,22 @@ export const scrollGamesTo = (page, top) =>
     list.scrollTop = y
   }, top)
 
-/** Lets a test cut the app's socket, and keep it cut. */
+/** Lets a test wait for a room, or cut the app's socket and keep it cut. */
 export async function tapSocket(page) {
   const open = []
+  const sent = []
   let isCut = false
   await page.routeWebSocket(/socket\.io/, (socket) => {
     if (isCut) return socket.close()
-    socket.connectToServer()
+    const server = socket.connectToServer()
+    socket.onMessage((message) => {
+      sent.push(message)
+      server.send(message)
+    })
     open.push(socket)
   })
   return {
+    joined: (room) => expect.poll(() => sent.join()).toContain(room),
     async cut() {
       isCut = true
       await Promise.all(open.map((socket) => socket.close()))

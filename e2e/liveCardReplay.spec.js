@@ -17,7 +17,10 @@ test('a real shot raises a real count, by socket and then without it', async ({ 
     now: () => now,
   })
   const socket = await tapSocket(page)
-  const card = await openCard(page, await serve(league), league.tonight[0])
+  const stack = await serve(league)
+  const gamesToRead = async () => (await stack.get('/health')).gamesToRead
+  await expect.poll(gamesToRead, { timeout: 60_000 }).toBe(0)
+  const card = await openCard(page, stack, league.tonight[0])
 
   async function expectNextShot() {
     const { playerId, appearsAt } = league.shots().find((shot) => shot.appearsAt > now)
@@ -30,6 +33,7 @@ test('a real shot raises a real count, by socket and then without it', async ({ 
   }
 
   await expect(page.getByTestId(/^goalie-/).first()).toBeVisible()
+  await socket.joined(`game:${league.tonight[0].id}`)
   await page.route('**/games/*', (route) => route.abort())
   await expectNextShot()
 

@@ -108,12 +108,12 @@ for (const timezoneId of ['America/Vancouver', 'Europe/Berlin', 'Australia/Sydne
       await expect(head).toBeVisible()
 
       const { date, startTime } = (await stack.get(`/games/${game.id}`)).game
-      const written = (time, format) => new Date(time).toLocaleString('en-US', format)
-      await expect(head).toContainText(
-        written(startTime, { timeStyle: 'short', timeZone: timezoneId }),
-      )
+      // Asked of the browser, whose zone rules may be newer than Node's.
+      const written = (...args) =>
+        page.evaluate(([time, format]) => new Date(time).toLocaleString('en-US', format), args)
+      await expect(head).toContainText(await written(startTime, { timeStyle: 'short' }))
       await expect(page.getByRole('tab', { name: /Today/ })).toContainText(
-        written(date, { month: 'short', day: 'numeric', timeZone: 'UTC' }),
+        await written(date, { month: 'short', day: 'numeric', timeZone: 'UTC' }),
       )
     })
   })
