@@ -1,8 +1,8 @@
 import { heatRank } from '@hockey/rules'
 import { LinearGradient } from 'expo-linear-gradient'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
+import { t } from '../i18n'
 import { colors, heatColors, radius, spacing } from '../theme'
 
 const FLAME = { width: 10, height: 12 }
@@ -35,7 +35,6 @@ export function Flames({ heat, size = FLAME.height }) {
 
 /** The flames and the word, so that heat never rests on colour alone. */
 export function HeatLabel({ heat, size = FLAME.height, ...textProps }) {
-  const { t } = useTranslation()
   if (!heatColors[heat]) return null
   return (
     <View style={styles.label}>

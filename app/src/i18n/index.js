@@ -13,4 +13,10 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false, skipOnVariables: true },
 })
 
+/**
+ * For parts that are drawn by the hundred, where `useTranslation` is a measurable cost. The
+ * language is set once, at launch, so they lose nothing by it.
+ */
+export const { t } = i18n
+
 export default i18n

@@ -139,7 +139,7 @@ test('with three cards open, a shot draws again only its row, the goalie and the
   const skaters = jest.spyOn(rowWording, 'describeSkater')
   const goalies = jest.spyOn(rowWording, 'describeGoalie')
   const heads = jest.spyOn(headWording, 'describeGame')
-  const drawn = (spy, key) => [...new Set(spy.mock.calls.map(([, subject]) => subject[key]))]
+  const drawn = (spy, key) => [...new Set(spy.mock.calls.map(([subject]) => subject[key]))]
 
   await game.shot(sniper)
   await expectFigure('sog', game, sniper, 1)

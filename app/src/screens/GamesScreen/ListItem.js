@@ -1,18 +1,6 @@
 import { memo } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
-import {
-  CardFoot,
-  CardHead,
-  CardToolbar,
-  CrashedPart,
-  FormRow,
-  GoalieRow,
-  RowMotion,
-  SkaterRow,
-  StickyHead,
-} from './LiveCard'
-
-const ROWS = { skater: SkaterRow, goalie: GoalieRow, form: FormRow }
+import { CardFoot, CardHead, CardToolbar, CrashedPart, Row, StickyHead } from './LiveCard'
 
 function Part({ id, type, gameId, isOpen, line, rank, isStuck, onToggle }) {
   // A toolbar sticks as the compact head, until its card's foot pushes it away.
@@ -20,12 +8,7 @@ function Part({ id, type, gameId, isOpen, line, rank, isStuck, onToggle }) {
   if (type === 'head') return <CardHead gameId={gameId} isOpen={isOpen} onToggle={onToggle} />
   if (type === 'toolbar') return <CardToolbar gameId={gameId} />
   if (type === 'foot') return <CardFoot gameId={gameId} />
-  const Row = ROWS[type]
-  return (
-    <RowMotion id={id} gameId={gameId} rank={rank} sog={line.sog}>
-      <Row line={line} />
-    </RowMotion>
-  )
+  return <Row id={id} type={type} gameId={gameId} line={line} rank={rank} />
 }
 
 /** One cell of the list. If it throws, the rest of the night stays on screen. */

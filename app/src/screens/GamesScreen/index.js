@@ -5,6 +5,7 @@ import { Loaded, Screen } from '../../components'
 import { selectChosenDate, selectSeason } from '../../redux'
 import { DateStrip } from './DateStrip'
 import { GameList } from './GameList'
+import { CardLayoutProvider } from './LiveCard'
 import { NoGames } from './NoGames'
 
 function Day({ date }) {
@@ -27,8 +28,10 @@ export default function GamesScreen() {
   const date = useSelector(selectChosenDate)
   return (
     <Screen title={t(`games.title.${phase}`)}>
-      <DateStrip />
-      {date ? <Day date={date} /> : <UnknownDay />}
+      <CardLayoutProvider>
+        <DateStrip />
+        {date ? <Day date={date} /> : <UnknownDay />}
+      </CardLayoutProvider>
     </Screen>
   )
 }

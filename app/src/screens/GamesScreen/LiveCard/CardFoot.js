@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useFailure } from '../../../api'
 import { Loading } from '../../../components'
+import { t } from '../../../i18n'
 import { selectCard } from '../../../redux'
 import { colors, spacing } from '../../../theme'
 import { CardText } from './CardText'
@@ -18,7 +18,6 @@ function Sentence({ children }) {
 
 /** The card's rounded end, which also stands in for rows that it does not have. */
 export function CardFoot({ gameId }) {
-  const { t } = useTranslation()
   const skaterCount = useSelector((state) => selectCard(state, gameId)?.skaters.length)
   const { failure } = useFailure('card', gameId)
   return (
@@ -30,7 +29,6 @@ export function CardFoot({ gameId }) {
 }
 
 export function CrashedPart() {
-  const { t } = useTranslation()
   return (
     <View style={[cardStyles.body, cardStyles.top, cardStyles.bottom]}>
       <Sentence>{t('card.crashed')}</Sentence>

@@ -1,10 +1,10 @@
 import { hasStarted } from '@hockey/rules'
 import { useNavigation } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useFailure } from '../../../api'
 import { failureReason, Icon, Notice, RetryButton } from '../../../components'
+import { t } from '../../../i18n'
 import { selectCard } from '../../../redux'
 import { colors, pressedStyle, spacing, TOUCH_TARGET } from '../../../theme'
 import { CardText } from './CardText'
@@ -20,7 +20,6 @@ const SHEETS = [
 ]
 
 function SheetButton({ name, icon, gameId }) {
-  const { t } = useTranslation()
   const navigation = useNavigation()
   const { isStacked } = useCardLayout()
   return (
@@ -37,7 +36,6 @@ function SheetButton({ name, icon, gameId }) {
 }
 
 function RowsFailure({ gameId, hasRows }) {
-  const { t } = useTranslation()
   const { failure, retry } = useFailure('card', gameId)
   // With rows on show, the offline bar or the stale mark says the rest.
   if (!failure || (hasRows && failure.cause !== 'refused')) return null
@@ -50,7 +48,6 @@ function RowsFailure({ gameId, hasRows }) {
 
 /** Between an open card's head and its rows: its sheets, any trouble, and the column headings. */
 export function CardToolbar({ gameId }) {
-  const { t } = useTranslation()
   const game = useGameFields(gameId, ['state', 'arePlaysDelayed'])
   const hasRows = useSelector((state) => selectCard(state, gameId)?.skaters.length > 0)
   return (

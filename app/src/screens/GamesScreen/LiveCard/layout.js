@@ -1,3 +1,4 @@
+import { createContext, useContext, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { colors, COLUMN_WIDTH, radius, spacing } from '../../../theme'
 
@@ -10,7 +11,7 @@ const TWO_CHIPS_FROM = 250
 const STACKED_TIMELINE_INSET = 44
 
 /** The card's measurements at a window's width and the phone's text size. */
-export function cardLayout(windowWidth, fontScale) {
+function cardLayout(windowWidth, fontScale) {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE)
   const width = Math.min(windowWidth, COLUMN_WIDTH)
   const room = width / scale
@@ -30,10 +31,16 @@ export function cardLayout(windowWidth, fontScale) {
   }
 }
 
-export function useCardLayout() {
+const LayoutContext = createContext(null)
+
+/** Watches the window once, for every part of every card. */
+export function CardLayoutProvider({ children }) {
   const { width, fontScale } = useWindowDimensions()
-  return cardLayout(width, fontScale)
+  const layout = useMemo(() => cardLayout(width, fontScale), [width, fontScale])
+  return <LayoutContext value={layout}>{children}</LayoutContext>
 }
+
+export const useCardLayout = () => useContext(LayoutContext)
 
 /** A card is many cells of the list, so each cell draws its own stretch of it. */
 export const cardStyles = StyleSheet.create({

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '../../../../components'
+import { t } from '../../../../i18n'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles } from '../layout'
@@ -23,7 +23,6 @@ function Badge({ kind, text, testID, isCompact }) {
 
 /** One team's power-play and empty-net badges. The compact ones repeat the head's. */
 export function Badges({ game, teamId, isCompact = false }) {
-  const { t } = useTranslation()
   const badge = (kind, text) => (
     <Badge
       kind={kind}

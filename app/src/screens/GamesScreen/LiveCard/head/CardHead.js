@@ -1,5 +1,4 @@
 import { isInProgress } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useMatchupColors } from '../../../../components'
@@ -16,7 +15,6 @@ import { describeGame, hasMeter, meterBasis, occasion } from './wording'
 
 /** A game in progress keeps room for all that may appear, so the list never jumps under a thumb. */
 function LiveLines({ game, teamColors, staleMinutes, isOpen }) {
-  const { t } = useTranslation()
   const { scale } = useCardLayout()
   return (
     <>
@@ -28,7 +26,7 @@ function LiveLines({ game, teamColors, staleMinutes, isOpen }) {
       <Meter game={game} teamColors={teamColors} />
       {isOpen ? (
         <CardText style={[cardStyles.muted, styles.basis, { minHeight: 16 * scale }]}>
-          {hasMeter(game) && meterBasis(t, game.prediction)}
+          {hasMeter(game) && meterBasis(game.prediction)}
         </CardText>
       ) : (
         <HotChips players={game.hottest} />
@@ -44,11 +42,10 @@ export function CardHead({ gameId, isOpen, onToggle }) {
 }
 
 function Head({ game, isOpen, onToggle }) {
-  const { t } = useTranslation()
   const teams = useSelector(selectTeamsById)
   const teamColors = useMatchupColors(game)
   const staleMinutes = useStaleMinutes(game)
-  const tag = occasion(t, game)
+  const tag = occasion(game)
   const hasFinalChips = game.state === 'final' && !isOpen && game.hottest.length > 0
 
   return (
@@ -56,7 +53,7 @@ function Head({ game, isOpen, onToggle }) {
       testID={`game-${game.id}`}
       role="button"
       aria-expanded={isOpen}
-      aria-label={describeGame(t, game, { teams, staleMinutes })}
+      aria-label={describeGame(game, { teams, staleMinutes })}
       onPress={() => onToggle(game)}
       style={({ pressed }) => [
         cardStyles.body,

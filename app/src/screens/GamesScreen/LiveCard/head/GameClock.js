@@ -1,13 +1,13 @@
 import { isInProgress } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { t } from '../../../../i18n'
 import { gameStatus, periodName } from '../../../../i18n/phrases'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles } from '../layout'
 
 /** The clock's two lines. Only the first is always there. */
-function clockLines(t, game) {
+function clockLines(game) {
   const status = gameStatus(t, game)
   switch (game.state) {
     case 'live':
@@ -25,8 +25,7 @@ function clockLines(t, game) {
 }
 
 export function GameClock({ game, isStale, isInline }) {
-  const { t } = useTranslation()
-  const [main, detail] = clockLines(t, game)
+  const [main, detail] = clockLines(game)
   const isLive = isInProgress(game) && !isStale
   return (
     <View style={isInline ? [cardStyles.line, styles.inline] : styles.column}>

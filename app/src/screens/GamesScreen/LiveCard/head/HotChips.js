@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Flames } from '../../../../components'
+import { t } from '../../../../i18n'
 import { heatColors, radius, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
@@ -20,7 +20,6 @@ function Chip({ player: { name, sog, heat } }) {
 
 /** The game's hottest players, as many as fit on one line. */
 export function HotChips({ players }) {
-  const { t } = useTranslation()
   const { scale, chipCount } = useCardLayout()
   return (
     <View style={[cardStyles.line, styles.chips, { height: 8 + 16 * scale }]}>

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { t } from '../../../../i18n'
 import { colors, onCard, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
@@ -36,7 +36,6 @@ function Share({ weight, color }) {
 
 /** Who is pressing. Without a prediction, its room holds the reason. */
 export function Meter({ game, teamColors }) {
-  const { t } = useTranslation()
   const { scale } = useCardLayout()
   const room = [styles.room, { height: 10 + 18 * scale }]
 

@@ -1,6 +1,6 @@
 import { hasStarted } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { t } from '../../../../i18n'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
@@ -11,7 +11,6 @@ const OTHER_SIDE = { away: 'home', home: 'away' }
 const MAX_SCORE_SCALE = 1.2
 
 function Side({ game, side, color }) {
-  const { t } = useTranslation()
   const isHome = side === 'home'
   const score = game[`${side}Score`]
   const sog = game[`${side}Sog`]
@@ -43,7 +42,6 @@ function Side({ game, side, color }) {
 
 /** Away on the left and home on the right, with the clock between them or, in large text, above. */
 export function Scoreboard({ game, teamColors, isStale }) {
-  const { t } = useTranslation()
   const { isStacked } = useCardLayout()
   const dash = hasStarted(game) && <CardText style={styles.dash}>{t('card.scoreDash')}</CardText>
   const clock = <GameClock game={game} isStale={isStale} isInline={isStacked} />

@@ -1,5 +1,4 @@
 import { isStale } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Icon } from '../../../../components'
@@ -18,12 +17,11 @@ export function useStaleMinutes(game) {
 }
 
 export function StaleMark({ minutes }) {
-  const { t } = useTranslation()
   if (minutes === null) return null
   return (
     <View style={[cardStyles.line, styles.mark]}>
       <Icon name="clock-alert-outline" size={14} color={colors.staleText} />
-      <CardText style={styles.text}>{staleness(t, minutes)}</CardText>
+      <CardText style={styles.text}>{staleness(minutes)}</CardText>
     </View>
   )
 }

@@ -1,8 +1,8 @@
 import { hasStarted } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Icon, useMatchupColors } from '../../../../components'
+import { t } from '../../../../i18n'
 import { gameStatus, spoken } from '../../../../i18n/phrases'
 import { selectGame } from '../../../../redux'
 import { colors, spacing, TOUCH_TARGET } from '../../../../theme'
@@ -30,7 +30,6 @@ function Side({ abbrev, score, color, isHome }) {
 }
 
 function CompactHead({ game, onClose }) {
-  const { t } = useTranslation()
   const teamColors = useMatchupColors(game)
   const staleMinutes = useStaleMinutes(game)
   const { awayAbbrev: away, homeAbbrev: home } = game

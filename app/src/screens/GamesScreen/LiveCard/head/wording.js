@@ -1,4 +1,5 @@
 import { hasStarted, PREDICTION_WINDOW_SECONDS } from '@hockey/rules'
+import { t } from '../../../../i18n'
 import { gameStatus, spoken } from '../../../../i18n/phrases'
 import { formatCountdown } from '../../../../time'
 
@@ -18,7 +19,7 @@ function seriesStanding(most, fewest) {
 }
 
 /** "Preseason", "Round 2 · Game 4 · TOR leads 2–1", or null for a regular game. */
-export function occasion(t, game) {
+export function occasion(game) {
   if (game.type === 'preseason') return t('card.preseason')
   if (!game.series) return null
   const { homeWins, awayWins, round, gameNumber } = game.series
@@ -34,7 +35,7 @@ export function powerPlayDetail({ ppStrength, ppSecondsLeft }) {
   return [strength, timeLeft].filter(Boolean).join(' ')
 }
 
-export function meterBasis(t, { homeWeighted, awayWeighted }) {
+export function meterBasis({ homeWeighted, awayWeighted }) {
   return t('card.meter.basis', {
     most: Math.max(homeWeighted, awayWeighted),
     fewest: Math.min(homeWeighted, awayWeighted),
@@ -42,13 +43,13 @@ export function meterBasis(t, { homeWeighted, awayWeighted }) {
   })
 }
 
-export const staleness = (t, minutes) =>
+export const staleness = (minutes) =>
   minutes < 60
     ? t('card.stale.minutes', { count: minutes })
     : t('card.stale.hours', { count: Math.floor(minutes / 60) })
 
 /** The whole head as one sentence, for a screen reader. */
-export function describeGame(t, game, { teams, staleMinutes }) {
+export function describeGame(game, { teams, staleMinutes }) {
   const nameOf = (teamId) => teams[teamId]?.name ?? abbrevOf(game, teamId)
   const shots = (count) => t('card.shots', { count })
   const side = (teamId, score, sog) =>
@@ -65,8 +66,8 @@ export function describeGame(t, game, { teams, staleMinutes }) {
         )
       : t('card.spoken.matchup', { away: nameOf(game.awayId), home: nameOf(game.homeId) }),
     game.state === 'postponed' ? t('clock.postponedInFull') : gameStatus(t, game),
-    staleMinutes !== null && staleness(t, staleMinutes),
-    occasion(t, game),
+    staleMinutes !== null && staleness(staleMinutes),
+    occasion(game),
     game.ppTeamId &&
       spoken(t('card.spoken.powerPlay', { team: nameOf(game.ppTeamId) }), powerPlayDetail(game)),
     game.emptyNetTeamId && t('card.spoken.emptyNet', { team: nameOf(game.emptyNetTeamId) }),

@@ -1,6 +1,6 @@
 import { hasStarted, REGULATION_PERIODS } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { t } from '../../../../i18n'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
@@ -9,7 +9,6 @@ import { ROW_INSET } from './RowFrame'
 import { timelineSegments } from './timeline'
 
 function Periods({ game, width }) {
-  const { t } = useTranslation()
   return (
     <View style={[cardStyles.line, styles.periods, { width }]}>
       {timelineSegments(game, width).map((segment, index) => (
@@ -23,7 +22,6 @@ function Periods({ game, width }) {
 
 /** Hidden from screen readers, which hear each row in full. */
 export function ColumnHeadings({ gameId }) {
-  const { t } = useTranslation()
   const layout = useCardLayout()
   const game = useGameFields(gameId, ['state', 'period', 'periodType', 'type'])
   const main = hasStarted(game) ? 'sog' : 'form'

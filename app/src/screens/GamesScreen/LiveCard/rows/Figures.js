@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { t } from '../../../../i18n'
 import { CardText } from '../CardText'
 import { useCardLayout } from '../layout'
 
 /** A skater's large figure, and his SSLG beside it. */
 export function Figures({ line: { gameId, playerId, sslg }, main, mainName, color, detailColor }) {
-  const { t } = useTranslation()
   const layout = useCardLayout()
   return (
     <>

@@ -1,5 +1,4 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { colors } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles } from '../layout'
@@ -10,12 +9,11 @@ import { describeForm, formatForm } from './wording'
 
 /** A skater before the game, with his shots a game over his last three. */
 export const FormRow = memo(function FormRow({ line }) {
-  const { t } = useTranslation()
   const team = useRowTeam(line)
   return (
     <RowFrame
       testID={`skater-${line.gameId}-${line.playerId}`}
-      label={describeForm(t, line, team)}
+      label={describeForm(line, team)}
       line={line}
       team={team}
       detail={<CardText style={cardStyles.muted}>{team.abbrev}</CardText>}

@@ -1,7 +1,7 @@
 import { formatSavePercentage } from '@hockey/rules'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { t } from '../../../../i18n'
 import { colors, radius, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
@@ -10,7 +10,6 @@ import { useRowTeam } from './useRowTeam'
 import { describeGoalie, goalieCounts } from './wording'
 
 function Tier({ tier }) {
-  const { t } = useTranslation()
   const color = colors[`${tier}Tier`]
   return (
     <View style={[styles.tier, { borderColor: color }]}>
@@ -20,17 +19,16 @@ function Tier({ tier }) {
 }
 
 export const GoalieRow = memo(function GoalieRow({ line }) {
-  const { t } = useTranslation()
   const { isStacked } = useCardLayout()
   const team = useRowTeam(line)
-  const counts = t('card.goalieLine', { team: team.abbrev, ...goalieCounts(t, line) })
+  const counts = t('card.goalieLine', { team: team.abbrev, ...goalieCounts(line) })
   const countsText = <CardText style={styles.counts}>{counts}</CardText>
   const tier = line.tier && <Tier tier={line.tier} />
 
   return (
     <RowFrame
       testID={`goalie-${line.gameId}-${line.playerId}`}
-      label={describeGoalie(t, line, team)}
+      label={describeGoalie(line, team)}
       line={line}
       team={team}
       detail={isStacked ? tier : countsText}

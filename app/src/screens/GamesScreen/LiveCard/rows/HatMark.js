@@ -1,14 +1,13 @@
 import { hatTrickMark } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '../../../../components'
+import { t } from '../../../../i18n'
 import { colors, radius } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles } from '../layout'
 
 /** A plain hat at two goals. From three it is filled in, with the count. */
 export function HatMark({ line: { gameId, playerId, goals } }) {
-  const { t } = useTranslation()
   const mark = hatTrickMark(goals)
   if (!mark) return null
   const isHatTrick = mark === 'hatTrick'

@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native'
 import { withTiming } from 'react-native-reanimated'
+import { CardLayoutProvider } from '../layout'
 import { OpeningContext, RowMotion, useOpening } from './RowMotion'
 
 jest.mock('react-native-reanimated', () => ({
@@ -24,6 +25,6 @@ test.each([
   ['a cell recycled for a busier player does neither', { id: 'other', sog: 7, rank: 0 }, 0],
 ])('%s', (_, change, animations) => {
   withTiming.mockClear()
-  render(<Cell />).rerender(<Cell {...change} />)
+  render(<Cell />, { wrapper: CardLayoutProvider }).rerender(<Cell {...change} />)
   expect(withTiming).toHaveBeenCalledTimes(animations)
 })

@@ -1,5 +1,4 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { HeatLabel } from '../../../../components'
 import { colors, heatColors } from '../../../../theme'
 import { CardText } from '../CardText'
@@ -13,7 +12,6 @@ import { useRowTeam } from './useRowTeam'
 import { describeSkater } from './wording'
 
 export const SkaterRow = memo(function SkaterRow({ line }) {
-  const { t } = useTranslation()
   const { timelineWidth } = useCardLayout()
   const team = useRowTeam(line)
   const game = useGameFields(line.gameId, ['period', 'periodType', 'type'])
@@ -25,7 +23,7 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
   return (
     <RowFrame
       testID={`skater-${line.gameId}-${line.playerId}`}
-      label={describeSkater(t, line, team)}
+      label={describeSkater(line, team)}
       line={line}
       team={team}
       isDim={isDim}

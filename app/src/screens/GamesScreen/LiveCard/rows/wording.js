@@ -1,23 +1,24 @@
 // Each row as one sentence, for a screen reader.
 import { formatSavePercentage, hatTrickMark } from '@hockey/rules'
+import { t } from '../../../../i18n'
 import { slotInWords, spoken } from '../../../../i18n/phrases'
 
-const who = (t, line, team) => spoken(line.name, team.name, slotInWords(t, line.slot))
-const drought = (t, { sslg }) => sslg !== null && t('card.spoken.sslg', { count: sslg })
+const who = (line, team) => spoken(line.name, team.name, slotInWords(t, line.slot))
+const drought = ({ sslg }) => sslg !== null && t('card.spoken.sslg', { count: sslg })
 
 export const formatForm = (average) => average?.toFixed(1)
 
-export const goalieCounts = (t, line) => ({
+export const goalieCounts = (line) => ({
   saves: t('card.saves', { count: line.saves }),
   shots: t('card.shots', { count: line.shotsAgainst }),
 })
 
-export function describeSkater(t, line, team) {
+export function describeSkater(line, team) {
   const hat = hatTrickMark(line.goals)
   return spoken(
-    who(t, line, team),
+    who(line, team),
     t('card.shots', { count: line.sog }),
-    drought(t, line),
+    drought(line),
     line.heat !== 'none' && t(`heat.${line.heat}`).toLowerCase(),
     hat && t(`hat.${hat}`).toLowerCase(),
     // Two goals go without saying under a hat-trick watch.
@@ -25,18 +26,18 @@ export function describeSkater(t, line, team) {
   )
 }
 
-export function describeForm(t, line, team) {
+export function describeForm(line, team) {
   return spoken(
-    who(t, line, team),
+    who(line, team),
     line.formAverage !== null && t('card.spoken.form', { average: formatForm(line.formAverage) }),
-    drought(t, line),
+    drought(line),
   )
 }
 
-export function describeGoalie(t, line, team) {
+export function describeGoalie(line, team) {
   return spoken(
-    who(t, line, team),
-    t('card.spoken.saves', goalieCounts(t, line)),
+    who(line, team),
+    t('card.spoken.saves', goalieCounts(line)),
     line.tier && t('card.spoken.savePercentage', { figure: formatSavePercentage(line.svPct) }),
     line.tier && t(`tier.${line.tier}`).toLowerCase(),
   )
