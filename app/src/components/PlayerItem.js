@@ -1,35 +1,29 @@
-import { StyleSheet, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { StyleSheet, Text, View } from 'react-native'
 import { spoken } from '../i18n/phrases'
 import { colors, spacing, tabular } from '../theme'
 import { PlayerLink } from './PlayerLink'
 import { TeamEdge } from './TeamEdge'
 
-/** A player in a plain list: his name, an optional `detail` under it and `figure` beside it. */
-export function PlayerItem({ playerId, teamId, name, detail, figure, testID }) {
+/**
+ * A player in a plain list: his name, an optional `detail` under it and `figure` beside it. It is
+ * lighter than Paper's list item, because a search draws a screenful of them at every key.
+ */
+export function PlayerItem({ playerId, teamId, name, detail, figure, style, testID }) {
   return (
     <PlayerLink
       playerId={playerId}
       label={spoken(name, detail, figure)}
-      style={styles.item}
+      style={[styles.item, style]}
       testID={testID}
     >
       <TeamEdge teamId={teamId} />
       <View style={styles.names}>
-        <Text variant="bodyLarge" numberOfLines={2}>
+        <Text numberOfLines={2} style={styles.name}>
           {name}
         </Text>
-        {detail && (
-          <Text variant="bodySmall" style={styles.detail}>
-            {detail}
-          </Text>
-        )}
+        {detail && <Text style={styles.detail}>{detail}</Text>}
       </View>
-      {figure && (
-        <Text variant="labelLarge" style={tabular}>
-          {figure}
-        </Text>
-      )}
+      {figure && <Text style={styles.figure}>{figure}</Text>}
     </PlayerLink>
   )
 }
@@ -37,5 +31,7 @@ export function PlayerItem({ playerId, teamId, name, detail, figure, testID }) {
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.m, padding: spacing.xs },
   names: { flex: 1 },
-  detail: { color: colors.mutedText },
+  name: { fontSize: 16, lineHeight: 22, color: colors.text },
+  detail: { fontSize: 13, lineHeight: 18, color: colors.mutedText },
+  figure: { ...tabular, fontSize: 14, fontWeight: '500', color: colors.text },
 })

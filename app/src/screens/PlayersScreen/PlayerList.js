@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { memo, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import { EmptyState } from '../../components'
 import { PlayerItem } from '../../components/PlayerItem'
@@ -14,19 +14,21 @@ import { indexPlayers, searchPlayers } from './playerSearch'
 // A new search starts from the top, rather than holding on to a row of the last one.
 const NO_ANCHOR = { disabled: true }
 
+/** About one row beyond the screen: a key draws every mounted row again. */
+const DRAW_DISTANCE = 60
+
 const Row = memo(function Row({ player }) {
   const { t } = useTranslation()
   const team = useSelector((state) => selectTeam(state, player.teamId))
   return (
-    <View style={styles.row}>
-      <PlayerItem
-        testID={`player-${player.id}`}
-        playerId={player.id}
-        teamId={player.teamId}
-        name={player.name}
-        detail={playerInBrief(t, player, team)}
-      />
-    </View>
+    <PlayerItem
+      testID={`player-${player.id}`}
+      playerId={player.id}
+      teamId={player.teamId}
+      name={player.name}
+      style={styles.row}
+      detail={playerInBrief(t, player, team)}
+    />
   )
 })
 
@@ -67,6 +69,7 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
       data={matches}
       renderItem={renderRow}
       keyExtractor={keyOf}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -76,5 +79,5 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
 })
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.m, paddingBottom: spacing.xs },
+  row: { paddingHorizontal: spacing.l, paddingVertical: spacing.m },
 })

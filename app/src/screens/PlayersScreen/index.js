@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
@@ -8,20 +8,18 @@ import { colors, spacing } from '../../theme'
 import { PlayerList } from './PlayerList'
 import { TeamFilter } from './TeamFilter'
 
-export default function PlayersScreen() {
+function PlayerFinder() {
   const { t } = useTranslation()
   const resource = useResource('players')
-  const [typed, setTyped] = useState('')
+  const [query, setQuery] = useState('')
   const [teamId, setTeamId] = useState(null)
-  // The field answers a key at once, and the list follows without holding up the next one.
-  const query = useDeferredValue(typed)
 
   return (
-    <Screen title={t('players.title')}>
+    <>
       <View style={styles.controls}>
         <Searchbar
-          value={typed}
-          onChangeText={setTyped}
+          value={query}
+          onChangeText={setQuery}
           placeholder={t('players.search')}
           placeholderTextColor={colors.mutedText}
           role="searchbox"
@@ -39,6 +37,15 @@ export default function PlayersScreen() {
           <PlayerList players={players} query={query} teamId={teamId} onTeamChange={setTeamId} />
         )}
       </Loaded>
+    </>
+  )
+}
+
+export default function PlayersScreen() {
+  const { t } = useTranslation()
+  return (
+    <Screen title={t('players.title')}>
+      <PlayerFinder />
     </Screen>
   )
 }

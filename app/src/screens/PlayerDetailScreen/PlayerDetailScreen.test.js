@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { wholeApp } from '../../../testing/wholeApp'
+
+const { scriptedLeague, launch } = wholeApp()
+
+const FIVE_GAMES = [{ sog: 4 }, { sog: 2, goals: 1 }, { sog: 0 }, { sog: 6, goals: 2 }, { sog: 5 }]
+
+const gameIdOf = (bar) => bar.props.testID.replace('bar-', '')
+const drawn = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true })
+
+async function openChartOf(player) {
+  fireEvent.press(await screen.findByText('Players'))
+  fireEvent.changeText(await screen.findByPlaceholderText('Search players'), player.name)
+  fireEvent.press(await screen.findByTestId(`player-${player.id}`))
+  fireEvent(await screen.findByTestId('chart-area'), 'layout', {
+    nativeEvent: { layout: { width: 350 } },
+  })
+}
+
+test('acceptance 8: five logged games are five bars that match them, with the goals marked', async () => {
+  const league = await scriptedLeague()
+  const sniper = await league.player('TOR', 'RW1')
+  await league.history(sniper, FIVE_GAMES)
+  await launch(league)
+  await openChartOf(sniper)
+  await waitFor(() => expect(screen.getAllByTestId(/^bar-/)).toHaveLength(5))
+
+  const bars = screen.getAllByTestId(/^bar-/)
+  FIVE_GAMES.forEach(({ sog, goals = 0 }, index) => {
+    expect(bars[index]).toHaveTextContent(new RegExp(`^${sog}(vs|@)\\sSEA`))
+    expect(drawn(`shape-${gameIdOf(bars[index])}`)).toHaveLength(1)
+    expect(drawn(`puck-${gameIdOf(bars[index])}`)).toHaveLength(goals)
+  })
+
+  fireEvent.press(bars[3])
+  expect(bars[3]).toBeChecked()
+  expect(screen.getByTestId('selected-game')).toHaveTextContent(/6 shots, 2 goals/)
+})
+
+test('while he plays, his SSLG is the one on his row of the card', async () => {
+  const league = await scriptedLeague()
+  const sniper = await league.player('TOR', 'RW1')
+  await league.history(sniper, [{ sog: 7 }])
+  const game = await league.addGame({ away: 'BOS', home: 'TOR' })
+  await game.shot(sniper)
+  await launch(league)
+  fireEvent.press(await screen.findByTestId(`game-${game.id}`))
+  fireEvent.press(await screen.findByTestId(`skater-${game.id}-${sniper.id}`))
+  expect(await screen.findByLabelText('Shots since last goal, 8')).toBeOnTheScreen()
+
+  await game.goal(sniper)
+  expect(await screen.findByLabelText('Shots since last goal, 0')).toBeOnTheScreen()
+  expect(screen.getByTestId('tonight')).toHaveTextContent(/2 shots, 1 goal/)
+})
