@@ -1,6 +1,8 @@
 // After this many different subjects fail in a row, the trouble is the source's and not theirs.
 const FAILURES_OF_AN_OUTAGE = 4
 
+const UNTRIED = { attempt: null, attempts: 0, newestRead: 0, failures: 0, retryAt: 0 }
+
 /**
  * Runs the reads of one source: one at a time for each subject, with backoff after a failure.
  * A live source asks again beside a slow reply; any other also rests as a whole in an outage.
@@ -24,20 +26,21 @@ export function createChores(source, { league, faults, pace, signal }, { isLive,
   }
 
   async function run(subject, state, { endpoint, args, priority, onRead, onFail }) {
-    const attempt = { sentAt: Infinity }
+    const attempt = { number: (state.attempts += 1), sentAt: Infinity }
+    const isOvertaken = () => signal.aborted || attempt.number < state.newestRead
     const onSent = () => (attempt.sentAt = Date.now())
     state.attempt = attempt
     running += 1
     try {
       const result = await league.read(endpoint, args, { priority, onSent })
-      if (signal.aborted || attempt.sentAt < state.newestSentAt) return
-      state.newestSentAt = attempt.sentAt
+      if (isOvertaken()) return
+      state.newestRead = attempt.number
       onRead(result, attempt.sentAt)
       Object.assign(state, { failures: 0, retryAt: 0 })
       failedInARow.clear()
       faults.of(source).clear(subject)
     } catch (error) {
-      if (signal.aborted || attempt.sentAt < state.newestSentAt) return
+      if (isOvertaken()) return
       fail(subject, state, error)
       onFail?.()
     } finally {
@@ -53,7 +56,7 @@ export function createChores(source, { league, faults, pace, signal }, { isLive,
 
     /** Starts the read and returns its promise, unless the subject is busy or backing off. */
     attempt(subject, read) {
-      if (!subjects.has(subject)) subjects.set(subject, { failures: 0, retryAt: 0, attempt: null })
+      if (!subjects.has(subject)) subjects.set(subject, { ...UNTRIED })
       const state = subjects.get(subject)
       const now = Date.now()
       const isOverdue = isLive && now - state.attempt?.sentAt >= pace.patience

@@ -5,8 +5,9 @@ export const PRIORITY = {
   changed: 7,
   essential: 6,
   schedule: 5,
-  routine: 4,
-  gentle: 3,
-  roster: 2,
-  season: 1,
+  roster: 4,
+  routine: 3,
+  gentle: 2,
+  futureSchedule: 1,
+  season: 0,
 }

@@ -54,9 +54,9 @@ export function readSchedule(context) {
 
   function findLastSeason() {
     const { start } = calendar.currentSpan()
-    if (calendar.previousSpan()?.foundBefore === start) return
+    if (calendar.previousSpan()?.nextStart === start) return
     const date = addDays(start, -DAYS_BACK_TO_LAST_SEASON)
-    const keepSpan = ({ span }) => calendar.setSpan('previous', { ...span, foundBefore: start })
+    const keepSpan = ({ span }) => calendar.setPreviousSpan(span, start)
     otherWeeks.attempt('last season', read(date, PRIORITY.schedule, keepSpan))
   }
 
@@ -64,7 +64,7 @@ export function readSchedule(context) {
     const date = slate.dates()[0]
     if (date !== thisWeekRead.date || now - thisWeekRead.at >= pace.schedule) {
       const keepSpan = ({ span }, at) => {
-        calendar.setSpan('current', span)
+        calendar.setCurrentSpan(span)
         thisWeekRead = { date, at }
       }
       thisWeek.attempt('this week', read(date, PRIORITY.essential, keepSpan))
@@ -76,7 +76,7 @@ export function readSchedule(context) {
     if (view !== planned.view) planned = { view, weeks: planWeeks(view, now) }
     otherWeeks.retain((subject) => subject === 'last season' || planned.weeks.includes(subject))
     for (const first of planned.weeks.filter((first) => isDayDue(first, now))) {
-      const priority = first < date ? PRIORITY.schedule : PRIORITY.roster
+      const priority = first < date ? PRIORITY.schedule : PRIORITY.futureSchedule
       otherWeeks.attempt(first, read(first, priority))
     }
   }

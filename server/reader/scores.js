@@ -59,7 +59,8 @@ export function readScores(context) {
     chores.retain((date) => date >= yesterday)
     for (const date of [today, yesterday, tomorrow]) {
       const waited = now - (slate.day(date)?.readAt ?? -Infinity)
-      if (waited < intervalFor(date, now)) continue
+      // A negative wait means that this machine's clock was put back.
+      if (waited >= 0 && waited < intervalFor(date, now)) continue
       chores.attempt(date, {
         endpoint: score,
         args: { date, lastKnownState: (gameId) => slate.tracker(gameId)?.header.state },

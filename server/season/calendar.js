@@ -16,7 +16,15 @@ export function createCalendar(store) {
     dates: () => days.keys().sort(),
     currentSpan: () => spans.get('current'),
     previousSpan: () => spans.get('previous'),
-    setSpan: spans.set,
+
+    /** `nextStart` is the start of the season that follows it. */
+    setPreviousSpan: (span, nextStart) => spans.set('previous', { ...span, nextStart }),
+
+    setCurrentSpan(span) {
+      const outgoing = spans.get('current')
+      if (outgoing?.end < span.start) this.setPreviousSpan(outgoing, span.start)
+      spans.set('current', span)
+    },
 
     saveWeek(firstDate, week, readAt) {
       const asked = datesBetween(firstDate, addDays(firstDate, WEEK_DAYS - 1))

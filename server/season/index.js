@@ -16,8 +16,8 @@ export function createSeason({ store, slate, pace }) {
   function refresh() {
     refreshedAt = Date.now()
     refreshDueAt = Infinity
-    const listings = listGames({ calendar, slate })
     const span = calendar.shownSpan(slate.today(), slate.headersOn(slate.today()))
+    const listings = listGames({ calendar, slate, span })
     const seasonId = span && seasonIdOf(span, listings)
     if (seasonId !== ledger.seasonId) ledger = createLedger(store, seasonId)
     const table = standings.get('latest')?.rows

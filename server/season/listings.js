@@ -3,8 +3,14 @@ import { addDays, datesBetween } from '../gameDay.js'
 const isPlayable = (game) => game.state !== 'postponed'
 
 /** Every known game by day and by id: the slate's three days, laid over the schedule. */
-export function listGames({ calendar, slate }) {
-  const days = new Map(calendar.dates().map((date) => [date, calendar.day(date).games]))
+export function listGames({ calendar, slate, span }) {
+  const isCurrent = (date) => date >= span?.start || date >= slate.dates()[0]
+  const days = new Map(
+    calendar
+      .dates()
+      .filter(isCurrent)
+      .map((date) => [date, calendar.day(date).games]),
+  )
   for (const date of slate.dates()) {
     if (slate.day(date)) days.set(date, slate.headersOn(date))
   }
