@@ -84,6 +84,13 @@ test('rooms follow what is on screen, and are joined again after a reconnection'
   expect([...socket.rooms]).toEqual(['games'])
 })
 
+test('a socket that the server has dismissed is opened again', async () => {
+  const { socket } = await withOpenCard()
+  socket.disconnect()
+  await pass(5)
+  expect(socket.active).toBe(true)
+})
+
 test('a socket never asks for more than 40 rooms', async () => {
   const { socket, sync } = await withOpenCard()
   for (let game = 0; game < 50; game += 1) sync.watch('card', `other${game}`)

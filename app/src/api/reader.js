@@ -13,6 +13,7 @@ export function createReader({ kind, id, store, client, onSettled }) {
   let isReading = false
   let isExpired = true
   let failures = 0
+  let wasUnreachable = false
   let behindSince = null
   let last = null
 
@@ -41,6 +42,8 @@ export function createReader({ kind, id, store, client, onSettled }) {
       return data
     }
     store.dispatch(await resource.read(get, id))
+    failures = 0
+    wasUnreachable = false
     store.dispatch(requestSucceeded({ key, now: Date.now(), serverTime }))
   }
 
@@ -51,10 +54,11 @@ export function createReader({ kind, id, store, client, onSettled }) {
     last = { stamp: stampNow(), startedAt: performance.now() }
     try {
       await fetchAndStore()
-      failures = 0
     } catch (error) {
+      const failure = describeFailure(error)
       failures += 1
-      store.dispatch(requestFailed({ key, ...describeFailure(error) }))
+      wasUnreachable = failure.cause === 'unreachable'
+      store.dispatch(requestFailed({ key, ...failure }))
     }
     last = { ...last, endedAt: performance.now(), serverTime: selectServerNow(store.getState()) }
     isReading = false
@@ -66,6 +70,7 @@ export function createReader({ kind, id, store, client, onSettled }) {
     dueAt,
     read,
     hasFailed: () => failures > 0,
+    wasUnreachable: () => wasUnreachable,
     expire() {
       isExpired = true
     },

@@ -38,9 +38,9 @@ export function createSync({ store, client, socket, appState, network, onPause }
     releases.forEach((release) => release())
   }
 
-  // The socket may be a minute into its own backoff when the server answers again.
+  // Reads and the socket may be a minute into their backoff when the server answers again.
   function recover() {
-    poller.refreshWhere((reader) => reader.hasFailed())
+    poller.refreshWhere((reader) => reader.wasUnreachable())
     if (ticker !== null && !socket.connected) socket.disconnect().connect()
   }
 
@@ -53,13 +53,17 @@ export function createSync({ store, client, socket, appState, network, onPause }
     poller.readWhatIsDue()
   }
 
+  function tick() {
+    store.dispatch(clockTicked(Date.now()))
+    // Socket.IO reconnects by itself, unless it was the server that ended the session.
+    if (!socket.active) socket.connect()
+  }
+
   function resume() {
     if (ticker !== null) return
-    const tick = () => store.dispatch(clockTicked(Date.now()))
     ticker = setInterval(tick, TICK_MS)
     tick()
     poller.resume()
-    socket.connect()
   }
 
   function pause() {

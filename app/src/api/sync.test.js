@@ -65,12 +65,12 @@ describe('the pace', () => {
     await pass(3600)
     expect(server.requests).toHaveLength(before)
     expect(jest.getTimerCount()).toBe(0)
-    expect(socket.isWanted).toBe(false)
+    expect(socket.active).toBe(false)
 
     setAppState('active')
     await pass(0)
     expect(readsOf(TONIGHT)).toEqual([0, 3600])
-    expect(socket.isWanted).toBe(true)
+    expect(socket.active).toBe(true)
   })
 
   test('the strip moves on when a reply names a new day', async () => {

@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
-import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useWatch } from '../../api'
 import { cardToggled } from '../../redux'
-import { spacing } from '../../theme'
 import { ListItem } from './ListItem'
 import { areSameItems, selectListItems } from './listItems'
-import { OpeningContext, useOpening } from './LiveCard'
+import { cardListStyle, OpeningContext, useOpening } from './LiveCard'
 import { useCardAnchor } from './useCardAnchor'
 
 const NO_ROW_ANCHOR = { disabled: true }
@@ -69,11 +67,9 @@ export function GameList({ date }) {
         stickyHeaderIndices={stickyIndices}
         maintainVisibleContentPosition={NO_ROW_ANCHOR}
         drawDistance={DRAW_DISTANCE}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={cardListStyle}
         {...anchorProps}
       />
     </OpeningContext>
   )
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.s } })

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useFailure } from '../../../api'
-import { Loading } from '../../../components'
+import { Loading, RetryButton } from '../../../components'
 import { t } from '../../../i18n'
 import { selectCard } from '../../../redux'
 import { colors, spacing } from '../../../theme'
+import { CardEnd } from './CardEnd'
 import { CardText } from './CardText'
-import { cardStyles } from './layout'
 
 function Sentence({ children }) {
   return (
@@ -21,22 +21,24 @@ export function CardFoot({ gameId }) {
   const skaterCount = useSelector((state) => selectCard(state, gameId)?.skaters.length)
   const { failure } = useFailure('card', gameId)
   return (
-    <View style={[cardStyles.body, cardStyles.bottom, styles.foot]}>
+    <CardEnd isBottom>
       {skaterCount === undefined && !failure && <Loading />}
       {skaterCount === 0 && <Sentence>{t('card.noPlayers')}</Sentence>}
-    </View>
+      <View style={styles.foot} />
+    </CardEnd>
   )
 }
 
-export function CrashedPart() {
+export function CrashedPart({ resetErrorBoundary }) {
   return (
-    <View style={[cardStyles.body, cardStyles.top, cardStyles.bottom]}>
+    <CardEnd isTop isBottom>
       <Sentence>{t('card.crashed')}</Sentence>
-    </View>
+      <RetryButton mode="text" onPress={() => resetErrorBoundary()} />
+    </CardEnd>
   )
 }
 
 const styles = StyleSheet.create({
-  foot: { minHeight: spacing.l },
+  foot: { height: spacing.l },
   sentence: { color: colors.mutedText, padding: spacing.l, fontSize: 14, textAlign: 'center' },
 })

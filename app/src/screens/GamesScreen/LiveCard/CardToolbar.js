@@ -51,7 +51,7 @@ export function CardToolbar({ gameId }) {
   const game = useGameFields(gameId, ['state', 'arePlaysDelayed'])
   const hasRows = useSelector((state) => selectCard(state, gameId)?.skaters.length > 0)
   return (
-    <View style={cardStyles.body}>
+    <View>
       <View style={cardStyles.line}>
         {SHEETS.filter(({ fits }) => fits(game)).map(({ name, icon }) => (
           <SheetButton key={name} name={name} icon={icon} gameId={gameId} />

@@ -1,3 +1,4 @@
+export { cardListStyle } from './CardEnd'
 export { CardFoot, CrashedPart } from './CardFoot'
 export { CardText } from './CardText'
 export { CardToolbar } from './CardToolbar'

@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
-import { colors, COLUMN_WIDTH, radius, spacing } from '../../../theme'
+import { colors, COLUMN_WIDTH } from '../../../theme'
 
 export const MAX_FONT_SCALE = 1.5
 
@@ -42,15 +42,7 @@ export function CardLayoutProvider({ children }) {
 
 export const useCardLayout = () => useContext(LayoutContext)
 
-/** A card is many cells of the list, so each cell draws its own stretch of it. */
 export const cardStyles = StyleSheet.create({
-  body: { marginHorizontal: spacing.s, backgroundColor: colors.cardBackground },
-  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  bottom: {
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-    marginBottom: spacing.s,
-  },
   line: { flexDirection: 'row', alignItems: 'center' },
   muted: { color: colors.mutedText },
 })

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux'
 import { useMatchupColors } from '../../../../components'
 import { selectGame, selectTeamsById } from '../../../../redux'
 import { colors, spacing } from '../../../../theme'
+import { CardEnd } from '../CardEnd'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 import { Badges } from './Badges'
@@ -49,36 +50,32 @@ function Head({ game, isOpen, onToggle }) {
   const hasFinalChips = game.state === 'final' && !isOpen && game.hottest.length > 0
 
   return (
-    <Pressable
-      testID={`game-${game.id}`}
-      role="button"
-      aria-expanded={isOpen}
-      aria-label={describeGame(game, { teams, staleMinutes })}
-      onPress={() => onToggle(game)}
-      style={({ pressed }) => [
-        cardStyles.body,
-        cardStyles.top,
-        styles.head,
-        isOpen ? styles.open : cardStyles.bottom,
-        pressed && styles.pressed,
-      ]}
-    >
-      {tag && (
-        <CardText numberOfLines={2} style={styles.occasion}>
-          {tag}
-        </CardText>
-      )}
-      <Scoreboard game={game} teamColors={teamColors} isStale={staleMinutes !== null} />
-      {isInProgress(game) && (
-        <LiveLines
-          game={game}
-          teamColors={teamColors}
-          staleMinutes={staleMinutes}
-          isOpen={isOpen}
-        />
-      )}
-      {hasFinalChips && <HotChips players={game.hottest} />}
-    </Pressable>
+    <CardEnd isTop isBottom={!isOpen}>
+      <Pressable
+        testID={`game-${game.id}`}
+        role="button"
+        aria-expanded={isOpen}
+        aria-label={describeGame(game, { teams, staleMinutes })}
+        onPress={() => onToggle(game)}
+        style={({ pressed }) => [styles.head, isOpen && styles.open, pressed && styles.pressed]}
+      >
+        {tag && (
+          <CardText numberOfLines={2} style={styles.occasion}>
+            {tag}
+          </CardText>
+        )}
+        <Scoreboard game={game} teamColors={teamColors} isStale={staleMinutes !== null} />
+        {isInProgress(game) && (
+          <LiveLines
+            game={game}
+            teamColors={teamColors}
+            staleMinutes={staleMinutes}
+            isOpen={isOpen}
+          />
+        )}
+        {hasFinalChips && <HotChips players={game.hottest} />}
+      </Pressable>
+    </CardEnd>
   )
 }
 

@@ -6,6 +6,7 @@ import { t } from '../../../../i18n'
 import { gameStatus, spoken } from '../../../../i18n/phrases'
 import { selectGame } from '../../../../redux'
 import { colors, spacing, TOUCH_TARGET } from '../../../../theme'
+import { cardListStyle } from '../CardEnd'
 import { CardText } from '../CardText'
 import { cardStyles } from '../layout'
 import { ColumnHeadings } from '../rows/ColumnHeadings'
@@ -68,7 +69,7 @@ export function StickyHead({ gameId, onClose }) {
   const game = useSelector((state) => selectGame(state, gameId))
   if (!game) return null
   return (
-    <View style={cardStyles.body}>
+    <View style={cardListStyle}>
       <CompactHead game={game} onClose={onClose} />
       <ColumnHeadings gameId={gameId} />
     </View>

@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react'
 import { View } from 'react-native'
-import { cardStyles, useCardLayout } from '../layout'
+import { useCardLayout } from '../layout'
 import { FormRow } from './FormRow'
 import { GoalieRow } from './GoalieRow'
 import { RowMotion } from './RowMotion'
@@ -14,7 +14,7 @@ const URGENT_ROWS = 3
 export function Row({ id, type, gameId, line, rank }) {
   const { rowHeight } = useCardLayout()
   const isDrawn = useDeferredValue(true, rank < URGENT_ROWS)
-  if (!isDrawn) return <View style={[cardStyles.body, { height: rowHeight }]} />
+  if (!isDrawn) return <View style={{ height: rowHeight }} />
 
   const Content = CONTENTS[type]
   return (

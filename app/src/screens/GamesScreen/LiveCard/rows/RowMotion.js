@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import { colors, radius, spacing } from '../../../../theme'
-import { cardStyles, useCardLayout } from '../layout'
+import { useCardLayout } from '../layout'
 
 const EASE_OUT = Easing.out(Easing.cubic)
 const OPEN = { duration: 220, easing: EASE_OUT }
@@ -73,7 +73,7 @@ export function RowMotion({ id, gameId, rank, sog, children }) {
   const flashStyle = useAnimatedStyle(() => ({ opacity: flash.get() }))
 
   return (
-    <Animated.View style={[cardStyles.body, rowStyle]}>
+    <Animated.View style={rowStyle}>
       {children}
       <Animated.View testID={`flash-${id}`} style={[styles.flash, flashStyle]} />
     </Animated.View>

@@ -23,34 +23,44 @@ export function timelineSegments({ period, periodType, type }, width) {
   }))
 }
 
+// A play is a ShotEvent, or else a GoalEvent, which has no `isGoal`.
+const isGoal = (play) => play.isGoal ?? true
+
 function trueX(play, segments) {
   const segment = segments[Math.min(play.period, segments.length) - 1]
   const progress = Math.min((playTime(play) - segment.startsAt) / segment.seconds, 1)
   return segment.x + progress * segment.width
 }
 
+/** Pushes marks apart to the right, and then back from the right edge. */
+function spread(xs, rooms, width) {
+  let left = 0
+  const pushed = xs.map((x, index) => {
+    left = Math.max(x - rooms[index] / 2, left) + rooms[index]
+    return left
+  })
+  let right = width
+  for (let index = xs.length - 1; index >= 0; index -= 1) {
+    right = Math.min(pushed[index], right) - rooms[index]
+    pushed[index] = right + rooms[index] / 2
+  }
+  return pushed
+}
+
 /** Each play's `x`, nudged just enough that shots seconds apart can still be counted. */
 export function timelineMarks(plays, segments, width) {
-  const marks = [...plays]
-    .sort((a, b) => playTime(a) - playTime(b))
-    .map((play) => ({
-      x: trueX(play, segments),
-      // A GoalEvent has no `isGoal`.
-      isGoal: play.isGoal ?? true,
-    }))
-  const roomOf = (mark) => (mark.isGoal ? GOAL_ROOM : TICK_ROOM)
-  const squeeze = Math.min(1, width / sum(marks.map(roomOf)))
-  const half = (mark) => (roomOf(mark) * squeeze) / 2
+  const ordered = [...plays].sort((a, b) => playTime(a) - playTime(b))
+  const wanted = ordered.map((play) => (isGoal(play) ? GOAL_ROOM : TICK_ROOM))
+  const squeeze = Math.min(1, width / sum(wanted))
+  const rooms = wanted.map((room) => room * squeeze)
+  const xs = ordered.map((play) => trueX(play, segments))
 
-  let left = 0
-  for (const mark of marks) {
-    mark.x = Math.max(mark.x, left + half(mark))
-    left = mark.x + half(mark)
-  }
-  let right = width
-  for (const mark of [...marks].reverse()) {
-    mark.x = Math.min(mark.x, right - half(mark))
-    right = mark.x - half(mark)
-  }
-  return marks
+  // Halfway between spreading rightwards and leftwards, a flurry stays centred on its moment.
+  const mirror = (positions) => positions.map((x) => width - x).reverse()
+  const rightwards = spread(xs, rooms, width)
+  const leftwards = mirror(spread(mirror(xs), [...rooms].reverse(), width))
+  return ordered.map((play, index) => ({
+    x: (rightwards[index] + leftwards[index]) / 2,
+    isGoal: isGoal(play),
+  }))
 }

@@ -25,6 +25,11 @@ test.each([
   expect(segments.at(-1).x + segments.at(-1).width).toBeCloseTo(WIDTH)
 })
 
+test('a flurry spreads evenly around its moment', () => {
+  const xs = positions([shot(2, 600), shot(2, 600), shot(2, 600)])
+  expect(xs.map(Math.round)).toEqual([32 - TICK_ROOM, 32, 32 + TICK_ROOM])
+})
+
 test('fourteen shots in the last minute can each be counted', () => {
   const xs = positions(Array.from({ length: 14 }, (_, index) => shot(3, 1150 + index)))
   expect(Math.min(...gaps(xs))).toBeCloseTo(TICK_ROOM)
