@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url'
 import { chromium } from '@playwright/test'
 import which from 'which'
 
-const GROUND = '#121924'
+const GROUND = '#111822'
 const PUCK_TOP = '#adc6ff'
 const PUCK_SIDE = '#5c7fc7'
 const HEAT_BARS = [

@@ -3,9 +3,13 @@ import { Text } from 'react-native-paper'
 import { colors, radius, spacing } from '../theme'
 import { TeamEdge } from './TeamEdge'
 
-/** A scrolling column of sections. */
+/** A scrolling column of sections. It takes focus, so that a keyboard can scroll it. */
 export function Sections({ children }) {
-  return <ScrollView contentContainerStyle={styles.sections}>{children}</ScrollView>
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.sections}>
+      {children}
+    </ScrollView>
+  )
 }
 
 /** A card under a heading, which has a team's colour beside it if it is about one. */

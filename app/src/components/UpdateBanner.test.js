@@ -14,8 +14,9 @@ async function launchWith({ installed, latest }) {
     APP_STORE_URL: STORE_PAGES.ios,
     PLAY_STORE_URL: STORE_PAGES.android,
   }
-  await launch(await scriptedLeague(), { settings })
-  await screen.findByText('Regular Season')
+  await launch(await scriptedLeague(), { settings, source: 'demo' })
+  // The header's label comes in the same reply as the latest version.
+  await screen.findByText(/^Demo data/)
 }
 
 afterEach(() => jest.restoreAllMocks())

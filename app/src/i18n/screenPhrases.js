@@ -18,14 +18,9 @@ export function sideOf(game, teamId) {
   return { isHome, opponentAbbrev: isHome ? game.awayAbbrev : game.homeAbbrev }
 }
 
-export const scoreInBrief = (t, { awayAbbrev, awayScore, homeAbbrev, homeScore }) =>
-  t('matchup.score', { awayAbbrev, awayScore, homeAbbrev, homeScore })
-
 /** "BOS 2 – 3 TOR", or "BOS @ TOR" before the game. */
 export const gameInBrief = (t, game) =>
-  hasStarted(game)
-    ? scoreInBrief(t, game)
-    : t('matchup.teams', { awayAbbrev: game.awayAbbrev, homeAbbrev: game.homeAbbrev })
+  t(hasStarted(game) ? 'matchup.score' : 'matchup.teams', { replace: game })
 
 /** "6 shots, 2 goals, 1 assist", leaving out goals and assists that he does not have. */
 export function skaterTally(t, { sog, goals, assists }) {

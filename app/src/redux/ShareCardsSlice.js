@@ -21,9 +21,11 @@ export const saveShareCard = (game, imageUri) => async (dispatch) => {
   const fileUri = `share-cards/${id}.png`
   await writeCardFile(fileUri, imageUri)
   // The card outlives its game in the cache, so it keeps what Settings calls it by.
-  const { awayAbbrev, awayScore, homeAbbrev, homeScore } = game
-  const score = { awayAbbrev, awayScore, homeAbbrev, homeScore }
-  dispatch(cardAdded({ id, gameId: game.id, createdAt: new Date().toISOString(), fileUri, score }))
+  const { state, awayAbbrev, awayScore, homeAbbrev, homeScore } = game
+  const brief = { state, awayAbbrev, awayScore, homeAbbrev, homeScore }
+  dispatch(
+    cardAdded({ id, gameId: game.id, createdAt: new Date().toISOString(), fileUri, game: brief }),
+  )
 }
 
 /** The entry stays when its file cannot be deleted, so that no file is left without one. */

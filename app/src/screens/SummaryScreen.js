@@ -1,14 +1,12 @@
 import { hasStarted, summarize } from '@hockey/rules'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
-import { useResource } from '../api'
 import { EmptyState, Loaded, Notice, Screen } from '../components'
 import { GameHeading } from '../components/GameHeading'
 import { PlayerItem } from '../components/PlayerItem'
 import { Remark, Section, Sections } from '../components/Section'
+import { useSheetCard } from '../components/useSheetGame'
 import { periodName } from '../i18n/phrases'
 import { dotted } from '../i18n/screenPhrases'
-import { selectGame } from '../redux'
 import { formatCountdown } from '../time'
 
 const LISTS = ['scorers', 'shotLeaders', 'playmakers', 'pointProducers']
@@ -52,10 +50,9 @@ function Lists({ game, card }) {
 export default function SummaryScreen({ route }) {
   const { gameId } = route.params
   const { t } = useTranslation()
-  const resource = useResource('card', gameId)
-  const game = useSelector((state) => selectGame(state, gameId))
+  const resource = useSheetCard(gameId)
 
-  const renderSummary = (card) => (
+  const renderSummary = ({ game, ...card }) => (
     <Sections>
       <GameHeading game={game} />
       {hasStarted(game) ? (
@@ -68,8 +65,10 @@ export default function SummaryScreen({ route }) {
 
   return (
     <Screen title={t('summary.title')} isSheet>
-      {game?.arePlaysDelayed && <Notice icon="timer-sand" text={t('summary.playsDelayed')} />}
-      <Loaded resource={{ ...resource, data: game && resource.data }}>{renderSummary}</Loaded>
+      {resource.data?.game.arePlaysDelayed && (
+        <Notice icon="timer-sand" text={t('summary.playsDelayed')} />
+      )}
+      <Loaded resource={resource}>{renderSummary}</Loaded>
     </Screen>
   )
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { useResource } from '../../api'
 import { EmptyState, Loaded, Screen } from '../../components'
-import { GameHeading, useSheetGame } from '../../components/GameHeading'
+import { GameHeading } from '../../components/GameHeading'
 import { LineupCredit } from '../../components/LineupCredit'
 import { Sections } from '../../components/Section'
+import { useSheetGame } from '../../components/useSheetGame'
 import { TeamLineup } from './TeamLineup'
 
 function Lineups({ game, entries }) {

@@ -1,3 +1,4 @@
+import { sum } from '@hockey/rules'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text } from 'react-native-paper'
@@ -5,7 +6,7 @@ import { spoken } from '../../i18n/phrases'
 import { savePercentageOrDash } from '../../i18n/screenPhrases'
 import { colors, spacing, tabular } from '../../theme'
 
-// Each figure's least width. Rows of the same figures line up, and wrap alike in large text.
+// Each figure's least width, so that rows of the same figures line up.
 const SKATER_FIGURES = {
   gp: 32,
   goals: 32,
@@ -16,6 +17,8 @@ const SKATER_FIGURES = {
   sslg: 42,
 }
 const GOALIE_FIGURES = { gp: 40, saves: 60, shotsAgainst: 90, svPct: 60 }
+
+const MARGINS = 2 * (spacing.s + spacing.m)
 
 function figureText(t, stats, name) {
   if (name === 'svPct') return savePercentageOrDash(t, stats.svPct)
@@ -45,11 +48,15 @@ function Figure({ name, value }) {
 /** One set of totals. The figure named by `without` leaves its place empty. */
 export function FigureRow({ stats, isGoalie, without, testID }) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const { width: screenWidth, fontScale } = useWindowDimensions()
+  const figures = Object.entries(isGoalie ? GOALIE_FIGURES : SKATER_FIGURES)
+  const fitsOneLine = sum(figures.map(([, width]) => width)) * fontScale <= screenWidth - MARGINS
+  const overTwoLines = { width: `${100 / Math.ceil(figures.length / 2)}%` }
+
   return (
     <View style={styles.row} testID={testID}>
-      {Object.entries(isGoalie ? GOALIE_FIGURES : SKATER_FIGURES).map(([name, width]) => (
-        <View key={name} style={[styles.place, { flexBasis: width * fontScale }]}>
+      {figures.map(([name, width]) => (
+        <View key={name} style={fitsOneLine ? { flex: width } : overTwoLines}>
           {name !== without && <Figure name={name} value={figureText(t, stats, name)} />}
         </View>
       ))}
@@ -59,8 +66,7 @@ export function FigureRow({ stats, isGoalie, without, testID }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.s },
-  place: { flexGrow: 1 },
   figure: { alignItems: 'center' },
   value: { ...tabular, fontSize: 18, fontWeight: '700' },
-  name: { color: colors.mutedText },
+  name: { textAlign: 'center', color: colors.mutedText },
 })

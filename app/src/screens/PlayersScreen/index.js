@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
 import { useResource } from '../../api'
-import { Loaded, Screen } from '../../components'
+import { Icon, Loaded, Screen } from '../../components'
 import { colors, spacing } from '../../theme'
 import { PlayerList } from './PlayerList'
 import { TeamFilter } from './TeamFilter'
+
+// Paper's own glyphs are images without a name to a screen reader.
+const searchIcon = (props) => <Icon name="magnify" size={props.size} color={props.color} />
+const clearIcon = (props) => <Icon name="close" size={props.size} color={props.color} />
 
 function PlayerFinder() {
   const { t } = useTranslation()
@@ -26,6 +30,8 @@ function PlayerFinder() {
           aria-label={t('players.search')}
           searchAccessibilityLabel={t('players.search')}
           clearAccessibilityLabel={t('players.clearSearch')}
+          icon={searchIcon}
+          clearIcon={clearIcon}
           autoCorrect={false}
           style={styles.search}
           inputStyle={styles.input}

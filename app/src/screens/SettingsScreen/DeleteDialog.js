@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { Dialog, Text } from 'react-native-paper'
 import { AppDialog } from '../../components/AppDialog'
 import { ThumbButton } from '../../components/ThumbButton'
-import { scoreInBrief } from '../../i18n/screenPhrases'
+import { gameInBrief } from '../../i18n/screenPhrases'
 
 export function DeleteDialog({ card, onConfirm, onCancel }) {
   const { t } = useTranslation()
@@ -10,7 +10,7 @@ export function DeleteDialog({ card, onConfirm, onCancel }) {
     <AppDialog title={t('settings.confirmTitle')} onDismiss={onCancel}>
       <Dialog.Content>
         <Text variant="bodyMedium">
-          {t('settings.confirmBody', { card: scoreInBrief(t, card.score) })}
+          {t('settings.confirmBody', { card: gameInBrief(t, card.game) })}
         </Text>
       </Dialog.Content>
       <Dialog.Actions>

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper'
 import { Icon } from '../../components'
 import { Remark } from '../../components/Section'
 import { ThumbIconButton } from '../../components/ThumbButton'
-import { scoreInBrief } from '../../i18n/screenPhrases'
+import { gameInBrief } from '../../i18n/screenPhrases'
 import { colors, radius, spacing } from '../../theme'
 import { formatMoment } from '../../time'
 import { useCardImage } from './useCardImage'
@@ -12,7 +12,7 @@ import { useCardImage } from './useCardImage'
 export function SavedCard({ card, onSend, onDelete }) {
   const { t } = useTranslation()
   const imageUri = useCardImage(card.fileUri)
-  const name = scoreInBrief(t, card.score)
+  const name = gameInBrief(t, card.game)
   const isMissing = imageUri === null
 
   return (

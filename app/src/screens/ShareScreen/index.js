@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useSelector } from 'react-redux'
-import { useResource } from '../../api'
 import { Loaded, Screen } from '../../components'
 import { MessageBar } from '../../components/MessageBar'
 import { ThumbButton } from '../../components/ThumbButton'
-import { selectGame } from '../../redux'
+import { useSheetCard } from '../../components/useSheetGame'
 import { spacing } from '../../theme'
 import { CardFrame } from './CardFrame'
 import { ShareCard } from './ShareCard'
@@ -46,12 +44,11 @@ function Composer({ game, skaters }) {
 export default function ShareScreen({ route }) {
   const { gameId } = route.params
   const { t } = useTranslation()
-  const resource = useResource('card', gameId)
-  const game = useSelector((state) => selectGame(state, gameId))
+  const resource = useSheetCard(gameId)
   return (
     <Screen title={t('share.title')} isSheet>
-      <Loaded resource={{ ...resource, data: game && resource.data }}>
-        {({ skaters }) => <Composer game={game} skaters={skaters} />}
+      <Loaded resource={resource}>
+        {({ game, skaters }) => <Composer game={game} skaters={skaters} />}
       </Loaded>
     </Screen>
   )

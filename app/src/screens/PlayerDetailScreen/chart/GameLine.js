@@ -24,7 +24,7 @@ export function GameLine({ entry, measure }) {
       <>
         <View style={styles.top}>
           <Text variant="bodyMedium" style={styles.when}>
-            {dotted(when, entry.isPlayoff && t('chart.playoffGame'))}
+            {dotted(when, entry.isPlayoff && t('player.playoffs'))}
           </Text>
           <Text variant="labelLarge" style={styles.link}>
             {t('chart.openSummary')}
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chipBackground,
   },
   top: { flexDirection: 'row', alignItems: 'center' },
-  when: { flex: 1, color: colors.mutedText },
+  when: { flex: 1, marginRight: spacing.s, color: colors.mutedText },
   link: { color: colors.link },
 })
