@@ -1,7 +1,7 @@
 import axios from 'axios'
 import { io } from 'socket.io-client'
 
-export const TIMEOUT_MS = 10_000
+const TIMEOUT_MS = 10_000
 export const MAX_BACKOFF_MS = 60_000
 
 export const createClient = (url) =>

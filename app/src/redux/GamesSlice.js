@@ -68,7 +68,7 @@ export default gamesSlice.reducer
 export const { gamePushed } = gamesSlice.actions
 
 const selectDays = (state) => state.games.days
-export const selectGamesById = (state) => state.games.byId
+const selectGamesById = (state) => state.games.byId
 export const selectGame = (state, gameId) => selectGamesById(state)[gameId]
 
 /** `{ gameIds, nextGameDate }`, or undefined while the day is unknown. */

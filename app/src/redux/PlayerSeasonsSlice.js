@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { NO_RECENT, putRecent } from './recent'
 
-export const PLAYER_LIMIT = 30
+const PLAYER_LIMIT = 30
 
 const playerSeasonsSlice = createSlice({
   name: 'playerSeasons',
