@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
 import { useResource } from '../../api'
 import { Icon, Loaded, Screen } from '../../components'
@@ -50,13 +50,18 @@ function PlayerFinder() {
 export default function PlayersScreen() {
   const { t } = useTranslation()
   return (
-    <Screen title={t('players.title')}>
-      <PlayerFinder />
-    </Screen>
+    // Neither iOS nor edge-to-edge Android shrinks the window for the keyboard. This view measures
+    // itself from its parent's top, so it stays outside the header.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID="players-screen">
+      <Screen title={t('players.title')}>
+        <PlayerFinder />
+      </Screen>
+    </KeyboardAvoidingView>
   )
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   controls: { padding: spacing.s, gap: spacing.xs, paddingBottom: 0 },
   search: { backgroundColor: colors.chipBackground },
   input: { minWidth: 0 },
