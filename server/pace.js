@@ -14,7 +14,8 @@ export const PACE = {
 
   // Plays trail the header by 10 to 20 s, so a chase is gentle at first and then brisk.
   playsLag: 9 * SECOND,
-  playsBrisk: 1.3 * SECOND,
+  // Just under two turns of the default queue, so that it is waiting when the second comes.
+  playsBrisk: 1.1 * SECOND,
   playsChase: MINUTE,
   playsRoutine: MINUTE,
   firstRecheck: 30 * MINUTE,
@@ -31,6 +32,8 @@ export const PACE = {
   lastRetry: 2 * MINUTE,
 
   seasonRefresh: SECOND,
+  // Pushing every step of a power play's clock would be half of a phone's bytes.
+  powerPlayClock: 5.5 * SECOND,
 
   lineupIdle: 30 * MINUTE,
   lineupNearGame: 5 * MINUTE,

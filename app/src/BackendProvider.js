@@ -8,7 +8,7 @@ import { Provider } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
 import { createClient, createSocket, createSync, findBackend, SyncContext } from './api'
 import { EmptyState } from './components'
-import { createStore } from './redux'
+import { createStore } from './redux/store'
 import { theme } from './theme'
 
 function createServices(url) {

@@ -25,10 +25,11 @@ const logQuery = z.object({
     .default(5),
 })
 
-// Kept short: these are paid for on every poll. The data is public, so any origin may read it.
+// Kept short, since they are paid for on every poll.
 const HEADERS = {
   'x-content-type-options': 'nosniff',
   'content-security-policy': "default-src 'none'",
+  // The data is public, so any origin may read it.
   'access-control-allow-origin': '*',
   'access-control-expose-headers': 'date',
 }

@@ -12,8 +12,16 @@ const nextRevision = (last) => Math.max(last + 1, Date.now())
 
 const isEmpty = (fields) => Object.keys(fields).length === 0
 
+/** Whether only time has passed. As shots age the meter's counts move too, but not its verdict. */
+function isClockAlone(before, { clock, ppSecondsLeft, prediction = before.prediction, ...others }) {
+  const isSameVerdict = ['teamId', 'confidence'].every(
+    (key) => prediction[key] === before.prediction[key],
+  )
+  return isSameVerdict && isEmpty(others)
+}
+
 /** Numbers each change to the slate's cards and to Leaders, and makes the pushes for it. */
-export function createBoard() {
+export function createBoard(pace) {
   const cards = new Map()
   let leaders = { revision: nextRevision(0), leaders: [] }
 
@@ -21,39 +29,55 @@ export function createBoard() {
     const revision = nextRevision(0)
     const lineupUpdatedAt = lineup.length > 0 ? new Date(revision).toISOString() : null
     const numbered = { ...game, lineupUpdatedAt, revision, rowsRevision: revision }
-    cards.set(game.id, { game: numbered, rows, lineup, pushedGame: numbered })
+    cards.set(game.id, {
+      game: numbered,
+      rows,
+      lineup,
+      unpushed: {},
+      pushedRevision: revision,
+      clockPushedAt: 0,
+    })
     return []
   }
 
-  function update(before, { game, rows, lineup }) {
-    const rowChanges = diffCardRows(before.rows, rows)
-    const hasNewLineup = !isEmpty(diffFields(before, { lineup }))
-    const { lastUpdated, clock, ...otherChanges } = diffFields(before.game, game)
-    const isPowerPlayClock = clock !== undefined && game.state === 'live' && game.ppTeamId !== null
-    const isNews = rowChanges || hasNewLineup || isPowerPlayClock || !isEmpty(otherChanges)
+  function update(card, { game, rows, lineup }) {
+    const rowChanges = diffCardRows(card.rows, rows)
+    const { lastUpdated, ...changes } = diffFields(card.game, game)
+    const revision = nextRevision(card.game.revision)
+    if (rowChanges) changes.rowsRevision = revision
+    if (!isEmpty(diffFields(card, { lineup })))
+      changes.lineupUpdatedAt = new Date(revision).toISOString()
 
-    const after = { ...before.game, ...game }
-    if (isNews || clock !== undefined) after.revision = nextRevision(before.game.revision)
-    if (rowChanges) after.rowsRevision = after.revision
-    if (hasNewLineup) after.lineupUpdatedAt = new Date(after.revision).toISOString()
-    cards.set(game.id, {
-      game: after,
-      rows,
-      lineup,
-      pushedGame: isNews ? after : before.pushedGame,
-    })
-    if (!isNews) return []
+    const isNews = !isClockAlone(card.game, changes)
+    const unpushed = { ...card.unpushed, ...changes }
+    const isPowerPlay = game.state === 'live' && game.ppTeamId !== null
+    const isClockDue =
+      isPowerPlay && !isEmpty(unpushed) && Date.now() - card.clockPushedAt >= pace.powerPlayClock
+    const after = { ...card.game, ...game, ...changes }
+    if (isNews || isClockDue || !isEmpty(changes)) after.revision = revision
+    Object.assign(card, { game: after, rows, lineup, unpushed })
+    if (!isNews && !isClockDue) return []
 
-    const previousRevision = before.pushedGame.revision
-    // A client may have polled a clock since the last push, so the clock is always named.
-    const changes = { id: game.id, clock: game.clock, ...diffFields(before.pushedGame, after) }
+    const previousRevision = card.pushedRevision
+    Object.assign(
+      card,
+      { unpushed: {}, pushedRevision: revision },
+      !isNews && { clockPushedAt: Date.now() },
+    )
+    // News shows that a card is fresh. For the clock's small steps, the poll says so soon enough.
+    const patch = {
+      id: game.id,
+      revision,
+      ...unpushed,
+      ...(isNews && { lastUpdated: game.lastUpdated }),
+    }
     return [
       {
         room: `game:${game.id}`,
         event: 'game:update',
         payload: { previousRevision, game: after, ...(rowChanges ?? NO_ROW_CHANGES) },
       },
-      { room: 'games', event: 'games:update', payload: { previousRevision, changes } },
+      { room: 'games', event: 'games:update', payload: { previousRevision, changes: patch } },
     ]
   }
 

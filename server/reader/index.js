@@ -38,7 +38,7 @@ export function createReader({ settings, source, database, pace, log, outageHint
   const slate = createSlate({ store, pace })
   const season = createSeason({ store, slate, pace })
   const lineups = store.snapshots('lineup')
-  const board = createBoard()
+  const board = createBoard(pace)
   const publisher = createPublisher({ slate, season, board, lineups })
   const league = createLeagueClient({
     url: settings.leagueUrl,

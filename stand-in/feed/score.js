@@ -1,12 +1,13 @@
 import { addDays, dayAbbrev, weekFrom } from '../dates.js'
 import { commonName, gamesOn, hasBegun, listing } from './listing.js'
+import { standingsReply } from './standings.js'
 
-function scoreGame(league, game) {
+function scoreGame(league, game, recordOf) {
   const team = (side) => ({
     id: side.id,
     name: commonName(side),
     abbrev: side.abbrev,
-    ...(hasBegun(game) && { score: side.score, sog: side.sog }),
+    ...(hasBegun(game) ? { score: side.score, sog: side.sog } : { record: recordOf(side) }),
     logo: side.logo,
   })
   return {
@@ -25,6 +26,12 @@ function scoreGame(league, game) {
 }
 
 export function scoreReply(league, date) {
+  let table
+  function recordOf({ abbrev }) {
+    table ??= standingsReply(league, date).standings
+    const row = table.find(({ teamAbbrev }) => teamAbbrev.default === abbrev)
+    return row && [row.wins, row.losses, row.otLosses].join('-')
+  }
   const dates = league.games.map((game) => game.date).sort()
   return {
     prevDate: dates.findLast((other) => other < date),
@@ -36,6 +43,6 @@ export function scoreReply(league, date) {
       numberOfGames: dates.filter((other) => other === day).length,
     })),
     oddsPartners: [],
-    games: gamesOn(league, date).map((game) => scoreGame(league, game)),
+    games: gamesOn(league, date).map((game) => scoreGame(league, game, recordOf)),
   }
 }

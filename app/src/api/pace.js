@@ -2,6 +2,8 @@
 import { isInProgress } from '@hockey/rules'
 import { MAX_BACKOFF_MS } from './client'
 
+/** A server that has only just started learns the season within seconds. */
+export const STARTING_MS = 3000
 export const LIVE_MS = 15_000
 export const MINUTE_MS = 60_000
 export const QUIET_MS = 5 * MINUTE_MS

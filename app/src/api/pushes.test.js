@@ -97,11 +97,11 @@ test('a socket never asks for more than 40 rooms', async () => {
   expect(socket.rooms.size).toBe(40)
 })
 
-test('leaders are polled every 15 s only while the socket is down', async () => {
-  const { readsOf, socket, sync } = await withOpenCard()
+test('leaders are read again only when a poll shows that a push was missed', async () => {
+  const { readsOf, server, sync } = await withOpenCard()
   sync.watch('leaders')
-  await pass(60)
-  socket.setUp(false)
-  await pass(30)
-  expect(readsOf('/leaders')).toEqual([0, 60, 75, 90])
+  await pass(50)
+  server.leadersRevision = 2
+  await pass(50)
+  expect(readsOf('/leaders')).toEqual([0, 61])
 })

@@ -7,12 +7,12 @@ import {
   playerSeasonReceived,
   playersReceived,
   previewReceived,
+  selectAreLeadersBehind,
   selectCard,
   selectDay,
   selectGame,
   selectGamesOn,
   selectIsSeasonLoading,
-  selectIsSocketUp,
   selectLeaders,
   selectLeagueProblem,
   selectLineup,
@@ -21,6 +21,7 @@ import {
   selectPlayers,
   selectPlayerSeason,
   selectPreview,
+  selectSeason,
   selectStandings,
   selectStripGames,
   selectTeam,
@@ -29,7 +30,7 @@ import {
   standingsReceived,
   teamsReceived,
 } from '../redux'
-import { dayInterval, HOUR_MS, LIVE_MS, MINUTE_MS, QUIET_MS } from './pace'
+import { dayInterval, HOUR_MS, LIVE_MS, MINUTE_MS, QUIET_MS, STARTING_MS } from './pace'
 
 const CHART_GAMES = 5
 const NOT_RELEASED = { entries: [], credit: null }
@@ -73,8 +74,11 @@ export const RESOURCES = {
   meta: {
     read: async (get) => metaReceived(await get('/meta')),
     select: selectMeta,
-    interval: (state) =>
-      selectIsSeasonLoading(state) || hasLeagueProblem(state) ? LIVE_MS : QUIET_MS,
+    interval(state) {
+      if (hasLeagueProblem(state)) return LIVE_MS
+      if (!selectSeason(state)) return STARTING_MS
+      return selectIsSeasonLoading(state) ? LIVE_MS : QUIET_MS
+    },
     isBehind: (state) => selectMeta(state).today !== selectToday(state),
   },
   teams: {
@@ -105,7 +109,8 @@ export const RESOURCES = {
   leaders: {
     read: async (get) => leadersReceived(await get('/leaders')),
     select: selectLeaders,
-    interval: (state) => (selectIsSocketUp(state) ? QUIET_MS : LIVE_MS),
+    interval: () => QUIET_MS,
+    isBehind: selectAreLeadersBehind,
     room: () => 'leaders',
   },
   players: {

@@ -4,7 +4,6 @@ import { SAVE_DELAY_MS } from './cache'
 import {
   cardReceived,
   cardToggled,
-  createStore,
   dayReceived,
   metaReceived,
   playerSeasonReceived,
@@ -13,6 +12,7 @@ import {
   selectPlayers,
   selectTodayGames,
 } from '.'
+import { createStore } from './store'
 
 function fakeDisk(files = {}) {
   return {
