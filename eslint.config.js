@@ -35,6 +35,7 @@ export default defineConfig([
     files: TESTS.map((pattern) => `app/${pattern}`),
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
+  { files: ['bench/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
   barImports('rules', '^(?!\\./)'),
   barImports('server', '/(app|cli|stand-in)/'),
   barImports('stand-in', '#rules|/(app|cli|rules|server)/'),
