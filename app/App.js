@@ -4,7 +4,6 @@ import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { BackendProvider } from './src/BackendProvider'
 import { Icon } from './src/components'
-import './src/i18n'
 import { Navigation } from './src/navigation'
 import { colors, theme } from './src/theme'
 

@@ -1,9 +1,6 @@
 import { scriptedLeague } from '../stand-in/index.js'
 import { expect, test } from './fixtures.js'
-
-function shoot(game, player, times) {
-  for (let shot = 0; shot < times; shot++) game.shot(player)
-}
+import { shoot } from './gamesPage.js'
 
 test.describe('Leaders', () => {
   test('acceptance 7: two live games are ranked together by SOG, with ties going to SSLG', async ({

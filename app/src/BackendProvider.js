@@ -1,6 +1,5 @@
 import * as network from 'expo-network'
 import { useEffect, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppState } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -8,6 +7,7 @@ import { Provider } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
 import { createClient, createSocket, createSync, findBackend, SyncContext } from './api'
 import { EmptyState } from './components'
+import { t } from './i18n'
 import { createStore } from './redux/store'
 import { theme } from './theme'
 
@@ -43,7 +43,6 @@ function Connected({ url, children }) {
 
 /** Gives the app its store and keeps it in step with the backend. */
 export function BackendProvider({ children }) {
-  const { t } = useTranslation()
   const { url, problem } = findBackend()
   if (!problem) return <Connected url={url}>{children}</Connected>
   return (

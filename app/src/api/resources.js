@@ -1,5 +1,6 @@
 import {
   cardReceived,
+  CHART_GAMES,
   dayReceived,
   leadersReceived,
   lineupReceived,
@@ -32,7 +33,6 @@ import {
 } from '../redux'
 import { dayInterval, HOUR_MS, LIVE_MS, MINUTE_MS, QUIET_MS, STARTING_MS } from './pace'
 
-const CHART_GAMES = 5
 const NOT_RELEASED = { entries: [], credit: null }
 
 const gamePath = (gameId) => `/games/${encodeURIComponent(gameId)}`

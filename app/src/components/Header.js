@@ -1,29 +1,20 @@
 import { useNavigation } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
 import { Appbar, Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
+import { t } from '../i18n'
 import { selectSource } from '../redux'
-import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../theme'
+import { colors, COLUMN_WIDTH, spacing } from '../theme'
+import { ThumbIconButton } from './ThumbButton'
 
 // The bar has a fixed height, as the platforms' own have.
 const MAX_FONT_SCALE = 1.3
 
-function Action({ icon, label, onPress }) {
-  return (
-    <Appbar.Action
-      icon={icon}
-      accessibilityLabel={label}
-      onPress={onPress}
-      color={colors.headerContent}
-      animated={false}
-      style={styles.action}
-    />
-  )
+function Action(props) {
+  return <ThumbIconButton {...props} iconColor={colors.headerContent} />
 }
 
 export function Header({ title, isSheet, isTab }) {
-  const { t } = useTranslation()
   const navigation = useNavigation()
   const source = useSelector(selectSource)
   // `pop` returns to the screen if it is open already, rather than stacking a second one.
@@ -78,5 +69,4 @@ const styles = StyleSheet.create({
   titles: { flex: 1, marginLeft: spacing.xs },
   tabTitles: { marginLeft: spacing.m },
   source: { color: colors.sourceLabelText },
-  action: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2, margin: 0 },
 })

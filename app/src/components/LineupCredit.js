@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { dotted } from '../i18n/screenPhrases'
+import { t } from '../i18n'
+import { dotted } from '../i18n/phrases'
 import { selectSource } from '../redux'
 import { colors } from '../theme'
 
 /** PuckPedia's credit, which must not pass off a demo's or a replay's lines as theirs. */
 export function LineupCredit() {
-  const { t } = useTranslation()
   const source = useSelector(selectSource)
   const isSimulated = source === 'demo' || source === 'replay'
   return (

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
+import { t } from '../i18n'
 import { colors, spacing } from '../theme'
 import { EmptyState } from './EmptyState'
 import { Notice } from './Notice'
 import { RetryButton } from './RetryButton'
 
-export const failureReason = (t, failure) => failure.message ?? t(`request.${failure.cause}`)
+export const failureReason = (failure) => failure.message ?? t(`request.${failure.cause}`)
 
 export function Loading() {
-  const { t } = useTranslation()
   return (
     <View style={styles.loading}>
       <ActivityIndicator color={colors.link} aria-label={t('request.loading')} />
@@ -25,15 +24,13 @@ export function Loading() {
  * button. Data that is held stays on show through a failure.
  */
 export function Loaded({ resource: { data, failure, retry }, children }) {
-  const { t } = useTranslation()
-
   if (data === undefined) {
     if (!failure) return <Loading />
     return (
       <EmptyState
         icon="cloud-alert-outline"
         title={t('request.failed')}
-        body={failureReason(t, failure)}
+        body={failureReason(failure)}
       >
         <RetryButton onPress={retry} isRetrying={failure.isRetrying} />
       </EmptyState>
@@ -46,7 +43,7 @@ export function Loaded({ resource: { data, failure, retry }, children }) {
       {failure?.cause === 'refused' && (
         <Notice
           icon="cloud-alert-outline"
-          text={t('request.notRefreshed', { reason: failureReason(t, failure) })}
+          text={t('request.notRefreshed', { reason: failureReason(failure) })}
         >
           <RetryButton mode="text" onPress={retry} isRetrying={failure.isRetrying} />
         </Notice>

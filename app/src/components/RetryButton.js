@@ -1,15 +1,10 @@
-import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { Button } from 'react-native-paper'
-import { TOUCH_TARGET } from '../theme'
+import { t } from '../i18n'
+import { ThumbButton } from './ThumbButton'
 
 export function RetryButton({ onPress, isRetrying, mode = 'contained-tonal' }) {
-  const { t } = useTranslation()
   return (
-    <Button mode={mode} onPress={onPress} loading={isRetrying} contentStyle={styles.content}>
+    <ThumbButton mode={mode} onPress={onPress} loading={isRetrying}>
       {t('request.retry')}
-    </Button>
+    </ThumbButton>
   )
 }
-
-const styles = StyleSheet.create({ content: { minHeight: TOUCH_TARGET } })

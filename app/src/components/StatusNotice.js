@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
+import { t } from '../i18n'
 import {
   selectIsOffline,
   selectLeagueProblem,
@@ -10,7 +10,6 @@ import { formatMoment } from '../time'
 import { Notice } from './Notice'
 
 function OfflineNotice() {
-  const { t } = useTranslation()
   const refreshedAt = useSelector(selectRefreshedAt)
   const text = refreshedAt
     ? t('notices.offline', { time: formatMoment(refreshedAt) })
@@ -20,7 +19,6 @@ function OfflineNotice() {
 
 /** The most pressing reason, if there is one, why the data on screen is not the whole truth. */
 export function StatusNotice() {
-  const { t } = useTranslation()
   const isOffline = useSelector(selectIsOffline)
   const reason = useSelector(selectLeagueProblem)
   const progress = useSelector(selectSeasonProgress)

@@ -1,10 +1,10 @@
 import { compare, validate } from 'compare-versions'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Linking, StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { installedVersion, storePageOf } from '../device'
+import { t } from '../i18n'
 import { selectMeta } from '../redux'
 import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../theme'
 import { Icon } from './Icon'
@@ -13,8 +13,7 @@ import { ThumbIconButton } from './ThumbButton'
 const isNewer = (version) => validate(version) && compare(version, installedVersion(), '>')
 
 /** It stays mounted with the tab bar, so a dismissal lasts exactly until the next launch. */
-export default function UpdateBanner() {
-  const { t } = useTranslation()
+export function UpdateBanner() {
   const meta = useSelector(selectMeta)
   const [isDismissed, setDismissed] = useState(false)
   const [hasFailed, setFailed] = useState(false)

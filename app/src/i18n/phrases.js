@@ -1,9 +1,10 @@
-// Wording that depends on a game or a player, shared by every screen. `t` is i18next's.
-import { REGULATION_PERIODS } from '@hockey/rules'
+// Wording that depends on a game or a player, shared by every screen.
+import { formatSavePercentage, hasStarted, REGULATION_PERIODS } from '@hockey/rules'
 import { formatTime } from '../time'
+import { t } from '.'
 
 /** "2nd", "OT", "3OT" or "SO". */
-export function periodName(t, { period, periodType }) {
+export function periodName({ period, periodType }) {
   if (periodType === 'SO') return t('clock.shootout')
   const overtime = period - REGULATION_PERIODS
   if (overtime <= 0) return t(`clock.period${Math.max(period, 1)}`)
@@ -11,8 +12,8 @@ export function periodName(t, { period, periodType }) {
 }
 
 /** "12:24 · 3rd", "1st INT", "SO", "Final/OT", "7:30 PM", "TBD" or "PPD". */
-export function gameStatus(t, game) {
-  const period = periodName(t, game)
+export function gameStatus(game) {
+  const period = periodName(game)
   switch (game.state) {
     case 'live':
       return game.periodType === 'SO' ? period : t('clock.running', { clock: game.clock, period })
@@ -28,7 +29,7 @@ export function gameStatus(t, game) {
 }
 
 /** A slot as it is spoken: "RW2" is "right wing line 2". */
-export function slotInWords(t, slot) {
+export function slotInWords(slot) {
   const [, code, number] = slot.match(/^(\D*)(\d*)/)
   const position = t(`position.${code}`, code)
   if (!number) return position
@@ -36,5 +37,51 @@ export function slotInWords(t, slot) {
   return t(code === 'D' ? 'slot.pair' : 'slot.line', { position, number })
 }
 
-/** One sentence for a screen reader, from the parts that apply. */
+/** One sentence, as a screen reader hears it, from the parts that apply. */
 export const spoken = (...parts) => parts.filter(Boolean).join(', ')
+
+/** Short facts on one line, from the parts that apply. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ')
+
+/** "#88 · RW · Toronto Maple Leafs". */
+export const playerInBrief = ({ number, position }, team) =>
+  dotted(number !== null && t('player.number', { number }), position, team?.name)
+
+/** "vs BOS" or "@ BOS". */
+export const versus = ({ isHome, opponentAbbrev }) =>
+  t(isHome ? 'matchup.home' : 'matchup.away', { opponent: opponentAbbrev })
+
+export const abbrevOf = (game, teamId) =>
+  teamId === game.homeId ? game.homeAbbrev : game.awayAbbrev
+
+/** A game as one of its teams sees it. */
+export function sideOf(game, teamId) {
+  const isHome = game.homeId === teamId
+  return { isHome, opponentAbbrev: isHome ? game.awayAbbrev : game.homeAbbrev }
+}
+
+/** "BOS 2 – 3 TOR", or "BOS @ TOR" before the game. */
+export const gameInBrief = (game) =>
+  t(hasStarted(game) ? 'matchup.score' : 'matchup.teams', { replace: game })
+
+/** "6 shots, 2 goals, 1 assist", leaving out goals and assists that he does not have. */
+export const skaterTally = ({ sog, goals, assists }) =>
+  spoken(
+    t('tally.shots', { count: sog }),
+    goals > 0 && t('tally.goals', { count: goals }),
+    assists > 0 && t('tally.assists', { count: assists }),
+  )
+
+/** "28 saves on 31 shots". */
+export const savesOnShots = ({ saves, shotsAgainst }) =>
+  t('tally.saves', { count: saves, shots: t('tally.shots', { count: shotsAgainst }) })
+
+/** "28 saves on 31 shots, 3 goals against". */
+export const goalieTally = (line) =>
+  spoken(savesOnShots(line), t('tally.goalsAgainst', { count: line.goalsAgainst }))
+
+export const savePercentageOrDash = (svPct) =>
+  svPct === null ? t('unknown.savePercentage') : formatSavePercentage(svPct)
+
+/** "2023-24", from the season's id. */
+export const seasonYears = ({ id }) => `${id.slice(0, 4)}-${id.slice(6)}`

@@ -1,4 +1,3 @@
-import i18n from '.'
 import { aGame } from '../../testing/rows'
 import { gameStatus, slotInWords } from './phrases'
 
@@ -15,7 +14,7 @@ test.each([
   [{ state: 'postponed', period: 0 }, 'PPD'],
   [{ state: 'scheduled', period: 0, isStartTimeTbd: true }, 'TBD'],
 ])('a game with %j reads "%s"', (fields, status) => {
-  expect(gameStatus(i18n.t, aGame(fields))).toBe(status)
+  expect(gameStatus(aGame(fields))).toBe(status)
 })
 
 test.each([
@@ -24,5 +23,5 @@ test.each([
   ['G1', 'starting goalie'],
   ['C', 'centre'],
 ])('%s is spoken as "%s"', (slot, words) => {
-  expect(slotInWords(i18n.t, slot)).toBe(words)
+  expect(slotInWords(slot)).toBe(words)
 })

@@ -1,12 +1,8 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import { Icon } from '../components'
-import UpdateBanner from '../components/UpdateBanner'
-import GamesScreen from '../screens/GamesScreen'
-import LeadersScreen from '../screens/LeadersScreen'
-import PlayersScreen from '../screens/PlayersScreen'
-import StandingsScreen from '../screens/StandingsScreen'
+import { Icon, UpdateBanner } from '../components'
+import { t } from '../i18n'
+import { GamesScreen, LeadersScreen, PlayersScreen, StandingsScreen } from '../screens'
 import { colors, theme } from '../theme'
 import { guardedLayout } from './guardedLayout'
 
@@ -38,7 +34,6 @@ const renderTabBar = (props) => (
 )
 
 export function Tabs() {
-  const { t } = useTranslation()
   return (
     <Tab.Navigator
       screenOptions={SCREEN_OPTIONS}

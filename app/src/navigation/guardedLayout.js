@@ -1,9 +1,8 @@
 import { ErrorBoundary } from 'react-error-boundary'
-import { useTranslation } from 'react-i18next'
 import { EmptyState, RetryButton, Screen } from '../components'
+import { t } from '../i18n'
 
 function CrashedScreen({ resetErrorBoundary }) {
-  const { t } = useTranslation()
   return (
     <Screen title={t('app.name')}>
       <EmptyState icon="alert-circle-outline" title={t('crash.title')} body={t('crash.body')}>

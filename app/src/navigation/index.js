@@ -1,13 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { useTranslation } from 'react-i18next'
-import GuideScreen from '../screens/GuideScreen'
-import LineupScreen from '../screens/LineupScreen'
-import PlayerDetailScreen from '../screens/PlayerDetailScreen'
-import PreviewScreen from '../screens/PreviewScreen'
-import SettingsScreen from '../screens/SettingsScreen'
-import ShareScreen from '../screens/ShareScreen'
-import SummaryScreen from '../screens/SummaryScreen'
+import { t } from '../i18n'
+import {
+  GuideScreen,
+  LineupScreen,
+  PlayerDetailScreen,
+  PreviewScreen,
+  SettingsScreen,
+  ShareScreen,
+  SummaryScreen,
+} from '../screens'
 import { navigationTheme } from '../theme'
 import { guardedLayout } from './guardedLayout'
 import { linking } from './linking'
@@ -19,7 +21,6 @@ const Stack = createStackNavigator()
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } }
 
 export function Navigation() {
-  const { t } = useTranslation()
   const pageTitle = (options) =>
     options?.title ? t('app.pageTitle', { screen: options.title }) : t('app.name')
 

@@ -3,6 +3,9 @@ import { NO_RECENT, putRecent } from './recent'
 
 const PLAYER_LIMIT = 30
 
+/** How many games of a player's log are held, and so how many bars his chart has. */
+export const CHART_GAMES = 5
+
 const playerSeasonsSlice = createSlice({
   name: 'playerSeasons',
   initialState: NO_RECENT,

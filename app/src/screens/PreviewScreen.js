@@ -1,17 +1,22 @@
-import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { useResource } from '../api'
-import { Loaded, Screen } from '../components'
-import { GameHeading } from '../components/GameHeading'
-import { LineupCredit } from '../components/LineupCredit'
-import { PlayerItem } from '../components/PlayerItem'
-import { Remark, Section, Sections, Subheading } from '../components/Section'
-import { useSheetGame } from '../components/useSheetGame'
-import { savePercentageOrDash } from '../i18n/screenPhrases'
+import {
+  GameHeading,
+  LineupCredit,
+  Loaded,
+  PlayerItem,
+  Remark,
+  Screen,
+  Section,
+  Sections,
+  Subheading,
+  useSheetGame,
+} from '../components'
+import { t } from '../i18n'
+import { savePercentageOrDash } from '../i18n/phrases'
 import { selectTeam } from '../redux'
 
 function Streaks({ teamId, streaks }) {
-  const { t } = useTranslation()
   return (
     <>
       <Subheading>{t('preview.streaks')}</Subheading>
@@ -30,7 +35,6 @@ function Streaks({ teamId, streaks }) {
 }
 
 function Goalies({ teamId, goalies }) {
-  const { t } = useTranslation()
   const starter = goalies.find((goalie) => goalie.isProbableStarter)
   return (
     <>
@@ -43,7 +47,7 @@ function Goalies({ teamId, goalies }) {
           teamId={teamId}
           name={name}
           detail={t('preview.gamesPlayed', { count: gp })}
-          figure={t('preview.savePercentage', { svPct: savePercentageOrDash(t, svPct) })}
+          figure={t('preview.savePercentage', { svPct: savePercentageOrDash(svPct) })}
         />
       ))}
     </>
@@ -51,7 +55,6 @@ function Goalies({ teamId, goalies }) {
 }
 
 function TeamPreview({ teamId, streaks, goalies }) {
-  const { t } = useTranslation()
   const team = useSelector((state) => selectTeam(state, teamId))
   return (
     <Section
@@ -67,7 +70,6 @@ function TeamPreview({ teamId, streaks, goalies }) {
 
 export default function PreviewScreen({ route }) {
   const { gameId } = route.params
-  const { t } = useTranslation()
   const game = useSheetGame(gameId)
   const preview = useResource('preview', gameId)
   return (

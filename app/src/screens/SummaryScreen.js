@@ -1,33 +1,38 @@
 import { hasStarted, summarize } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
-import { EmptyState, Loaded, Notice, Screen } from '../components'
-import { GameHeading } from '../components/GameHeading'
-import { PlayerItem } from '../components/PlayerItem'
-import { Remark, Section, Sections } from '../components/Section'
-import { useSheetCard } from '../components/useSheetGame'
-import { periodName } from '../i18n/phrases'
-import { dotted } from '../i18n/screenPhrases'
+import {
+  EmptyState,
+  GameHeading,
+  Loaded,
+  Notice,
+  PlayerItem,
+  Remark,
+  Screen,
+  Section,
+  Sections,
+  useSheetCard,
+} from '../components'
+import { t } from '../i18n'
+import { abbrevOf, dotted, periodName } from '../i18n/phrases'
 import { formatCountdown } from '../time'
 
 const LISTS = ['scorers', 'shotLeaders', 'playmakers', 'pointProducers']
 
 /** "2nd 4:12 PP". */
-function goalTime(t, { period, periodSeconds, strength }) {
+function goalTime({ period, periodSeconds, strength }) {
   return t(`summary.goalTime.${strength}`, {
-    period: periodName(t, { period }),
+    period: periodName({ period }),
     time: formatCountdown(periodSeconds),
   })
 }
 
 function Lists({ game, card }) {
-  const { t } = useTranslation()
   const summary = summarize(card)
 
   function detailOf(list, { playerId, teamId }) {
-    const abbrev = teamId === game.homeId ? game.homeAbbrev : game.awayAbbrev
+    const abbrev = abbrevOf(game, teamId)
     if (list !== 'scorers') return abbrev
     const goals = summary.goals.filter((goal) => goal.playerId === playerId)
-    return dotted(abbrev, ...goals.map((goal) => goalTime(t, goal)))
+    return dotted(abbrev, ...goals.map((goal) => goalTime(goal)))
   }
 
   return LISTS.map((list) => (
@@ -49,7 +54,6 @@ function Lists({ game, card }) {
 
 export default function SummaryScreen({ route }) {
   const { gameId } = route.params
-  const { t } = useTranslation()
   const resource = useSheetCard(gameId)
 
   const renderSummary = ({ game, ...card }) => (

@@ -2,7 +2,6 @@ import { HEAT_LEVELS } from '@hockey/rules'
 import Color from 'color'
 import { places } from './places'
 import { roles } from './roles'
-import { screenPlaces } from './screenPlaces'
 import { tone } from './tones'
 
 const HEAT_TINT = { from: 0.22, to: 0.05 }
@@ -11,7 +10,7 @@ const resolve = (layer) =>
   Object.fromEntries(Object.entries(layer).map(([key, name]) => [key, tone(roles[name] ?? name)]))
 
 export const roleColors = resolve(roles)
-export const colors = { ...resolve({ ...places, ...screenPlaces }), clear: 'transparent' }
+export const colors = { ...resolve(places), clear: 'transparent' }
 
 /** `color` as it looks at `opacity` on a card, but opaque. */
 export const onCard = (color, opacity) =>

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
+import { t } from '../../i18n'
 import { daySelected, selectChosenDate, selectChosenDay, STRIP_DAYS } from '../../redux'
 import { colors, pressedStyle, radius, spacing, TOUCH_TARGET } from '../../theme'
 import { formatDay } from '../../time'
 import { CardText, useCardLayout } from './LiveCard'
 
 export function DateStrip() {
-  const { t } = useTranslation()
   const dispatch = useDispatch()
   const chosenDay = useSelector(selectChosenDay)
   const date = useSelector(selectChosenDate)

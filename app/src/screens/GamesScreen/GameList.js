@@ -1,16 +1,12 @@
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useWatch } from '../../api'
+import { RowList } from '../../components'
 import { cardToggled } from '../../redux'
 import { ListItem } from './ListItem'
 import { areSameItems, selectListItems } from './listItems'
 import { cardListStyle, OpeningContext, useOpening } from './LiveCard'
 import { useCardAnchor } from './useCardAnchor'
-
-const NO_ROW_ANCHOR = { disabled: true }
-// About two rows. Each one drawn off screen makes a card slower to open.
-const DRAW_DISTANCE = 120
 
 const idOf = (item) => item.id
 const typeOf = (item) => item.type
@@ -57,7 +53,7 @@ export function GameList({ date }) {
   return (
     <OpeningContext value={opening}>
       {items.map(({ gameId, isOpen }) => isOpen && <CardWatcher key={gameId} gameId={gameId} />)}
-      <FlashList
+      <RowList
         testID="games-list"
         ref={listRef}
         data={items}
@@ -65,8 +61,6 @@ export function GameList({ date }) {
         keyExtractor={idOf}
         getItemType={typeOf}
         stickyHeaderIndices={stickyIndices}
-        maintainVisibleContentPosition={NO_ROW_ANCHOR}
-        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={cardListStyle}
         {...anchorProps}
       />

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { EmptyState } from '../../components'
+import { t } from '../../i18n'
 import { selectChosenDate, selectChosenDay, selectDay, selectStripDates } from '../../redux'
 import { formatLongDay } from '../../time'
 
@@ -10,7 +10,6 @@ function selectAreBothDaysEmpty(state) {
 }
 
 export function NoGames() {
-  const { t } = useTranslation()
   const day = useSelector(selectChosenDay)
   const areBothEmpty = useSelector(selectAreBothDaysEmpty)
   const next = useSelector((state) => selectDay(state, selectChosenDate(state))?.nextGameDate)

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
 import { Loaded, Screen } from '../../components'
+import { t } from '../../i18n'
 import { selectChosenDate, selectSeason } from '../../redux'
 import { DateStrip } from './DateStrip'
 import { GameList } from './GameList'
@@ -23,7 +23,6 @@ function UnknownDay() {
 }
 
 export default function GamesScreen() {
-  const { t } = useTranslation()
   const phase = useSelector((state) => selectSeason(state)?.phase ?? 'unknown')
   const date = useSelector(selectChosenDate)
   return (

@@ -7,17 +7,15 @@ import {
   heatLevel,
   heatScore,
 } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-paper'
-import { HeatFrame, HeatLabel } from '../../components'
-import { Remark, Section } from '../../components/Section'
+import { HeatFrame, HeatLabel, Remark, Section } from '../../components'
+import { t } from '../../i18n'
 import { spacing } from '../../theme'
 
 const EXAMPLE = { sog: 3, average: 5 }
 
 export function HeatSection() {
-  const { t } = useTranslation()
   const { sog, average } = EXAMPLE
   return (
     <Section title={t('guide.heat.title')}>

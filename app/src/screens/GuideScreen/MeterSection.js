@@ -5,8 +5,8 @@ import {
   PREDICTION_WINDOW_SECONDS,
   STRONG_ABOVE_PERCENT,
 } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
-import { Remark, Section } from '../../components/Section'
+import { Remark, Section } from '../../components'
+import { t } from '../../i18n'
 import { Definition } from './Definition'
 
 const RULE = {
@@ -27,7 +27,6 @@ const METER_CHECK = {
 }
 
 export function MeterSection() {
-  const { t } = useTranslation()
   return (
     <Section title={t('guide.meter.title')}>
       <Remark>{t('guide.meter.intro', RULE)}</Remark>

@@ -1,17 +1,16 @@
 import { formatSavePercentage, GOALIE_TIERS, TIER_MIN_SHOTS } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
-import { Remark, Section } from '../../components/Section'
+import { Remark, Section } from '../../components'
+import { t } from '../../i18n'
 import { colors } from '../../theme'
 import { Definition } from './Definition'
 
-function rangeOf(t, index) {
+function rangeOf(index) {
   const { from } = GOALIE_TIERS[index]
   if (from > 0) return t('guide.tiers.from', { from: formatSavePercentage(from) })
   return t('guide.tiers.below', { from: formatSavePercentage(GOALIE_TIERS[index - 1].from) })
 }
 
 export function TierSection() {
-  const { t } = useTranslation()
   return (
     <Section title={t('guide.tiers.title')}>
       <Remark>{t('guide.tiers.intro', { shots: TIER_MIN_SHOTS })}</Remark>
@@ -19,7 +18,7 @@ export function TierSection() {
         <Definition
           key={tier}
           term={t(`tier.${tier}`)}
-          meaning={rangeOf(t, index)}
+          meaning={rangeOf(index)}
           color={colors[`${tier}Tier`]}
         />
       ))}

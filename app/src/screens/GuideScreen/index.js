@@ -1,13 +1,11 @@
-import { useTranslation } from 'react-i18next'
-import { Screen } from '../../components'
-import { Remark, Section, Sections } from '../../components/Section'
+import { Remark, Screen, Section, Sections } from '../../components'
+import { t } from '../../i18n'
 import { Definition } from './Definition'
 import { HeatSection } from './HeatSection'
 import { MeterSection } from './MeterSection'
 import { TierSection } from './TierSection'
 
 export default function GuideScreen() {
-  const { t } = useTranslation()
   const definitions = (key) =>
     t(key, { returnObjects: true }).map((entry) => <Definition key={entry.term} {...entry} />)
 

@@ -1,13 +1,10 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { HeatFrame, HeatLabel } from '../../components'
-import { PlayerLink } from '../../components/PlayerLink'
-import { TeamEdge } from '../../components/TeamEdge'
-import { gameStatus, spoken } from '../../i18n/phrases'
-import { dotted, sideOf, versus } from '../../i18n/screenPhrases'
+import { HeatFrame, HeatLabel, PlayerLink, TeamEdge } from '../../components'
+import { t } from '../../i18n'
+import { dotted, gameStatus, sideOf, spoken, versus } from '../../i18n/phrases'
 import { selectGame, selectTeam } from '../../redux'
 import { colors, heatColors, spacing, tabular } from '../../theme'
 
@@ -17,11 +14,10 @@ function useColumnWidths() {
 }
 
 export function LeaderHeadings() {
-  const { t } = useTranslation()
   const { figure } = useColumnWidths()
   return (
     <View style={styles.headings} aria-hidden>
-      <Text style={[styles.heading, styles.names]}>{t('leaders.player')}</Text>
+      <Text style={[styles.heading, styles.names]}>{t('figure.player')}</Text>
       <Text style={[styles.heading, styles.centred, figure]}>{t('figure.sog')}</Text>
       <Text style={[styles.heading, styles.centred, figure]}>{t('figure.sslg')}</Text>
     </View>
@@ -29,17 +25,16 @@ export function LeaderHeadings() {
 }
 
 /** "TOR vs BOS · 12:24 · 3rd". As text, it draws the row again only when it reads differently. */
-function selectGameText(state, t, { gameId, teamId }) {
+function selectGameText(state, { gameId, teamId }) {
   const game = selectGame(state, gameId)
   const abbrev = selectTeam(state, teamId)?.abbrev ?? ''
   if (!game) return abbrev
-  return dotted(`${abbrev} ${versus(t, sideOf(game, teamId))}`, gameStatus(t, game))
+  return dotted(`${abbrev} ${versus(sideOf(game, teamId))}`, gameStatus(game))
 }
 
 export const LeaderRow = memo(function LeaderRow({ line, rank }) {
-  const { t } = useTranslation()
   const widths = useColumnWidths()
-  const gameText = useSelector((state) => selectGameText(state, t, line))
+  const gameText = useSelector((state) => selectGameText(state, line))
   const { gameId, playerId, name, sog, sslg, heat } = line
   const heatColor = heatColors[heat]?.color
   const label = spoken(

@@ -1,20 +1,15 @@
 import { isInProgress } from '@hockey/rules'
-import { FlashList } from '@shopify/flash-list'
-import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
-import { EmptyState, Loaded, Screen } from '../../components'
+import { EmptyState, Loaded, RowList, Screen } from '../../components'
+import { t } from '../../i18n'
 import { selectTodayGames } from '../../redux'
 import { LeaderHeadings, LeaderRow } from './LeaderRow'
-
-// A new leader must push into view, not above a list that holds on to the old one.
-const NO_ANCHOR = { disabled: true }
 
 const renderRow = ({ item, index }) => <LeaderRow line={item} rank={index + 1} />
 const keyOf = (line) => `${line.gameId}-${line.playerId}`
 
 function NoLeaders() {
-  const { t } = useTranslation()
   const isGameOn = useSelector((state) => selectTodayGames(state).some(isInProgress))
   const reason = isGameOn ? 'noShots' : 'noGames'
   return (
@@ -27,18 +22,12 @@ function Ranking({ leaders }) {
   return (
     <>
       <LeaderHeadings />
-      <FlashList
-        data={leaders}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        maintainVisibleContentPosition={NO_ANCHOR}
-      />
+      <RowList data={leaders} renderItem={renderRow} keyExtractor={keyOf} />
     </>
   )
 }
 
 export default function LeadersScreen() {
-  const { t } = useTranslation()
   const resource = useResource('leaders')
   return (
     <Screen title={t('leaders.title')}>

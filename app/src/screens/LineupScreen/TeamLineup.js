@@ -1,12 +1,10 @@
 import { Fragment } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { PlayerLink } from '../../components/PlayerLink'
-import { Remark, Section, Subheading } from '../../components/Section'
-import { slotInWords, spoken } from '../../i18n/phrases'
-import { dotted } from '../../i18n/screenPhrases'
+import { PlayerLink, Remark, Section, Subheading } from '../../components'
+import { t } from '../../i18n'
+import { dotted, slotInWords, spoken } from '../../i18n/phrases'
 import { selectTeam } from '../../redux'
 import { colors, spacing } from '../../theme'
 import { formatMoment } from '../../time'
@@ -16,7 +14,6 @@ import { unitsOf } from './units'
 const PLACE_WIDTH = 88
 
 function Place({ entry }) {
-  const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
   const size = { flexGrow: 1, flexBasis: PLACE_WIDTH * fontScale }
   if (!entry) return <View style={[styles.place, size]} />
@@ -26,7 +23,7 @@ function Place({ entry }) {
   return (
     <PlayerLink
       playerId={playerId}
-      label={spoken(name, slotInWords(t, slot), role)}
+      label={spoken(name, slotInWords(slot), role)}
       style={[styles.place, styles.filled, size]}
     >
       <Text variant="labelSmall" style={styles.slot}>
@@ -43,7 +40,6 @@ function Place({ entry }) {
 }
 
 function Units({ entries }) {
-  const { t } = useTranslation()
   const groups = Object.entries(unitsOf(entries)).filter(([, units]) => units.length > 0)
   return groups.map(([group, units]) => (
     <Fragment key={group}>
@@ -60,7 +56,6 @@ function Units({ entries }) {
 }
 
 export function TeamLineup({ teamId, entries }) {
-  const { t } = useTranslation()
   const team = useSelector((state) => selectTeam(state, teamId))
   const status =
     entries.length === 0

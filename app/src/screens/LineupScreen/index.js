@@ -1,14 +1,17 @@
-import { useTranslation } from 'react-i18next'
 import { useResource } from '../../api'
-import { EmptyState, Loaded, Screen } from '../../components'
-import { GameHeading } from '../../components/GameHeading'
-import { LineupCredit } from '../../components/LineupCredit'
-import { Sections } from '../../components/Section'
-import { useSheetGame } from '../../components/useSheetGame'
+import {
+  EmptyState,
+  GameHeading,
+  LineupCredit,
+  Loaded,
+  Screen,
+  Sections,
+  useSheetGame,
+} from '../../components'
+import { t } from '../../i18n'
 import { TeamLineup } from './TeamLineup'
 
 function Lineups({ game, entries }) {
-  const { t } = useTranslation()
   const teamIds = game ? [game.awayId, game.homeId] : entries.map((entry) => entry.teamId)
   return (
     <Sections>
@@ -35,7 +38,6 @@ function Lineups({ game, entries }) {
 
 export default function LineupScreen({ route }) {
   const { gameId } = route.params
-  const { t } = useTranslation()
   const game = useSheetGame(gameId)
   const lineup = useResource('lineup', gameId)
   return (

@@ -1,9 +1,8 @@
 import { sum } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { spoken } from '../../i18n/phrases'
-import { savePercentageOrDash } from '../../i18n/screenPhrases'
+import { t } from '../../i18n'
+import { savePercentageOrDash, spoken } from '../../i18n/phrases'
 import { colors, spacing, tabular } from '../../theme'
 
 // Each figure's least width, so that rows of the same figures line up.
@@ -20,14 +19,13 @@ const GOALIE_FIGURES = { gp: 40, saves: 60, shotsAgainst: 90, svPct: 60 }
 
 const MARGINS = 2 * (spacing.s + spacing.m)
 
-function figureText(t, stats, name) {
-  if (name === 'svPct') return savePercentageOrDash(t, stats.svPct)
+function figureText(stats, name) {
+  if (name === 'svPct') return savePercentageOrDash(stats.svPct)
   if (name === 'sogPerGame' && stats.gp > 0) return (stats.sog / stats.gp).toFixed(1)
   return String(stats[name] ?? t('unknown.figure'))
 }
 
 function Figure({ name, value }) {
-  const { t } = useTranslation()
   return (
     <View
       accessible
@@ -47,7 +45,6 @@ function Figure({ name, value }) {
 
 /** One set of totals. The figure named by `without` leaves its place empty. */
 export function FigureRow({ stats, isGoalie, without, testID }) {
-  const { t } = useTranslation()
   const { width: screenWidth, fontScale } = useWindowDimensions()
   const figures = Object.entries(isGoalie ? GOALIE_FIGURES : SKATER_FIGURES)
   const fitsOneLine = sum(figures.map(([, width]) => width)) * fontScale <= screenWidth - MARGINS
@@ -57,7 +54,7 @@ export function FigureRow({ stats, isGoalie, without, testID }) {
     <View style={styles.row} testID={testID}>
       {figures.map(([name, width]) => (
         <View key={name} style={fitsOneLine ? { flex: width } : overTwoLines}>
-          {name !== without && <Figure name={name} value={figureText(t, stats, name)} />}
+          {name !== without && <Figure name={name} value={figureText(stats, name)} />}
         </View>
       ))}
     </View>

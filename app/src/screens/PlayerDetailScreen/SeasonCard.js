@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { Remark, Section, Subheading } from '../../components/Section'
-import { playerInBrief, seasonYears } from '../../i18n/screenPhrases'
+import { Remark, Section, Subheading } from '../../components'
+import { t } from '../../i18n'
+import { playerInBrief, seasonYears } from '../../i18n/phrases'
 import { selectSeason, selectTeam } from '../../redux'
 import { FigureRow } from './FigureRow'
 
 export function SeasonCard({ player, stats, playoffs, isGoalie }) {
-  const { t } = useTranslation()
   const season = useSelector(selectSeason)
   const team = useSelector((state) => selectTeam(state, player?.teamId))
 
   return (
-    <Section title={player ? playerInBrief(t, player, team) : t('player.title')} teamId={team?.id}>
+    <Section title={player ? playerInBrief(player, team) : t('player.title')} teamId={team?.id}>
       {season && (season.isOver || playoffs) && (
         <Subheading>
           {t(season.isOver ? 'player.lastSeason' : 'player.season', { years: seasonYears(season) })}

@@ -1,18 +1,18 @@
 import { isInProgress } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { HeatFrame, HeatLabel } from '../../components'
-import { gameStatus } from '../../i18n/phrases'
+import { t } from '../../i18n'
 import {
   dotted,
   gameInBrief,
+  gameStatus,
   goalieTally,
   savePercentageOrDash,
   sideOf,
   skaterTally,
   versus,
-} from '../../i18n/screenPhrases'
+} from '../../i18n/phrases'
 import { colors, radius, spacing, tabular } from '../../theme'
 import { shownHeat } from './heatArithmetic'
 
@@ -25,7 +25,6 @@ function Detail({ children }) {
 }
 
 function HeatSum({ game, line }) {
-  const { t } = useTranslation()
   const { score, bonus, next } = shownHeat(line)
   return (
     <View style={styles.row}>
@@ -38,31 +37,29 @@ function HeatSum({ game, line }) {
 }
 
 function Tier({ line: { tier, svPct } }) {
-  const { t } = useTranslation()
   if (!tier) return null
   return (
     <Text variant="labelLarge" style={[tabular, { color: colors[`${tier}Tier`] }]}>
-      {dotted(savePercentageOrDash(t, svPct), t(`tier.${tier}`))}
+      {dotted(savePercentageOrDash(svPct), t(`tier.${tier}`))}
     </Text>
   )
 }
 
 export function TonightStrip({ game, line, isGoalie }) {
-  const { t } = useTranslation()
   return (
     <HeatFrame heat={line.heat} style={styles.strip} testID="tonight" accessible>
       <View style={styles.row}>
         <Text variant="titleMedium">
-          {t('tonight.title', { matchup: versus(t, sideOf(game, line.teamId)) })}
+          {t('tonight.title', { matchup: versus(sideOf(game, line.teamId)) })}
         </Text>
         {isGoalie ? <Tier line={line} /> : <HeatLabel heat={line.heat} size={14} />}
       </View>
       <Text variant="bodyLarge" style={tabular}>
-        {isGoalie ? goalieTally(t, line) : skaterTally(t, line)}
+        {isGoalie ? goalieTally(line) : skaterTally(line)}
       </Text>
       {!isGoalie && <HeatSum game={game} line={line} />}
       <Text variant="bodySmall" style={styles.detail}>
-        {dotted(gameInBrief(t, game), gameStatus(t, game))}
+        {dotted(gameInBrief(game), gameStatus(game))}
       </Text>
     </HeatFrame>
   )

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useResource, useWatch } from '../../api'
-import { Loaded, Screen } from '../../components'
-import { Sections } from '../../components/Section'
+import { Loaded, Screen, Sections } from '../../components'
+import { t } from '../../i18n'
 import { selectPlayer } from '../../redux'
 import { RecentGames } from './chart'
 import { SeasonCard } from './SeasonCard'
@@ -15,7 +14,6 @@ const FULL_NAME_WIDTH = 360
 
 export default function PlayerDetailScreen({ route }) {
   const { playerId } = route.params
-  const { t } = useTranslation()
   useWatch('players')
   const player = useSelector((state) => selectPlayer(state, playerId))
   const season = useResource('playerSeason', playerId)

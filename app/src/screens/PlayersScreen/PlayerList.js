@@ -1,24 +1,14 @@
-import { FlashList } from '@shopify/flash-list'
 import { memo, useEffect, useMemo, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
-import { EmptyState } from '../../components'
-import { PlayerItem } from '../../components/PlayerItem'
-import { ThumbButton } from '../../components/ThumbButton'
-import { playerInBrief } from '../../i18n/screenPhrases'
+import { EmptyState, PlayerItem, RowList, ThumbButton } from '../../components'
+import { t } from '../../i18n'
+import { playerInBrief } from '../../i18n/phrases'
 import { selectTeam } from '../../redux'
 import { spacing } from '../../theme'
 import { indexPlayers, searchPlayers } from './playerSearch'
 
-// A new search starts from the top, rather than holding on to a row of the last one.
-const NO_ANCHOR = { disabled: true }
-
-/** About one row beyond the screen: a key draws every mounted row again. */
-const DRAW_DISTANCE = 60
-
 const Row = memo(function Row({ player }) {
-  const { t } = useTranslation()
   const team = useSelector((state) => selectTeam(state, player.teamId))
   return (
     <PlayerItem
@@ -27,7 +17,7 @@ const Row = memo(function Row({ player }) {
       teamId={player.teamId}
       name={player.name}
       style={styles.row}
-      detail={playerInBrief(t, player, team)}
+      detail={playerInBrief(player, team)}
     />
   )
 })
@@ -36,7 +26,6 @@ const renderRow = ({ item }) => <Row player={item} />
 const keyOf = (player) => player.id
 
 function NoMatch({ teamId, onTeamChange }) {
-  const { t } = useTranslation()
   const team = useSelector((state) => selectTeam(state, teamId))
   const hint = team ? t('players.noMatchOnTeamHint', { team: team.name }) : t('players.noMatchHint')
   return (
@@ -49,7 +38,6 @@ function NoMatch({ teamId, onTeamChange }) {
 }
 
 export const PlayerList = memo(function PlayerList({ players, query, teamId, onTeamChange }) {
-  const { t } = useTranslation()
   const list = useRef(null)
   const index = useMemo(() => indexPlayers(players), [players])
   const matches = useMemo(() => searchPlayers(index, { query, teamId }), [index, query, teamId])
@@ -64,13 +52,11 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
     )
   }
   return (
-    <FlashList
+    <RowList
       ref={list}
       data={matches}
       renderItem={renderRow}
       keyExtractor={keyOf}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListEmptyComponent={<NoMatch teamId={teamId} onTeamChange={onTeamChange} />}

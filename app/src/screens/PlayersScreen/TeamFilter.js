@@ -1,12 +1,11 @@
 import { ascending } from '@hockey/rules'
 import { createSelector } from '@reduxjs/toolkit'
 import { memo, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import { Dialog, RadioButton } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { AppDialog } from '../../components/AppDialog'
-import { ThumbButton } from '../../components/ThumbButton'
+import { AppDialog, ThumbButton } from '../../components'
+import { t } from '../../i18n'
 import { selectTeam, selectTeams } from '../../redux'
 import { spacing } from '../../theme'
 
@@ -16,7 +15,6 @@ const selectLeagueTeams = createSelector(selectTeams, (teams = []) =>
 )
 
 function TeamChoices({ teamId, onPick }) {
-  const { t } = useTranslation()
   const teams = useSelector(selectLeagueTeams)
   return [{ id: null, name: t('players.allTeams') }, ...teams].map(({ id, name }) => (
     <RadioButton.Item
@@ -30,7 +28,6 @@ function TeamChoices({ teamId, onPick }) {
 }
 
 export const TeamFilter = memo(function TeamFilter({ teamId, onChange }) {
-  const { t } = useTranslation()
   const [isOpen, setOpen] = useState(false)
   const team = useSelector((state) => selectTeam(state, teamId)?.name) ?? t('players.allTeams')
   const close = () => setOpen(false)
@@ -63,7 +60,7 @@ export const TeamFilter = memo(function TeamFilter({ teamId, onChange }) {
             </ScrollView>
           </Dialog.ScrollArea>
           <Dialog.Actions>
-            <ThumbButton onPress={close}>{t('players.cancel')}</ThumbButton>
+            <ThumbButton onPress={close}>{t('dialog.cancel')}</ThumbButton>
           </Dialog.Actions>
         </AppDialog>
       )}

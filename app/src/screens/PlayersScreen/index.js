@@ -1,9 +1,9 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { Searchbar } from 'react-native-paper'
 import { useResource } from '../../api'
 import { Icon, Loaded, Screen } from '../../components'
+import { t } from '../../i18n'
 import { colors, spacing } from '../../theme'
 import { PlayerList } from './PlayerList'
 import { TeamFilter } from './TeamFilter'
@@ -13,7 +13,6 @@ const searchIcon = (props) => <Icon name="magnify" size={props.size} color={prop
 const clearIcon = (props) => <Icon name="close" size={props.size} color={props.color} />
 
 function PlayerFinder() {
-  const { t } = useTranslation()
   const resource = useResource('players')
   const [query, setQuery] = useState('')
   const [teamId, setTeamId] = useState(null)
@@ -48,7 +47,6 @@ function PlayerFinder() {
 }
 
 export default function PlayersScreen() {
-  const { t } = useTranslation()
   return (
     // Neither iOS nor edge-to-edge Android shrinks the window for the keyboard. This view measures
     // itself from its parent's top, so it stays outside the header.

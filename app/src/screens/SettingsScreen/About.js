@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { List } from 'react-native-paper'
 import { installedVersion } from '../../device'
+import { t } from '../../i18n'
 
 const WRAP = { titleNumberOfLines: 0, descriptionNumberOfLines: 0 }
 
@@ -10,7 +10,6 @@ const icon = (name) =>
   }
 
 export function About() {
-  const { t } = useTranslation()
   return (
     <List.Section title={t('settings.about')}>
       <List.Item {...WRAP} left={icon('clipboard-list-outline')} title={t('lineup.credit')} />

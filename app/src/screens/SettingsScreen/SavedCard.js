@@ -1,18 +1,15 @@
-import { useTranslation } from 'react-i18next'
 import { Image, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { Icon } from '../../components'
-import { Remark } from '../../components/Section'
-import { ThumbIconButton } from '../../components/ThumbButton'
-import { gameInBrief } from '../../i18n/screenPhrases'
+import { Icon, Remark, ThumbIconButton } from '../../components'
+import { t } from '../../i18n'
+import { gameInBrief } from '../../i18n/phrases'
 import { colors, radius, spacing } from '../../theme'
 import { formatMoment } from '../../time'
 import { useCardImage } from './useCardImage'
 
 export function SavedCard({ card, onSend, onDelete }) {
-  const { t } = useTranslation()
   const imageUri = useCardImage(card.fileUri)
-  const name = gameInBrief(t, card.game)
+  const name = gameInBrief(card.game)
   const isMissing = imageUri === null
 
   return (

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { List } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { EmptyState, Screen } from '../../components'
-import { MessageBar } from '../../components/MessageBar'
+import { EmptyState, MessageBar, Screen } from '../../components'
 import { sendImage } from '../../device'
+import { t } from '../../i18n'
 import { deleteShareCard, selectShareCards } from '../../redux/ShareCardsSlice'
 import { About } from './About'
 import { DeleteDialog } from './DeleteDialog'
@@ -15,7 +14,6 @@ import { SavedCard } from './SavedCard'
 const keyOf = (card) => card.id
 
 export default function SettingsScreen() {
-  const { t } = useTranslation()
   const dispatch = useDispatch()
   const cards = useSelector(selectShareCards)
   const [cardToDelete, setCardToDelete] = useState(null)

@@ -1,52 +1,51 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Flames, HeatFrame } from '../../components'
-import { dotted } from '../../i18n/screenPhrases'
+import { t } from '../../i18n'
+import { dotted } from '../../i18n/phrases'
 import { colors, heatColors } from '../../theme'
-import { CardText, scaled } from './cardScale'
+import { scaled } from './cardScale'
+import { PictureText } from './PictureText'
 
 export function CardHeadings() {
-  const { t } = useTranslation()
   return (
     <View style={styles.headings}>
       {['sog', 'sslg'].map((figure) => (
-        <CardText key={figure} size={9} color={colors.mutedText} style={styles.figure}>
+        <PictureText key={figure} size={9} color={colors.mutedText} style={styles.figure}>
           {t(`figure.${figure}`)}
-        </CardText>
+        </PictureText>
       ))}
     </View>
   )
 }
 
 export function CardRow({ line, abbrev, teamColor }) {
-  const { t } = useTranslation()
   const { playerId, name, slot, sog, goals, sslg, heat } = line
   const heatColor = heatColors[heat]?.color
   return (
     <HeatFrame heat={heat} style={styles.row} testID={`shared-${playerId}`}>
       <View style={[styles.edge, { backgroundColor: teamColor }]} />
       <View style={styles.names}>
-        <CardText size={14} isBold>
+        <PictureText size={14} isBold>
           {name}
-        </CardText>
+        </PictureText>
         <View style={styles.details}>
-          <CardText size={11} color={colors.textOnHeat}>
+          <PictureText size={11} color={colors.textOnHeat}>
             {dotted(abbrev, slot, goals > 0 && t('tally.goals', { count: goals }))}
-          </CardText>
+          </PictureText>
           <Flames heat={heat} size={scaled(11)} />
           {heatColor && (
-            <CardText size={11} color={heatColor} isBold>
+            <PictureText size={11} color={heatColor} isBold>
               {t(`heat.${heat}`)}
-            </CardText>
+            </PictureText>
           )}
         </View>
       </View>
-      <CardText size={24} isBold color={heatColor} style={styles.figure}>
+      <PictureText size={24} isBold color={heatColor} style={styles.figure}>
         {sog}
-      </CardText>
-      <CardText size={13} color={colors.textOnHeat} style={styles.figure}>
+      </PictureText>
+      <PictureText size={13} color={colors.textOnHeat} style={styles.figure}>
         {sslg ?? t('unknown.figure')}
-      </CardText>
+      </PictureText>
     </HeatFrame>
   )
 }

@@ -1,13 +1,13 @@
 import { hasStarted } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { t } from '../../i18n'
 import { gameStatus } from '../../i18n/phrases'
 import { colors } from '../../theme'
 import { formatDay } from '../../time'
-import { CardText, scaled } from './cardScale'
+import { scaled } from './cardScale'
+import { PictureText } from './PictureText'
 
 function Side({ game, side, color }) {
-  const { t } = useTranslation()
   const isStarted = hasStarted(game)
   const isHome = side === 'home'
   const sog = game[`${side}Sog`]
@@ -15,36 +15,35 @@ function Side({ game, side, color }) {
     <View style={[styles.side, isHome && styles.mirrored]}>
       <View style={[styles.edge, { backgroundColor: color }]} />
       <View style={isHome && styles.homeNames}>
-        <CardText size={20} isBold>
+        <PictureText size={20} isBold>
           {game[`${side}Abbrev`]}
-        </CardText>
+        </PictureText>
         {isStarted && sog !== null && (
-          <CardText size={11} color={colors.mutedText}>
-            {t('share.teamShots', { count: sog })}
-          </CardText>
+          <PictureText size={11} color={colors.mutedText}>
+            {t('tally.teamSog', { count: sog })}
+          </PictureText>
         )}
       </View>
       {isStarted && (
-        <CardText size={34} isBold style={styles.score}>
+        <PictureText size={34} isBold style={styles.score}>
           {game[`${side}Score`]}
-        </CardText>
+        </PictureText>
       )}
     </View>
   )
 }
 
 export function CardScore({ game, teamColors }) {
-  const { t } = useTranslation()
   return (
     <View style={styles.band}>
       <Side game={game} side="away" color={teamColors.away} />
       <View style={styles.middle}>
-        <CardText size={13} isBold>
-          {gameStatus(t, game)}
-        </CardText>
-        <CardText size={11} color={colors.mutedText}>
+        <PictureText size={13} isBold>
+          {gameStatus(game)}
+        </PictureText>
+        <PictureText size={11} color={colors.mutedText}>
           {formatDay(game.date)}
-        </CardText>
+        </PictureText>
       </View>
       <Side game={game} side="home" color={teamColors.home} />
     </View>

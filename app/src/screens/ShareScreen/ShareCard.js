@@ -1,13 +1,14 @@
 import { byHeat } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useMatchupColors } from '../../components'
+import { t } from '../../i18n'
 import { selectSource } from '../../redux'
 import { colors } from '../../theme'
 import { CardHeadings, CardRow } from './CardRow'
-import { CARD_SIZE, CardText, scaled } from './cardScale'
+import { CARD_SIZE, scaled } from './cardScale'
 import { CardScore } from './CardScore'
+import { PictureText } from './PictureText'
 
 const CARD_PLAYERS = 6
 
@@ -19,7 +20,6 @@ const featured = (skaters) =>
 
 /** The picture that is saved or sent. `ref` is the view to capture. */
 export function ShareCard({ game, skaters, ref }) {
-  const { t } = useTranslation()
   const source = useSelector(selectSource)
   const teamColors = useMatchupColors(game)
   const lines = featured(skaters)
@@ -41,19 +41,19 @@ export function ShareCard({ game, skaters, ref }) {
         </View>
       ) : (
         <View style={styles.empty}>
-          <CardText size={16} color={colors.mutedText}>
+          <PictureText size={16} color={colors.mutedText}>
             {t('share.noShots')}
-          </CardText>
+          </PictureText>
         </View>
       )}
       <View style={styles.footer}>
-        <CardText size={11} isBold color={colors.link}>
+        <PictureText size={11} isBold color={colors.link}>
           {t('app.name')}
-        </CardText>
+        </PictureText>
         {source && source !== 'live' && (
-          <CardText size={11} color={colors.sourceLabelText}>
+          <PictureText size={11} color={colors.sourceLabelText}>
             {t(`source.${source}`)}
-          </CardText>
+          </PictureText>
         )}
       </View>
     </View>

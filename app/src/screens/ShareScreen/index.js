@@ -1,16 +1,12 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Loaded, Screen } from '../../components'
-import { MessageBar } from '../../components/MessageBar'
-import { ThumbButton } from '../../components/ThumbButton'
-import { useSheetCard } from '../../components/useSheetGame'
+import { Loaded, MessageBar, Screen, ThumbButton, useSheetCard } from '../../components'
+import { t } from '../../i18n'
 import { spacing } from '../../theme'
 import { CardFrame } from './CardFrame'
 import { ShareCard } from './ShareCard'
 import { useShareActions } from './useShareActions'
 
 function Composer({ game, skaters }) {
-  const { t } = useTranslation()
   const { cardRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(game)
 
   const renderButton = (action, props) => (
@@ -43,7 +39,6 @@ function Composer({ game, skaters }) {
 
 export default function ShareScreen({ route }) {
   const { gameId } = route.params
-  const { t } = useTranslation()
   const resource = useSheetCard(gameId)
   return (
     <Screen title={t('share.title')} isSheet>

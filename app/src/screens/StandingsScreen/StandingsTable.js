@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native'
-import { TeamEdge } from '../../components/TeamEdge'
+import { TeamEdge } from '../../components'
+import { t } from '../../i18n'
 import { spoken } from '../../i18n/phrases'
 import { colors, spacing, tabular } from '../../theme'
 
@@ -9,15 +9,14 @@ const TEAM_COLUMN = 64
 const COLUMNS = Object.entries({ gp: 26, w: 26, l: 26, otl: 30, pts: 32, streak: 38, goalDiff: 36 })
 const TABLE_WIDTH = COLUMNS.reduce((total, [, width]) => total + width, TEAM_COLUMN)
 
-function cellText(t, row, column) {
+function cellText(row, column) {
   const value = row[column] ?? t('unknown.figure')
   return column === 'goalDiff' && value > 0 ? `+${value}` : String(value)
 }
 
 function TeamRow({ row }) {
-  const { t } = useTranslation()
   const figures = COLUMNS.map(([column]) =>
-    t(`standings.inWords.${column}`, { value: cellText(t, row, column) }),
+    t(`standings.inWords.${column}`, { value: cellText(row, column) }),
   )
   return (
     <View
@@ -34,7 +33,7 @@ function TeamRow({ row }) {
       </View>
       {COLUMNS.map(([column, flex]) => (
         <Text key={column} style={[styles.cell, column === 'pts' && styles.strong, { flex }]}>
-          {cellText(t, row, column)}
+          {cellText(row, column)}
         </Text>
       ))}
     </View>
@@ -43,7 +42,6 @@ function TeamRow({ row }) {
 
 /** It scrolls sideways only when large text leaves no room for every column. */
 export function StandingsTable({ rows }) {
-  const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
   return (
     <ScrollView horizontal contentContainerStyle={styles.content}>

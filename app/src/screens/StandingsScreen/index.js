@@ -1,24 +1,22 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { SegmentedButtons } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
-import { EmptyState, Loaded, Screen } from '../../components'
-import { Section, Sections, Subheading } from '../../components/Section'
-import { seasonYears } from '../../i18n/screenPhrases'
+import { EmptyState, Loaded, Screen, Section, Sections, Subheading } from '../../components'
+import { t } from '../../i18n'
+import { seasonYears } from '../../i18n/phrases'
 import { selectSeason, selectTeamsById } from '../../redux'
 import { spacing } from '../../theme'
 import { groupStandings, VIEWS } from './groups'
 import { StandingsTable } from './StandingsTable'
 
-function titleOf(t, view, name) {
+function titleOf(view, name) {
   if (name === null) return t('standings.otherTeams')
   return view === 'conference' ? t(`standings.conference.${name}`) : name
 }
 
 function Tables({ standings, view }) {
-  const { t } = useTranslation()
   const teamsById = useSelector(selectTeamsById)
   const season = useSelector(selectSeason)
 
@@ -37,7 +35,7 @@ function Tables({ standings, view }) {
         <Subheading>{t('player.lastSeason', { years: seasonYears(season) })}</Subheading>
       )}
       {groupStandings(standings, teamsById, view).map(({ name, rows }) => (
-        <Section key={name} title={titleOf(t, view, name)} testID={`standings-${name}`}>
+        <Section key={name} title={titleOf(view, name)} testID={`standings-${name}`}>
           <StandingsTable rows={rows} />
         </Section>
       ))}
@@ -46,7 +44,6 @@ function Tables({ standings, view }) {
 }
 
 export default function StandingsScreen() {
-  const { t } = useTranslation()
   const resource = useResource('standings')
   const [view, setView] = useState(VIEWS[0])
   const buttons = VIEWS.map((value) => ({

@@ -1,20 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useFailure } from '../../../api'
-import { Loading, RetryButton } from '../../../components'
+import { Loading } from '../../../components'
 import { t } from '../../../i18n'
 import { selectCard } from '../../../redux'
-import { colors, spacing } from '../../../theme'
+import { spacing } from '../../../theme'
 import { CardEnd } from './CardEnd'
-import { CardText } from './CardText'
-
-function Sentence({ children }) {
-  return (
-    <CardText numberOfLines={0} style={styles.sentence}>
-      {children}
-    </CardText>
-  )
-}
+import { CardSentence } from './CardText'
 
 /** The card's rounded end, which also stands in for rows that it does not have. */
 export function CardFoot({ gameId }) {
@@ -23,22 +15,10 @@ export function CardFoot({ gameId }) {
   return (
     <CardEnd isBottom>
       {skaterCount === undefined && !failure && <Loading />}
-      {skaterCount === 0 && <Sentence>{t('card.noPlayers')}</Sentence>}
+      {skaterCount === 0 && <CardSentence>{t('card.noPlayers')}</CardSentence>}
       <View style={styles.foot} />
     </CardEnd>
   )
 }
 
-export function CrashedPart({ resetErrorBoundary }) {
-  return (
-    <CardEnd isTop isBottom>
-      <Sentence>{t('card.crashed')}</Sentence>
-      <RetryButton mode="text" onPress={() => resetErrorBoundary()} />
-    </CardEnd>
-  )
-}
-
-const styles = StyleSheet.create({
-  foot: { height: spacing.l },
-  sentence: { color: colors.mutedText, padding: spacing.l, fontSize: 14, textAlign: 'center' },
-})
+const styles = StyleSheet.create({ foot: { height: spacing.l } })

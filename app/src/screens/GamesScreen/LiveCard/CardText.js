@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native'
-import { colors, tabular } from '../../../theme'
+import { colors, spacing, tabular } from '../../../theme'
 import { MAX_FONT_SCALE } from './layout'
 
 /** One line of text. Lighter than Paper's, which matters on a card with hundreds of them. */
@@ -14,4 +14,11 @@ export function CardText({ style, ...props }) {
   )
 }
 
-const styles = StyleSheet.create({ text: { color: colors.text, fontSize: 12, ...tabular } })
+export function CardSentence(props) {
+  return <CardText numberOfLines={0} style={styles.sentence} {...props} />
+}
+
+const styles = StyleSheet.create({
+  text: { color: colors.text, fontSize: 12, ...tabular },
+  sentence: { color: colors.mutedText, padding: spacing.l, fontSize: 14, textAlign: 'center' },
+})

@@ -22,15 +22,16 @@ const SHEETS = [
 function SheetButton({ name, icon, gameId }) {
   const navigation = useNavigation()
   const { isStacked } = useCardLayout()
+  const key = name.toLowerCase()
   return (
     <Pressable
       role="button"
-      testID={`${name.toLowerCase()}-button-${gameId}`}
+      testID={`${key}-button-${gameId}`}
       onPress={() => navigation.navigate(name, { gameId })}
       style={({ pressed }) => [cardStyles.line, styles.button, pressed && pressedStyle]}
     >
       {!isStacked && <Icon name={icon} size={18} color={colors.link} />}
-      <CardText style={styles.buttonText}>{t(`card.buttons.${name}`)}</CardText>
+      <CardText style={styles.buttonText}>{t(`${key}.title`)}</CardText>
     </Pressable>
   )
 }
@@ -40,7 +41,7 @@ function RowsFailure({ gameId, hasRows }) {
   // With rows on show, the offline bar or the stale mark says the rest.
   if (!failure || (hasRows && failure.cause !== 'refused')) return null
   return (
-    <Notice icon="cloud-alert-outline" text={failureReason(t, failure)}>
+    <Notice icon="cloud-alert-outline" text={failureReason(failure)}>
       <RetryButton mode="text" onPress={retry} isRetrying={failure.isRetrying} />
     </Notice>
   )

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Icon } from '../../../components'
-import { spoken } from '../../../i18n/phrases'
-import { versus } from '../../../i18n/screenPhrases'
+import { t } from '../../../i18n'
+import { spoken, versus } from '../../../i18n/phrases'
 import { selectTeam } from '../../../redux'
 import { colors, radius, spacing, tabular } from '../../../theme'
 import { formatDay, formatLongDay } from '../../../time'
@@ -14,7 +13,6 @@ const LABEL_WIDTH = 46
 
 /** One game's touch target: its value above the bar, and its opponent and date below. */
 export function Column({ entry, measure, layout, top, isSelected, onPress }) {
-  const { t } = useTranslation()
   const opponent = useSelector((state) => selectTeam(state, entry.opponentId)?.name)
   const { fontScale } = useWindowDimensions()
   // Every label breaks if the longest would, so that the five stay level.
@@ -25,7 +23,7 @@ export function Column({ entry, measure, layout, top, isSelected, onPress }) {
     t(entry.isHome ? 'matchup.homeInWords' : 'matchup.awayInWords', {
       opponent: opponent ?? entry.opponentAbbrev,
     }),
-    measure.tally(t, entry),
+    measure.tally(entry),
     entry.isPlayoff && t('chart.playoffGame'),
   )
 
@@ -45,7 +43,7 @@ export function Column({ entry, measure, layout, top, isSelected, onPress }) {
           </View>
           <View style={[styles.below, (isSelected || pressed) && styles.selected]}>
             <Text style={styles.opponent} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {fitted(versus(t, entry))}
+              {fitted(versus(entry))}
             </Text>
             <Text style={styles.date} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
               {fitted(formatDay(entry.date))}

@@ -1,13 +1,12 @@
 import { FORM_GAMES, formAverage } from '@hockey/rules'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
+import { t } from '../../../i18n'
 import { colors, spacing, tabular } from '../../../theme'
 import { shownForm } from '../heatArithmetic'
 import { spanOfNewest } from './geometry'
 
 /** Marks the games that feed his heat, and says what they add. */
 export function FormBracket({ log, layout }) {
-  const { t } = useTranslation()
   const count = Math.min(FORM_GAMES, log.length)
   const { average, bonus } = shownForm(formAverage(log))
   const { x, width } = spanOfNewest(layout, count)

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { Icon } from '../../../components'
-import { dotted, versus } from '../../../i18n/screenPhrases'
+import { t } from '../../../i18n'
+import { dotted, versus } from '../../../i18n/phrases'
 import { colors, radius, spacing, TOUCH_TARGET } from '../../../theme'
 import { formatDay } from '../../../time'
 
 /** The selected game in words, and the way to its Summary. */
 export function GameLine({ entry, measure }) {
-  const { t } = useTranslation()
   const navigation = useNavigation()
-  const when = `${formatDay(entry.date)} ${versus(t, entry)}`
+  const when = `${formatDay(entry.date)} ${versus(entry)}`
 
   return (
     <TouchableRipple
@@ -27,11 +26,11 @@ export function GameLine({ entry, measure }) {
             {dotted(when, entry.isPlayoff && t('player.playoffs'))}
           </Text>
           <Text variant="labelLarge" style={styles.link}>
-            {t('chart.openSummary')}
+            {t('summary.title')}
           </Text>
           <Icon name="chevron-right" size={20} color={colors.link} />
         </View>
-        <Text variant="bodyMedium">{measure.tally(t, entry)}</Text>
+        <Text variant="bodyMedium">{measure.tally(entry)}</Text>
       </>
     </TouchableRipple>
   )

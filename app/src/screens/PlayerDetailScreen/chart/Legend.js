@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import Svg, { Ellipse, Line } from 'react-native-svg'
 import { Icon } from '../../../components'
+import { t } from '../../../i18n'
 import { colors, spacing } from '../../../theme'
 import { AVERAGE_STROKE } from './Plot'
 
@@ -20,7 +20,6 @@ function Key({ label, children }) {
 }
 
 export function Legend({ measure, average, hasPlayoffGame }) {
-  const { t } = useTranslation()
   const [middleX, middleY] = [SWATCH.width / 2, SWATCH.height / 2]
   return (
     <View style={styles.legend}>

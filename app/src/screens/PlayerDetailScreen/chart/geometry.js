@@ -1,7 +1,7 @@
+import { CHART_GAMES } from '../../../redux'
 import { axisValues } from './axis'
 import { stackPucks } from './pucks'
 
-const CHART_GAMES = 5
 export const STUB_HEIGHT = 3
 export const PLOT_HEIGHT = 160
 const BAR_SHARE_OF_COLUMN = 0.68

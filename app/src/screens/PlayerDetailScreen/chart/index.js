@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Remark, Section } from '../../../components/Section'
+import { Remark, Section } from '../../../components'
+import { t } from '../../../i18n'
 import { BarChart } from './BarChart'
 import { GameLine } from './GameLine'
 import { Legend } from './Legend'
@@ -8,7 +8,6 @@ import { GOALIE_MEASURE, SKATER_MEASURE } from './measures'
 
 /** The 5-game chart with its legend and the selected game's line. `log` is newest first. */
 export function RecentGames({ log, stats, isGoalie }) {
-  const { t } = useTranslation()
   const [pickedId, setPickedId] = useState(null)
 
   if (log.length === 0) {

@@ -1,4 +1,4 @@
-import { goalieTally, skaterTally } from '../../../i18n/screenPhrases'
+import { goalieTally, skaterTally } from '../../../i18n/phrases'
 import { colors } from '../../../theme'
 
 // What a chart counts: `bar` and `pucks` name fields of a log entry, and `bar` a season total too.

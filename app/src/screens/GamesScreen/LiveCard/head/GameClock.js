@@ -8,11 +8,11 @@ import { cardStyles } from '../layout'
 
 /** The clock's two lines. Only the first is always there. */
 function clockLines(game) {
-  const status = gameStatus(t, game)
+  const status = gameStatus(game)
   switch (game.state) {
     case 'live':
       if (game.periodType === 'SO') return [status, t('clock.shootoutInFull')]
-      return [game.clock, periodName(t, game)]
+      return [game.clock, periodName(game)]
     case 'intermission':
       return [status, t('clock.timeLeft', { clock: game.clock })]
     case 'postponed':

@@ -1,9 +1,11 @@
+import { Trans } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../../../i18n'
+import { abbrevOf } from '../../../../i18n/phrases'
 import { colors, onCard, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
-import { abbrevOf, hasMeter } from './wording'
+import { hasMeter } from './wording'
 
 const STEPS = ['weak', 'moderate', 'strong']
 const BAR_OPACITY = 0.65
@@ -49,14 +51,16 @@ export function Meter({ game, teamColors }) {
   }
 
   const { teamId, confidence, awayWeighted, homeWeighted } = game.prediction
+  const team = teamId ? abbrevOf(game, teamId) : t('card.meter.even')
   return (
     <View testID={`meter-${game.id}`} style={room}>
       <View style={cardStyles.line}>
         <CardText style={styles.label}>
-          {t('card.meter.nextGoal')}{' '}
-          <CardText style={styles.team}>
-            {teamId ? abbrevOf(game, teamId) : t('card.meter.even')}
-          </CardText>
+          <Trans
+            i18nKey="card.meter.nextGoal"
+            values={{ team }}
+            components={{ b: <CardText style={styles.team} /> }}
+          />
         </CardText>
         <Steps confidence={confidence} />
         <CardText style={styles.confidence}>{t(`card.meter.${confidence}`)}</CardText>

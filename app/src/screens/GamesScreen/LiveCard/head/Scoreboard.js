@@ -14,7 +14,7 @@ function Side({ game, side, color }) {
   const isHome = side === 'home'
   const score = game[`${side}Score`]
   const sog = game[`${side}Sog`]
-  const shots = sog === null ? null : t('card.teamSog', { count: sog })
+  const shots = sog === null ? null : t('tally.teamSog', { count: sog })
   const detail = hasStarted(game) ? shots : game[`${side}Record`]
   const hasLost = game.state === 'final' && score < game[`${OTHER_SIDE[side]}Score`]
 

@@ -41,14 +41,14 @@ function CompactHead({ game, onClose }) {
     <Pressable
       testID={`sticky-${game.id}`}
       role="button"
-      aria-label={spoken(t('card.spoken.close', { away, home }), gameStatus(t, game))}
+      aria-label={spoken(t('card.spoken.close', { away, home }), gameStatus(game))}
       onPress={() => onClose(game)}
       style={({ pressed }) => [styles.head, pressed && styles.pressed]}
     >
       <View style={cardStyles.line}>
         <Side abbrev={away} score={awayScore} color={teamColors.away} />
         <CardText maxFontSizeMultiplier={MAX_SCALE} style={styles.status}>
-          {gameStatus(t, game)}
+          {gameStatus(game)}
         </CardText>
         <Icon name="chevron-up" size={18} color={colors.link} />
         <Side abbrev={home} score={homeScore} color={teamColors.home} isHome />

@@ -1,13 +1,10 @@
 import { hasStarted, PREDICTION_WINDOW_SECONDS } from '@hockey/rules'
 import { t } from '../../../../i18n'
-import { gameStatus, spoken } from '../../../../i18n/phrases'
+import { abbrevOf, gameStatus, spoken } from '../../../../i18n/phrases'
 import { formatCountdown } from '../../../../time'
 
 const WINS_TO_TAKE_SERIES = 4
 const USUAL_POWER_PLAY = '5-on-4'
-
-export const abbrevOf = (game, teamId) =>
-  teamId === game.homeId ? game.homeAbbrev : game.awayAbbrev
 
 export const hasMeter = (game) =>
   game.state === 'live' && game.periodType !== 'SO' && game.prediction.confidence !== 'none'
@@ -51,7 +48,7 @@ export const staleness = (minutes) =>
 /** The whole head as one sentence, for a screen reader. */
 export function describeGame(game, { teams, staleMinutes }) {
   const nameOf = (teamId) => teams[teamId]?.name ?? abbrevOf(game, teamId)
-  const shots = (count) => t('card.shots', { count })
+  const shots = (count) => t('tally.shots', { count })
   const side = (teamId, score, sog) =>
     sog === null
       ? t('card.spoken.teamScore', { team: nameOf(teamId), score })
@@ -65,7 +62,7 @@ export function describeGame(game, { teams, staleMinutes }) {
           side(game.homeId, game.homeScore, game.homeSog),
         )
       : t('card.spoken.matchup', { away: nameOf(game.awayId), home: nameOf(game.homeId) }),
-    game.state === 'postponed' ? t('clock.postponedInFull') : gameStatus(t, game),
+    game.state === 'postponed' ? t('clock.postponedInFull') : gameStatus(game),
     staleMinutes !== null && staleness(staleMinutes),
     occasion(game),
     game.ppTeamId &&

@@ -13,7 +13,7 @@ function Periods({ game, width }) {
     <View style={[cardStyles.line, styles.periods, { width }]}>
       {timelineSegments(game, width).map((segment, index) => (
         <CardText key={index} style={[styles.heading, styles.period, { minWidth: segment.width }]}>
-          {index < REGULATION_PERIODS ? index + 1 : t('card.columns.overtime')}
+          {index < REGULATION_PERIODS ? index + 1 : t('clock.overtime')}
         </CardText>
       ))}
     </View>
@@ -27,13 +27,13 @@ export function ColumnHeadings({ gameId }) {
   const main = hasStarted(game) ? 'sog' : 'form'
   const figure = (name) => (
     <CardText style={[styles.heading, styles.figure, { width: layout[`${name}Width`] }]}>
-      {t(`card.columns.${name}`)}
+      {t(`figure.${name}`)}
     </CardText>
   )
 
   return (
     <View aria-hidden style={[cardStyles.line, styles.headings]}>
-      <CardText style={[styles.heading, styles.player]}>{t('card.columns.player')}</CardText>
+      <CardText style={[styles.heading, styles.player]}>{t('figure.player')}</CardText>
       {hasStarted(game) && !layout.isStacked && (
         <Periods game={game} width={layout.timelineWidth} />
       )}

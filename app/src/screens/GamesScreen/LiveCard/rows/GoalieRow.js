@@ -2,12 +2,13 @@ import { formatSavePercentage } from '@hockey/rules'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../../../i18n'
+import { dotted, savesOnShots } from '../../../../i18n/phrases'
 import { colors, radius, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 import { RowFrame } from './RowFrame'
 import { useRowTeam } from './useRowTeam'
-import { describeGoalie, goalieCounts } from './wording'
+import { describeGoalie } from './wording'
 
 function Tier({ tier }) {
   const color = colors[`${tier}Tier`]
@@ -21,7 +22,7 @@ function Tier({ tier }) {
 export const GoalieRow = memo(function GoalieRow({ line }) {
   const { isStacked } = useCardLayout()
   const team = useRowTeam(line)
-  const counts = t('card.goalieLine', { team: team.abbrev, ...goalieCounts(line) })
+  const counts = dotted(team.abbrev, savesOnShots(line))
   const countsText = <CardText style={styles.counts}>{counts}</CardText>
   const tier = line.tier && <Tier tier={line.tier} />
 

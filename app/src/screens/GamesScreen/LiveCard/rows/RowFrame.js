@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native'
-import { Pressable, StyleSheet, View } from 'react-native'
-import { HeatFrame } from '../../../../components'
-import { colors, pressedStyle, spacing } from '../../../../theme'
+import { StyleSheet, View } from 'react-native'
+import { HeatFrame, PlayerLink } from '../../../../components'
+import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 
@@ -18,7 +17,6 @@ function SlotChip({ slot, color, width, isDim }) {
 
 /** What every player's row shares. In large text its parts go on lines of their own. */
 export function RowFrame({ line, team, label, testID, isDim, mark, detail, extra, figures }) {
-  const navigation = useNavigation()
   const { isStacked, rowHeight, plainRowHeight, slotWidth } = useCardLayout()
   const height = extra ? rowHeight : plainRowHeight
 
@@ -31,12 +29,11 @@ export function RowFrame({ line, team, label, testID, isDim, mark, detail, extra
   )
 
   return (
-    <Pressable
+    <PlayerLink
+      playerId={line.playerId}
+      label={label}
       testID={testID}
-      role="button"
-      aria-label={label}
-      onPress={() => navigation.navigate('PlayerDetail', { playerId: line.playerId })}
-      style={({ pressed }) => [styles.row, { height }, pressed && pressedStyle]}
+      style={[styles.row, { height }]}
     >
       {isStacked ? (
         <HeatFrame heat={line.heat} style={[styles.frame, styles.stacked]}>
@@ -61,7 +58,7 @@ export function RowFrame({ line, team, label, testID, isDim, mark, detail, extra
           {figures}
         </HeatFrame>
       )}
-    </Pressable>
+    </PlayerLink>
   )
 }
 

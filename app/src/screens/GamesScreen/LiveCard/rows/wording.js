@@ -1,28 +1,23 @@
 // Each row as one sentence, for a screen reader.
 import { formatSavePercentage, hatTrickMark } from '@hockey/rules'
 import { t } from '../../../../i18n'
-import { slotInWords, spoken } from '../../../../i18n/phrases'
+import { savesOnShots, slotInWords, spoken } from '../../../../i18n/phrases'
 
-const who = (line, team) => spoken(line.name, team.name, slotInWords(t, line.slot))
-const drought = ({ sslg }) => sslg !== null && t('card.spoken.sslg', { count: sslg })
+const who = (line, team) => spoken(line.name, team.name, slotInWords(line.slot))
+const drought = ({ sslg }) => sslg !== null && t('tally.sinceLastGoal', { count: sslg })
 
 export const formatForm = (average) => average?.toFixed(1)
-
-export const goalieCounts = (line) => ({
-  saves: t('card.saves', { count: line.saves }),
-  shots: t('card.shots', { count: line.shotsAgainst }),
-})
 
 export function describeSkater(line, team) {
   const hat = hatTrickMark(line.goals)
   return spoken(
     who(line, team),
-    t('card.shots', { count: line.sog }),
+    t('tally.shots', { count: line.sog }),
     drought(line),
     line.heat !== 'none' && t(`heat.${line.heat}`).toLowerCase(),
     hat && t(`hat.${hat}`).toLowerCase(),
     // Two goals go without saying under a hat-trick watch.
-    line.goals > 0 && hat !== 'watch' && t('card.spoken.goals', { count: line.goals }),
+    line.goals > 0 && hat !== 'watch' && t('tally.goals', { count: line.goals }),
   )
 }
 
@@ -37,7 +32,7 @@ export function describeForm(line, team) {
 export function describeGoalie(line, team) {
   return spoken(
     who(line, team),
-    t('card.spoken.saves', goalieCounts(line)),
+    savesOnShots(line),
     line.tier && t('card.spoken.savePercentage', { figure: formatSavePercentage(line.svPct) }),
     line.tier && t(`tier.${line.tier}`).toLowerCase(),
   )

@@ -1,0 +1,14 @@
+import { FlashList } from '@shopify/flash-list'
+
+// By default the list holds on to its top row, and is dragged along when that row changes rank.
+const NO_ANCHOR = { disabled: true }
+
+/** About two rows. Each one drawn off screen makes a tap or a key slower. */
+const DRAW_DISTANCE = 120
+
+/** A FlashList for rows that change places. */
+export function RowList(props) {
+  return (
+    <FlashList maintainVisibleContentPosition={NO_ANCHOR} drawDistance={DRAW_DISTANCE} {...props} />
+  )
+}
