@@ -1,9 +1,11 @@
 import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { BackendProvider } from './src/BackendProvider'
-import { Icon } from './src/components'
+import { Icon, OfflineAnnouncement } from './src/components'
+import { localPushGateway } from './src/device'
 import { Navigation } from './src/navigation'
 import { colors, theme } from './src/theme'
 
@@ -13,6 +15,10 @@ const PAPER_SETTINGS = {
 }
 
 export default function App() {
+  useEffect(() => {
+    localPushGateway.register()
+  }, [])
+
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.screenBackground }}>
       <SafeAreaProvider>
@@ -20,6 +26,7 @@ export default function App() {
         <BackendProvider>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <Navigation />
+            <OfflineAnnouncement />
           </PaperProvider>
         </BackendProvider>
       </SafeAreaProvider>

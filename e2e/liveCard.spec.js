@@ -147,6 +147,27 @@ test('a row is heard as one sentence, and opens its player', async ({ page, serv
   await expect(page.getByRole('heading', { name: 'William Nylander' })).toBeVisible()
 })
 
+test('a server that knows only tonight says so, and a row still opens its player', async ({
+  page,
+  serve,
+}) => {
+  const { league, game, sniper } = leafsNight()
+  shoot(game, sniper, 3)
+  await page.route(/:\d+\/players/, (route) => route.fulfill({ status: 503, json: {} }))
+  await page.route('**/meta', async (route) => {
+    const meta = await (await route.fetch()).json()
+    await route.fulfill({ json: { ...meta, progress: { gamesRead: 0, gamesToRead: null } } })
+  })
+  const card = await openCard(page, await serve(league), game)
+  await expect(page.getByText('Loading the season.')).toBeVisible()
+  await card.row(sniper).click()
+  await expect(page.getByRole('heading', { name: sniper.name })).toBeVisible()
+  await expect(page.getByTestId('tonight')).toContainText('3 shots')
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
+  await expect(page.getByTestId('season-figures')).toBeVisible()
+})
+
 test('before the game, a card lists the best form first', async ({ page, serve }) => {
   const { league, sniper } = leafsNight()
   const game = league.addGame({ away: 'TOR', home: 'MTL', day: 1 })

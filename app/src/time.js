@@ -1,6 +1,14 @@
 // The server decides what the league's day is. The phone only formats, in its own zone.
 import { DateTime } from 'luxon'
 
+let timeFormat = DateTime.TIME_SIMPLE
+
+/** The phone's 24-hour setting overrules its language's habit. Null leaves it to the language. */
+export function set24HourClock(isOn) {
+  const hourCycle = { true: 'h23', false: 'h12' }[isOn]
+  timeFormat = { ...DateTime.TIME_SIMPLE, ...(hourCycle && { hourCycle }) }
+}
+
 const calendarDay = (date) => DateTime.fromISO(date, { zone: 'utc' })
 
 /**
@@ -21,13 +29,13 @@ export const formatLongDay = (date) =>
   calendarDay(date).toLocaleString({ weekday: 'long', month: 'long', day: 'numeric' })
 
 /** "7:30 PM" or "19:30", as the phone prefers. */
-export const formatTime = (moment) => localTime(moment).toLocaleString(DateTime.TIME_SIMPLE)
+export const formatTime = (moment) => localTime(moment).toLocaleString(timeFormat)
 
 /** The time alone if it is today, otherwise "Nov 5, 7:30 PM". */
 export function formatMoment(moment) {
   const time = localTime(moment)
   if (time.hasSame(localTime(Date.now()), 'day')) return formatTime(moment)
-  return time.toLocaleString({ month: 'short', day: 'numeric', ...DateTime.TIME_SIMPLE })
+  return time.toLocaleString({ month: 'short', day: 'numeric', ...timeFormat })
 }
 
 /** "1:12", from seconds. */

@@ -21,9 +21,13 @@ export const createSocket = (url) =>
     reconnectionDelayMax: MAX_BACKOFF_MS,
   })
 
+// Android reports its timeout as a network error, with OkHttp's message as the reply's text.
+const isTimeout = (error) =>
+  error.code === 'ETIMEDOUT' || (!error.response && error.request?.responseText === 'timeout')
+
 /** Why a read failed, in the three kinds that the app treats differently. */
 export function describeFailure(error) {
-  if (error.code === 'ETIMEDOUT') return { cause: 'slow' }
+  if (isTimeout(error)) return { cause: 'slow' }
   if (error.isAxiosError && !error.response) return { cause: 'unreachable' }
   const message = error.response?.data?.message
   return { cause: 'refused', message: typeof message === 'string' ? message : undefined }

@@ -10,6 +10,7 @@ import { resourceKey, RESOURCES } from './resources'
 export function createReader({ kind, id, store, client, onSettled }) {
   const key = resourceKey(kind, id)
   const resource = RESOURCES[kind]
+  const lastDates = new Map()
   let isReading = false
   let isExpired = true
   let failures = 0
@@ -38,7 +39,9 @@ export function createReader({ kind, id, store, client, onSettled }) {
     let serverTime
     async function get(path) {
       const { data, headers } = await client.get(path)
-      serverTime = Date.parse(headers.date)
+      // After a 304, iOS may hand back its cached reply with the old date.
+      if (headers.date !== lastDates.get(path)) serverTime = Date.parse(headers.date)
+      lastDates.set(path, headers.date)
       return data
     }
     store.dispatch(await resource.read(get, id))

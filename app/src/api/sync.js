@@ -22,6 +22,7 @@ export function createSync({ store, client, socket, appState, network, onPause }
   let ticker = null
   let strip = { dates: [], releases: [] }
   let wasOffline = false
+  let link = {}
 
   function watch(kind, id) {
     const release = poller.watch(kind, id)
@@ -78,7 +79,10 @@ export function createSync({ store, client, socket, appState, network, onPause }
   const onAppState = (status) => (status === 'background' ? pause() : resume())
 
   // Only a hint: being online means that our own server answers.
-  function onNetwork({ isConnected }) {
+  function onNetwork({ type, isConnected }) {
+    // Android also reports every change of signal strength.
+    if (type === link.type && isConnected === link.isConnected) return
+    link = { type, isConnected }
     if (isConnected === false) store.dispatch(networkLost())
     poller.refreshWhere((reader) => reader.room || reader.hasFailed())
   }

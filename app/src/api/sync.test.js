@@ -96,6 +96,12 @@ describe('staleness', () => {
     expect(isGameStale(bench)).toBe(false)
   })
 
+  test('a cached reply with its old date does not hold the clock back', async () => {
+    const bench = await startSync({ games: [aGame()], cachedDate: new Date(NOW).toUTCString() })
+    await pass(76)
+    expect(isGameStale(bench)).toBe(true)
+  })
+
   test('a phone whose clock is 10 minutes fast sees nothing stale', async () => {
     const lastUpdated = new Date(NOW - 600_000).toISOString()
     const bench = await startSync({ games: [aGame({ lastUpdated })], clockAhead: -600_000 })
@@ -134,6 +140,21 @@ describe('failures', () => {
     expect(readsOf(TONIGHT)).toEqual([0, 15, 25, 37])
     expect(select(selectIsOffline)).toBe(false)
     expect(select(selectGame, 'g1')).toBeDefined()
+  })
+
+  test("Android's timeout is slow too, and not offline", async () => {
+    const { select } = await startSync({ fault: 'silentOnAndroid' })
+    expect(select(selectFailure, 'meta')).toEqual({ cause: 'slow' })
+    expect(select(selectIsOffline)).toBe(false)
+  })
+
+  test('a change of signal reads nothing, and a change of network reads at once', async () => {
+    const { readsOf, setConnected } = await startSync()
+    for (const type of ['WIFI', 'WIFI', 'WIFI', 'CELLULAR']) {
+      await pass(2)
+      setConnected(true, type)
+    }
+    expect(readsOf(TONIGHT)).toEqual([0, 2, 8])
   })
 
   test('losing the network shows at once, and so does its return', async () => {

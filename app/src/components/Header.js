@@ -3,9 +3,10 @@ import { Platform, StyleSheet, View } from 'react-native'
 import { Appbar, Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { t } from '../i18n'
-import { selectSource } from '../redux'
+import { selectSimulation } from '../redux'
 import { colors, COLUMN_WIDTH, spacing } from '../theme'
 import { ThumbIconButton } from './ThumbButton'
+import { useIsNarrow } from './useIsNarrow'
 
 // The bar has a fixed height, as the platforms' own have.
 const MAX_FONT_SCALE = 1.3
@@ -14,9 +15,10 @@ function Action(props) {
   return <ThumbIconButton {...props} iconColor={colors.headerContent} />
 }
 
-export function Header({ title, isSheet, isTab }) {
+export function Header({ title, isTab, isSheet, isModal }) {
   const navigation = useNavigation()
-  const source = useSelector(selectSource)
+  const simulation = useSelector(selectSimulation)
+  const isNarrow = useIsNarrow()
   // `pop` returns to the screen if it is open already, rather than stacking a second one.
   const open = (screen) => () => navigation.navigate(screen, undefined, { pop: true })
 
@@ -25,7 +27,8 @@ export function Header({ title, isSheet, isTab }) {
       <View style={styles.column}>
         <Appbar.Header
           style={styles.appbar}
-          statusBarHeight={isSheet && Platform.OS === 'ios' ? 0 : undefined}
+          // A modal on iOS starts below the status bar.
+          statusBarHeight={isModal && Platform.OS === 'ios' ? 0 : undefined}
         >
           {!isTab && (
             <Action
@@ -43,14 +46,14 @@ export function Header({ title, isSheet, isTab }) {
             >
               {title}
             </Text>
-            {source && source !== 'live' && (
+            {simulation && (
               <Text
                 variant="labelSmall"
                 numberOfLines={1}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.source}
               >
-                {t(`source.${source}`)}
+                {t(`source.${simulation}.${isNarrow ? 'short' : 'full'}`)}
               </Text>
             )}
           </View>

@@ -1,20 +1,20 @@
-import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, COLUMN_WIDTH } from '../theme'
 import { Header } from './Header'
 import { StatusNotice } from './StatusNotice'
+import { usePlacement } from './usePlacement'
 
 /** Every screen's frame: the header, the status notice and a centred column that does not scroll. */
-export function Screen({ title, isSheet = false, children }) {
+export function Screen({ title, children }) {
   const { left, right, bottom } = useSafeAreaInsets()
+  const { isTab, ...placement } = usePlacement()
   // The tab bar keeps a tab clear of the home bar.
-  const isTab = useNavigation().getState().type === 'tab'
   const insets = { paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom }
 
   return (
     <View style={styles.screen}>
-      <Header title={title} isSheet={isSheet} isTab={isTab} />
+      <Header title={title} isTab={isTab} {...placement} />
       <View style={[styles.column, insets]}>
         <StatusNotice />
         {children}

@@ -8,27 +8,38 @@ import {
 } from '../redux'
 import { formatMoment } from '../time'
 import { Notice } from './Notice'
+import { useAnnouncement } from './useAnnouncement'
 
-function OfflineNotice() {
-  const refreshedAt = useSelector(selectRefreshedAt)
-  const text = refreshedAt
+function selectOfflineText(state) {
+  if (!selectIsOffline(state)) return null
+  const refreshedAt = selectRefreshedAt(state)
+  return refreshedAt
     ? t('notices.offline', { time: formatMoment(refreshedAt) })
     : t('notices.offlineWithoutData')
-  return <Notice testID="offline-bar" icon="cloud-off-outline" text={text} />
+}
+
+/** Mounted once, since every open screen has an offline bar of its own. */
+export function OfflineAnnouncement() {
+  useAnnouncement(useSelector(selectOfflineText))
+  return null
+}
+
+function progressText({ gamesRead: read, gamesToRead }) {
+  if (gamesToRead === null) return t('notices.scheduleLoading')
+  return t('notices.seasonLoading', { read, total: read + gamesToRead })
 }
 
 /** The most pressing reason, if there is one, why the data on screen is not the whole truth. */
 export function StatusNotice() {
-  const isOffline = useSelector(selectIsOffline)
+  const offlineText = useSelector(selectOfflineText)
   const reason = useSelector(selectLeagueProblem)
   const progress = useSelector(selectSeasonProgress)
 
-  if (isOffline) return <OfflineNotice />
+  if (offlineText)
+    return <Notice testID="offline-bar" icon="cloud-off-outline" text={offlineText} />
   if (reason) {
     return <Notice icon="alert-circle-outline" text={t('notices.leagueProblem', { reason })} />
   }
-  if (!progress?.gamesToRead) return null
-  const { gamesRead: read, gamesToRead } = progress
-  const text = t('notices.seasonLoading', { read, total: read + gamesToRead })
-  return <Notice icon="progress-download" text={text} />
+  if (!progress || progress.gamesToRead === 0) return null
+  return <Notice icon="progress-download" text={progressText(progress)} />
 }

@@ -1,7 +1,10 @@
-import { getLocales } from 'expo-localization'
+import { getCalendars, getLocales } from 'expo-localization'
 import i18n from 'i18next'
 import { initReactI18next } from 'react-i18next'
+import { set24HourClock } from '../time'
 import english from './english'
+
+set24HourClock(getCalendars()[0]?.uses24hourClock)
 
 i18n.use(initReactI18next).init({
   resources: { en: { translation: english } },

@@ -1,5 +1,5 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { Platform } from 'react-native'
+import { Platform, useWindowDimensions } from 'react-native'
 import { Icon, UpdateBanner } from '../components'
 import { t } from '../i18n'
 import { GamesScreen, LeadersScreen, PlayersScreen, StandingsScreen } from '../screens'
@@ -15,13 +15,17 @@ const TABS = [
   { name: 'Standings', icon: 'format-list-numbered', component: StandingsScreen },
 ]
 
+const LABEL_SIZE = 11
+// Beyond this, "Standings" no longer fits a quarter of a small phone.
+const MAX_LABEL_SCALE = 1.2
+
 const SCREEN_OPTIONS = {
   headerShown: false,
   tabBarActiveTintColor: colors.tabBarActive,
   tabBarInactiveTintColor: colors.tabBarInactive,
   tabBarHideOnKeyboard: true,
   tabBarLabelPosition: 'below-icon',
-  tabBarLabelStyle: { fontSize: 11, fontFamily: theme.fonts.labelSmall.fontFamily },
+  tabBarAllowFontScaling: false,
   // At the default height, the web cuts the labels' descenders.
   tabBarStyle: Platform.select({ web: { height: 56 } }),
 }
@@ -34,9 +38,14 @@ const renderTabBar = (props) => (
 )
 
 export function Tabs() {
+  const { fontScale } = useWindowDimensions()
+  const tabBarLabelStyle = {
+    fontSize: LABEL_SIZE * Math.min(fontScale, MAX_LABEL_SCALE),
+    fontFamily: theme.fonts.labelSmall.fontFamily,
+  }
   return (
     <Tab.Navigator
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={{ ...SCREEN_OPTIONS, tabBarLabelStyle }}
       tabBar={renderTabBar}
       screenLayout={guardedLayout}
     >

@@ -13,12 +13,17 @@ import {
 import { navigationTheme } from '../theme'
 import { guardedLayout } from './guardedLayout'
 import { linking } from './linking'
+import { SHEETS } from './sheets'
 import { Tabs } from './Tabs'
 
 const Stack = createStackNavigator()
 
-// Without `flex`, a pushed screen grows with its content on the web and cannot scroll.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } }
+const screenOptions = ({ route }) => ({
+  headerShown: false,
+  presentation: SHEETS.includes(route.name) ? 'modal' : undefined,
+  // Without `flex`, a pushed screen grows with its content on the web and cannot scroll.
+  cardStyle: { flex: 1 },
+})
 
 export function Navigation() {
   const pageTitle = (options) =>
@@ -30,17 +35,15 @@ export function Navigation() {
       linking={linking}
       documentTitle={{ formatter: pageTitle }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardedLayout}>
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={guardedLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          <Stack.Screen name="Lineup" component={LineupScreen} />
-          <Stack.Screen name="Preview" component={PreviewScreen} />
-          <Stack.Screen name="Summary" component={SummaryScreen} />
-          <Stack.Screen name="Share" component={ShareScreen} />
-        </Stack.Group>
+        <Stack.Screen name="Lineup" component={LineupScreen} />
+        <Stack.Screen name="Preview" component={PreviewScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -21,10 +21,16 @@ export default metaSlice.reducer
 
 export const selectMeta = (state) => state.meta.reply ?? undefined
 export const selectSeason = (state) => selectMeta(state)?.season
-export const selectSource = (state) => selectMeta(state)?.source
+const selectSource = (state) => selectMeta(state)?.source
 export const selectLeagueProblem = (state) => selectMeta(state)?.leagueProblem ?? null
 export const selectSeasonProgress = (state) => selectMeta(state)?.progress
 export const selectIsSeasonLoading = (state) => selectSeasonProgress(state)?.gamesToRead !== 0
+
+/** `demo` or `replay`, or null while the games are real. */
+export function selectSimulation(state) {
+  const source = selectSource(state)
+  return source && source !== 'live' ? source : null
+}
 
 /** The league's game day, as the server last gave it. */
 export const selectToday = (state) => state.meta.today

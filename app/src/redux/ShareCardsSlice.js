@@ -2,6 +2,7 @@ import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
 import { getRandomBytes } from 'expo-crypto'
 import { v4 as uuid } from 'uuid'
 import { deleteCardFile, writeCardFile } from '../device/cardFiles'
+import { isShareCard } from './cacheShapes'
 
 const adapter = createEntityAdapter({
   sortComparer: (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
@@ -32,6 +33,12 @@ export const saveShareCard = (game, imageUri) => async (dispatch) => {
 export const deleteShareCard = (card) => async (dispatch) => {
   await deleteCardFile(card.fileUri)
   dispatch(cardRemoved(card.id))
+}
+
+/** The saved state with only its sound entries, so that a damaged one costs no other. */
+export async function keepSoundCards(saved) {
+  const cards = Object.values(saved?.entities ?? {}).filter(isShareCard)
+  return adapter.setAll(adapter.getInitialState(), cards)
 }
 
 /** Newest first. */

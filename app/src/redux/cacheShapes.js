@@ -30,6 +30,13 @@ const card = shape({
   goals: listOf(object),
 })
 
+export const isShareCard = shape({
+  id: text,
+  createdAt: (value) => text(value) && number(Date.parse(value)),
+  fileUri: text,
+  game: shape({ state: text, awayAbbrev: text, homeAbbrev: text }),
+})
+
 export const CACHE_SHAPES = {
   connection: { clockOffset: number, refreshedAt: orNull(number) },
   meta: { reply: orNull(shape({ source: text, latestVersion: text })), today: orNull(date) },

@@ -3,7 +3,7 @@ import { configureStore } from '@reduxjs/toolkit'
 import { persistReducer, persistStore } from 'redux-persist'
 import { cached, createCacheStorage } from './cache'
 import { cacheReducers } from './reducers'
-import shareCards from './ShareCardsSlice'
+import shareCards, { keepSoundCards } from './ShareCardsSlice'
 
 export function createStore(storage = AsyncStorage) {
   const cacheStorage = createCacheStorage(storage)
@@ -17,7 +17,7 @@ export function createStore(storage = AsyncStorage) {
       ...Object.fromEntries(cacheSlices),
       // The fan's own records cannot be read again, so they are saved at once.
       shareCards: persistReducer(
-        { key: 'shareCards', version: 1, storage, timeout: 0 },
+        { key: 'shareCards', version: 1, storage, migrate: keepSoundCards, timeout: 0 },
         shareCards,
       ),
     },

@@ -12,6 +12,7 @@ import {
   selectPlayers,
   selectTodayGames,
 } from '.'
+import { selectShareCards } from './ShareCardsSlice'
 import { createStore } from './store'
 
 function fakeDisk(files = {}) {
@@ -60,6 +61,14 @@ test.each([
   expect(state.games).toMatchObject({ days: {}, openedIds: [] })
   expect(state.games.byId).toEqual({})
   expect(selectPlayers(state)).toHaveLength(1)
+})
+
+test('a damaged share card costs no other', async () => {
+  const sound = { id: 'a', createdAt: aGame().startTime, fileUri: 'a.png', game: aGame() }
+  const entities = { a: sound, b: { ...sound, id: 'b', game: null }, c: 7 }
+  const shareCards = JSON.stringify({ ids: '["gone","b"]', entities: JSON.stringify(entities) })
+  const { getState } = await launch(fakeDisk({ 'persist:shareCards': shareCards }))
+  expect(selectShareCards(getState())).toEqual([sound])
 })
 
 test('a hundred updates make one write, of the slice that changed', async () => {

@@ -73,7 +73,7 @@ export default function PreviewScreen({ route }) {
   const game = useSheetGame(gameId)
   const preview = useResource('preview', gameId)
   return (
-    <Screen title={t('preview.title')} isSheet>
+    <Screen title={t('preview.title')}>
       <Loaded resource={preview}>
         {({ teams }) => (
           <Sections>

@@ -68,7 +68,7 @@ export default function SummaryScreen({ route }) {
   )
 
   return (
-    <Screen title={t('summary.title')} isSheet>
+    <Screen title={t('summary.title')}>
       {resource.data?.game.arePlaysDelayed && (
         <Notice icon="timer-sand" text={t('summary.playsDelayed')} />
       )}

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { AccessibilityInfo, Platform } from 'react-native'
 import { wholeApp } from '../../../testing/wholeApp'
 import * as headWording from './LiveCard/head/wording'
 import * as rowWording from './LiveCard/rows/wording'
@@ -116,6 +117,9 @@ test('acceptance 10: offline, the cached rows stay under the bar, after a relaun
   setConnected(false)
   expect(await screen.findByText(/^Offline — showing data from \d/)).toBeOnTheScreen()
   await expectFigure('sog', game, sniper, 3)
+  // VoiceOver has no live regions, so it is told.
+  const announced = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.join()
+  expect(announced.includes('Offline')).toBe(Platform.OS === 'ios')
 
   await relaunch()
   expect(await screen.findByText(/^Offline — showing data from \d/)).toBeOnTheScreen()

@@ -41,7 +41,7 @@ export default function LineupScreen({ route }) {
   const game = useSheetGame(gameId)
   const lineup = useResource('lineup', gameId)
   return (
-    <Screen title={t('lineup.title')} isSheet>
+    <Screen title={t('lineup.title')}>
       <Loaded resource={lineup}>
         {({ entries }) => <Lineups game={game} entries={entries} />}
       </Loaded>

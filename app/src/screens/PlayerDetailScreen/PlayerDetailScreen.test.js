@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import { Appbar } from 'react-native-paper'
 import { wholeApp } from '../../../testing/wholeApp'
 
 const { scriptedLeague, launch } = wholeApp()
@@ -51,4 +53,20 @@ test('while he plays, his SSLG is the one on his row of the card', async () => {
   await game.goal(sniper)
   expect(await screen.findByLabelText('Shots since last goal, 0')).toBeOnTheScreen()
   expect(screen.getByTestId('tonight')).toHaveTextContent(/2 shots, 1 goal/)
+})
+
+test('opened from a sheet on iOS, it leaves no second gap for the status bar', async () => {
+  const league = await scriptedLeague()
+  const sniper = await league.player('TOR', 'RW1')
+  const game = await league.addGame({ away: 'BOS', home: 'TOR' })
+  await league.releaseLineup('TOR')
+  await launch(league)
+  fireEvent.press(await screen.findByTestId(`game-${game.id}`))
+  fireEvent.press(await screen.findByTestId(`lineup-button-${game.id}`))
+  const lineup = within(await screen.findByTestId(`lineup-${game.homeId}`))
+  fireEvent.press(await lineup.findByText(sniper.name))
+
+  const gaps = screen.UNSAFE_getAllByType(Appbar.Header).map((bar) => bar.props.statusBarHeight)
+  const inModal = Platform.OS === 'ios' ? 0 : undefined
+  expect(gaps).toEqual([undefined, inModal, inModal])
 })

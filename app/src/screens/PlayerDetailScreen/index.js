@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useResource, useWatch } from '../../api'
-import { Loaded, Screen, Sections } from '../../components'
+import { Loaded, Screen, Sections, useIsNarrow } from '../../components'
 import { t } from '../../i18n'
 import { selectPlayer } from '../../redux'
 import { RecentGames } from './chart'
@@ -9,17 +8,16 @@ import { SeasonCard } from './SeasonCard'
 import { TonightStrip } from './TonightStrip'
 import { useTonight } from './useTonight'
 
-/** On a narrower screen, or in larger text, the header would cut off his surname. */
-const FULL_NAME_WIDTH = 360
-
 export default function PlayerDetailScreen({ route }) {
   const { playerId } = route.params
   useWatch('players')
   const player = useSelector((state) => selectPlayer(state, playerId))
   const season = useResource('playerSeason', playerId)
   const tonight = useTonight(playerId)
-  const { width, fontScale } = useWindowDimensions()
-  const name = width >= FULL_NAME_WIDTH * fontScale ? player?.name : player?.lastName
+  const name = useIsNarrow()
+    ? (player?.lastName ?? tonight?.line.shortName)
+    : (player?.name ?? tonight?.line.name)
+  const strip = tonight && <TonightStrip {...tonight} />
 
   function renderSeason({ stats, playoffs, log }) {
     // A goalie called up tonight can be opened before the list of players has him.
@@ -34,15 +32,24 @@ export default function PlayerDetailScreen({ route }) {
           playoffs={playoffs}
           isGoalie={isGoalie}
         />
-        {tonight && <TonightStrip {...tonight} />}
+        {strip}
         <RecentGames log={log} stats={stats} isGoalie={isGoalie} />
       </Sections>
     )
   }
 
+  const loaded = <Loaded resource={season}>{renderSeason}</Loaded>
   return (
-    <Screen title={name ?? tonight?.line.name ?? t('player.title')}>
-      <Loaded resource={season}>{renderSeason}</Loaded>
+    <Screen title={name ?? t('player.title')}>
+      {season.data ? (
+        loaded
+      ) : (
+        // A server that has just started knows tonight's game before it knows the season.
+        <Sections>
+          {strip}
+          {loaded}
+        </Sections>
+      )}
     </Screen>
   )
 }

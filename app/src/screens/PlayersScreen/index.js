@@ -1,16 +1,12 @@
 import { useState } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
-import { Searchbar } from 'react-native-paper'
 import { useResource } from '../../api'
-import { Icon, Loaded, Screen } from '../../components'
+import { Loaded, Screen } from '../../components'
 import { t } from '../../i18n'
-import { colors, spacing } from '../../theme'
+import { spacing } from '../../theme'
 import { PlayerList } from './PlayerList'
+import { SearchField } from './SearchField'
 import { TeamFilter } from './TeamFilter'
-
-// Paper's own glyphs are images without a name to a screen reader.
-const searchIcon = (props) => <Icon name="magnify" size={props.size} color={props.color} />
-const clearIcon = (props) => <Icon name="close" size={props.size} color={props.color} />
 
 function PlayerFinder() {
   const resource = useResource('players')
@@ -20,21 +16,7 @@ function PlayerFinder() {
   return (
     <>
       <View style={styles.controls}>
-        <Searchbar
-          value={query}
-          onChangeText={setQuery}
-          placeholder={t('players.search')}
-          placeholderTextColor={colors.mutedText}
-          role="searchbox"
-          aria-label={t('players.search')}
-          searchAccessibilityLabel={t('players.search')}
-          clearAccessibilityLabel={t('players.clearSearch')}
-          icon={searchIcon}
-          clearIcon={clearIcon}
-          autoCorrect={false}
-          style={styles.search}
-          inputStyle={styles.input}
-        />
+        <SearchField value={query} onChange={setQuery} />
         <TeamFilter teamId={teamId} onChange={setTeamId} />
       </View>
       <Loaded resource={resource}>
@@ -61,6 +43,4 @@ export default function PlayersScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   controls: { padding: spacing.s, gap: spacing.xs, paddingBottom: 0 },
-  search: { backgroundColor: colors.chipBackground },
-  input: { minWidth: 0 },
 })

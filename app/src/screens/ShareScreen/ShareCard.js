@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useMatchupColors } from '../../components'
 import { t } from '../../i18n'
-import { selectSource } from '../../redux'
+import { selectSimulation } from '../../redux'
 import { colors } from '../../theme'
 import { CardHeadings, CardRow } from './CardRow'
 import { CARD_SIZE, scaled } from './cardScale'
@@ -20,7 +20,7 @@ const featured = (skaters) =>
 
 /** The picture that is saved or sent. `ref` is the view to capture. */
 export function ShareCard({ game, skaters, ref }) {
-  const source = useSelector(selectSource)
+  const simulation = useSelector(selectSimulation)
   const teamColors = useMatchupColors(game)
   const lines = featured(skaters)
 
@@ -50,9 +50,9 @@ export function ShareCard({ game, skaters, ref }) {
         <PictureText size={11} isBold color={colors.link}>
           {t('app.name')}
         </PictureText>
-        {source && source !== 'live' && (
+        {simulation && (
           <PictureText size={11} color={colors.sourceLabelText}>
-            {t(`source.${source}`)}
+            {t(`source.${simulation}.full`)}
           </PictureText>
         )}
       </View>

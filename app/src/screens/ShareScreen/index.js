@@ -41,7 +41,7 @@ export default function ShareScreen({ route }) {
   const { gameId } = route.params
   const resource = useSheetCard(gameId)
   return (
-    <Screen title={t('share.title')} isSheet>
+    <Screen title={t('share.title')}>
       <Loaded resource={resource}>
         {({ game, skaters }) => <Composer game={game} skaters={skaters} />}
       </Loaded>

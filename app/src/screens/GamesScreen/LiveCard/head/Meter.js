@@ -12,7 +12,8 @@ const BAR_OPACITY = 0.65
 
 function whyNoMeter(game) {
   if (game.state === 'intermission') return 'intermission'
-  return game.periodType === 'SO' ? 'shootout' : 'tooFewShots'
+  if (game.periodType === 'SO') return 'shootout'
+  return game.arePlaysDelayed ? 'playsDelayed' : 'tooFewShots'
 }
 
 function Steps({ confidence }) {
