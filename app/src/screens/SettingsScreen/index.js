@@ -8,7 +8,7 @@ import { sendImage } from '../../device'
 import { t } from '../../i18n'
 import { deleteShareCard, selectShareCards } from '../../redux/ShareCardsSlice'
 import { About } from './About'
-import { DeleteDialog } from './DeleteDialog'
+import { ConfirmRemoval } from './ConfirmRemoval'
 import { SavedCard } from './SavedCard'
 
 const keyOf = (card) => card.id
@@ -54,7 +54,7 @@ export default function SettingsScreen() {
         <MessageBar message={message} onDismiss={() => setMessage(null)} />
       </View>
       {cardToDelete && (
-        <DeleteDialog
+        <ConfirmRemoval
           card={cardToDelete}
           onConfirm={confirmDelete}
           onCancel={() => setCardToDelete(null)}

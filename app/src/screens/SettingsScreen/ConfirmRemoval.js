@@ -3,7 +3,7 @@ import { AppDialog, ThumbButton } from '../../components'
 import { t } from '../../i18n'
 import { gameInBrief } from '../../i18n/phrases'
 
-export function DeleteDialog({ card, onConfirm, onCancel }) {
+export function ConfirmRemoval({ card, onConfirm, onCancel }) {
   return (
     <AppDialog title={t('settings.confirmTitle')} onDismiss={onCancel}>
       <Dialog.Content>
