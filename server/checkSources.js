@@ -8,7 +8,7 @@ import {
   standings,
 } from './league/index.js'
 import { checkLineups, createPuckPedia } from './lineups/index.js'
-import { addsUp } from './live/chase.js'
+import { addsUp } from './live/addsUp.js'
 import { PACE } from './pace.js'
 import { USER_AGENT } from './product.js'
 

@@ -7,6 +7,9 @@ export const PACE = {
   tick: 100,
 
   scoreLive: 2 * SECOND,
+  scoreUnsettled: 5 * SECOND,
+  // A final score can still change just after the horn.
+  settling: 3 * MINUTE,
   scoreNearStart: 15 * SECOND,
   scoreGameDay: MINUTE,
   schedule: 5 * MINUTE,
@@ -16,6 +19,7 @@ export const PACE = {
   playsLag: 9 * SECOND,
   // Just under two turns of the default queue, so that it is waiting when the second comes.
   playsBrisk: 1.1 * SECOND,
+  playsLongestLag: 25 * SECOND,
   playsChase: MINUTE,
   playsRoutine: MINUTE,
   firstRecheck: 30 * MINUTE,

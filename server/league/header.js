@@ -1,7 +1,7 @@
 // A game's header, as `score`, `schedule` and `play-by-play` all give it.
 import { z } from 'zod'
 
-import { hasStarted, isInProgress } from '#rules'
+import { elapsedTime, hasStarted, isInProgress } from '#rules'
 
 import { clockTime, count, id, localized, parse, periodDescriptor } from './shapes.js'
 import { situationShape, toSituation } from './situation.js'
@@ -59,32 +59,34 @@ const shape = listing.extend({
 })
 
 /** False for cancelled, all-star and international games. */
-export function isListed(game) {
+function isListed(game) {
   const { gameType, gameScheduleState } = parse(listing, game)
   return gameType in TYPES && gameScheduleState !== 'CNCL'
 }
 
-function stateOf(game, lastKnownState) {
+function stateOf(game, lastKnown) {
   if (['PPD', 'SUSP'].includes(game.gameScheduleState)) return 'postponed'
-  const state = STATES[game.gameState] ?? lastKnownState ?? 'scheduled'
+  const state = STATES[game.gameState] ?? lastKnown?.state ?? 'scheduled'
   if (!isInProgress({ state })) return state
   return game.clock?.inIntermission ? 'intermission' : 'live'
 }
 
 /** Refuses a game under way that has lost a figure, which would otherwise show as zero. */
-function requireFigures({ awayTeam, homeTeam, clock, periodDescriptor }, state, hasLiveFigures) {
+function requireFigures({ awayTeam, homeTeam, clock, periodDescriptor }, state, lastKnown) {
   const isPastOpening =
     state === 'final' ||
     periodDescriptor?.number > 1 ||
     awayTeam.score + homeTeam.score > 1 ||
     awayTeam.sog + homeTeam.sog > OPENING_SHOTS ||
     (clock !== undefined && clock.timeRemaining < '15:00')
-  const isClockDue = state !== 'final' && periodDescriptor?.periodType !== 'SO'
+  const hasHadClock =
+    clock !== undefined || periodDescriptor?.number > 1 || (lastKnown && elapsedTime(lastKnown) > 0)
+  const isClockDue = hasHadClock && state !== 'final' && periodDescriptor?.periodType !== 'SO'
   const missing = Object.entries({
     score: awayTeam.score === undefined || homeTeam.score === undefined,
-    sog: hasLiveFigures && awayTeam.sog === undefined && homeTeam.sog === undefined,
-    clock: hasLiveFigures && isClockDue && clock === undefined,
-    periodDescriptor: hasLiveFigures && isClockDue && periodDescriptor?.number === undefined,
+    sog: awayTeam.sog === undefined && homeTeam.sog === undefined,
+    clock: isClockDue && clock === undefined,
+    periodDescriptor: isClockDue && periodDescriptor?.number === undefined,
   }).find(([, isMissing]) => isMissing)
   if (isPastOpening && missing) throw new Error(`${missing[0]} is missing from a game under way`)
 }
@@ -103,14 +105,14 @@ function seriesOf({ seriesStatus: status, homeTeam }) {
 
 /**
  * `hasLiveFigures` is false for the schedule, which has no clock or shots. A state that we have
- * never seen keeps `lastKnownState`, and is named in `unknownState`.
+ * never seen keeps that of the `lastKnown` header, and is named in `unknownState`.
  */
-export function readHeader(reply, { date, hasLiveFigures, lastKnownState }) {
+export function readHeader(reply, { date, hasLiveFigures, lastKnown }) {
   const game = parse(shape, reply)
   const { awayTeam: away, homeTeam: home, clock } = game
-  const state = stateOf(game, lastKnownState)
+  const state = stateOf(game, lastKnown)
   const isStarted = hasStarted({ state })
-  if (isStarted) requireFigures(game, state, hasLiveFigures)
+  if (isStarted && hasLiveFigures) requireFigures(game, state, lastKnown)
   const teamIds = { awayId: away.id, homeId: home.id }
   const sogOf = ({ sog }) => (isStarted ? (sog ?? (hasLiveFigures ? 0 : null)) : 0)
   const periodType = game.gameOutcome?.lastPeriodType ?? game.periodDescriptor?.periodType
@@ -142,4 +144,19 @@ export function readHeader(reply, { date, hasLiveFigures, lastKnownState }) {
     situation: game.situation ? toSituation(game.situation, teamIds) : null,
     series: seriesOf(game),
   }
+}
+
+/** A day's games. One that cannot be read goes into `unreadable`, and the others carry on. */
+export function readHeaders(replies, { lastKnownOf, ...options }) {
+  const games = []
+  const unreadable = []
+  for (const game of replies) {
+    const id = String(game?.id)
+    try {
+      if (isListed(game)) games.push(readHeader(game, { ...options, lastKnown: lastKnownOf?.(id) }))
+    } catch (error) {
+      unreadable.push({ id, reason: error.message })
+    }
+  }
+  return { games, unreadable }
 }

@@ -6,6 +6,7 @@ import { date, id, parse, person, toPlayer } from './shapes.js'
 
 // Plays trail the header by a shot or two, never by this many.
 const MOST_TRAILING_SHOTS = 5
+const LISTED_FIELDS = ['seasonId', 'type', 'date', 'startTime']
 
 const shape = z.object({
   gameDate: date,
@@ -21,10 +22,12 @@ export const playByPlay = {
   read(reply, { gameId, listing, earlier } = {}) {
     const game = parse(shape, reply)
     const header = readHeader(reply, {
-      date: listing?.date ?? game.gameDate,
+      date: game.gameDate,
       hasLiveFigures: true,
-      lastKnownState: listing?.state,
+      lastKnown: listing,
     })
+    // Where the two differ, the game belongs where it is listed.
+    if (listing) for (const field of LISTED_FIELDS) header[field] = listing[field]
     if (gameId && header.id !== gameId) throw new Error('the reply is for another game')
 
     const spots = new Map(game.rosterSpots.map((spot) => [spot.playerId, spot]))

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
 
-import { addsUp } from '../live/chase.js'
+import { addsUp } from '../live/addsUp.js'
 import { hasRecordings, readRecording, recordingsIn } from '../testing/recordings.js'
 import { playByPlay, roster, schedule, score, standings } from './index.js'
 

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { isListed, readHeader } from './header.js'
+import { readHeaders } from './header.js'
 import { date, parse } from './shapes.js'
 
 const shape = z.object({
@@ -16,18 +16,21 @@ export const schedule = {
 
   read(reply) {
     const week = parse(shape, reply)
+    const days = week.gameWeek.map(({ date, games }) => ({
+      date,
+      ...readHeaders(games, { date, hasLiveFigures: false }),
+    }))
+    const unreadable = days.flatMap((day) => day.unreadable)
+    if (unreadable.length > 0 && days.every(({ games }) => games.length === 0))
+      throw new Error(unreadable[0].reason)
     return {
       span: {
         start: week.regularSeasonStartDate,
         regularEnd: week.regularSeasonEndDate,
         end: week.playoffEndDate ?? week.regularSeasonEndDate,
       },
-      days: week.gameWeek.map(({ date, games }) => ({
-        date,
-        games: games
-          .filter(isListed)
-          .map((game) => readHeader(game, { date, hasLiveFigures: false })),
-      })),
+      days,
+      unreadable,
     }
   },
 }

@@ -1,45 +1,66 @@
 // When to read one game's plays. The header tells us that there is something new to find.
+import { hasStarted, isInProgress } from '#rules'
+
+import { isRecheckDue } from '../season/rechecks.js'
+import { addsUp } from './addsUp.js'
 
 const signatureOf = ({ state, period, homeScore, awayScore, homeSog, awaySog }) =>
   [state, period, homeScore, awayScore, homeSog, awaySog].join()
 
-/** Whether the plays account for the header's shots and score. */
-export function addsUp(header, plays) {
-  const shootoutGoal = header.periodType === 'SO' ? 1 : 0
-  return ['home', 'away'].every((side) => {
-    const own = plays.filter((play) => play.teamId === header[`${side}Id`])
-    const goalsShort = header[`${side}Score`] - own.filter((play) => play.isGoal).length
-    const shots = own.filter((play) => play.isShot).length
-    return shots === header[`${side}Sog`] && goalsShort >= 0 && goalsShort <= shootoutGoal
-  })
+const isProvisional = (play) => play.playerId === null || play.isShotAssumed
+
+function isSettled({ header, record }) {
+  if (record === null) return false
+  const isAsFinal = header.state !== 'final' || record.header.state === 'final'
+  return isAsFinal && addsUp(header, record.plays) && !record.plays.some(isProvisional)
 }
 
-export function createChase(pace) {
-  let signature = null
+/** `game` is the tracker. A stored record that already matches its header starts no chase. */
+export function createChase(game, pace) {
+  let signature = isSettled(game) ? signatureOf(game.header) : null
   let changes = []
+  let askedAt = game.readAt
   const changedAt = () => changes.at(-1)?.at ?? -Infinity
+  const isOn = (now) => now - changedAt() < pace.playsChase
+
+  /** Brisk only while a missing play is due, so that one that never comes starves no other game. */
+  function retryDue(now) {
+    const { plays } = game.record
+    const shotsRead = plays.filter((play) => play.isShot).length
+    const missing = changes.filter(({ shots }) => shots > shotsRead)
+    const isDue = ({ at }) => now - at >= pace.playsLag && now - at < pace.playsLongestLag
+    const isBrisk = !addsUp(game.header, plays) && [...missing, changes.at(-1)].some(isDue)
+    if (isBrisk) return now - askedAt >= pace.playsBrisk ? 'brisk' : null
+    return now - askedAt >= pace.playsLag / 2 ? 'gentle' : null
+  }
+
+  function routineDue(now) {
+    const isFresh = now - changedAt() < pace.firstRecheck
+    const isOpen =
+      isInProgress(game.header) || game.endedAt === null || (isFresh && !isSettled(game))
+    if (isOpen) return now - askedAt >= pace.playsRoutine
+    return now - askedAt >= pace.setbackRetry && isRecheckDue(game, now, pace)
+  }
 
   return {
-    changedAt,
-    isOn: (now) => now - changedAt() < pace.playsChase,
+    isOn,
+    noteRead: (at) => (askedAt = at),
 
-    /** A header that needs no reading is only remembered. */
-    noteHeader(header, now, { needsReading }) {
+    noteHeader(header, now) {
       if (signatureOf(header) === signature) return
       signature = signatureOf(header)
-      if (!needsReading) return
       const recent = changes.filter(({ at }) => now - at < pace.playsChase)
       changes = [...recent, { at: now, shots: header.homeSog + header.awaySog }]
     },
 
-    /** 'brisk' once the oldest missing shot is overdue, 'gentle' before that, or null for not yet. */
-    retryDue(plays, readAt, now) {
-      const shotsRead = plays.filter((play) => play.isShot).length
-      const oldestMissing = changes.find(({ shots }) => shots > shotsRead) ?? changes.at(-1)
-      if (now - oldestMissing.at >= pace.playsLag) {
-        return now - readAt >= pace.playsBrisk ? 'brisk' : null
-      }
-      return now - readAt >= pace.playsLag / 2 ? 'gentle' : null
+    /** Why the plays should be read now, as the name of a priority, or null. */
+    due(now) {
+      if (!hasStarted(game.header)) return null
+      if (game.record === null) return isInProgress(game.header) ? 'changed' : 'essential'
+      if (askedAt < changedAt()) return 'changed'
+      if (game.arePlaysInDoubt && now - askedAt >= pace.setbackRetry) return 'gentle'
+      if (isOn(now) && !isSettled(game)) return retryDue(now)
+      return routineDue(now) ? 'routine' : null
     },
   }
 }

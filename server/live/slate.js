@@ -4,6 +4,8 @@ import { addDays, gameDayAt } from '../gameDay.js'
 import { createSetbackGuard } from './setback.js'
 import { Tracker } from './tracker.js'
 
+const outlineOf = (games) => games.map(({ id, state }) => id + state).join()
+
 /** Yesterday, today and tomorrow as the league's scoreboard has them, with a tracker a game. */
 export function createSlate({ store, pace }) {
   const days = store.snapshots('score')
@@ -24,11 +26,12 @@ export function createSlate({ store, pace }) {
     } else if (!isOldListing) tracker.offerHeader(header, confirmedAt)
   }
 
-  /** A game not yet begun may simply be dropped by the league. One under way may not. */
+  /** The league may simply drop a game not yet begun. One under way, or a whole day, is suspect. */
   function dropVanished(date, listedIds, now) {
     const vanished = headersOn(date).filter(({ id }) => !listedIds.has(id))
     if (!vanishGuards.has(date)) vanishGuards.set(date, createSetbackGuard(pace.setback))
-    if (!vanishGuards.get(date).admits(vanished.some(hasStarted), now)) return
+    const isSuspect = vanished.some(hasStarted) || (vanished.length > 0 && listedIds.size === 0)
+    if (!vanishGuards.get(date).admits(isSuspect, now)) return
     for (const { id } of vanished) trackers.delete(id)
   }
 
@@ -63,14 +66,22 @@ export function createSlate({ store, pace }) {
     /** The league's word on the first game day after tomorrow. */
     nextDate: () => days.get(dates()[2])?.nextDate ?? days.get(today)?.nextDate ?? null,
 
-    isInDoubt: (date) =>
+    /** Whether the day's last reply may not be the last word. */
+    isUnsettled: (date, now) =>
+      now - days.get(date)?.changedAt < pace.settling ||
       Boolean(vanishGuards.get(date)?.isDoubting()) ||
       trackersOn(date).some((tracker) => tracker.isHeaderInDoubt),
 
+    /** Says whether the day's games, or their states, have changed. */
     applyScore(date, { games, unreadable, nextDate }, readAt) {
+      const before = days.get(date)
       games.forEach((header) => track(header, readAt))
       dropVanished(date, new Set([...games, ...unreadable].map(({ id }) => id)), readAt)
-      days.set(date, { games: headersOn(date), nextDate, readAt })
+      const hasChanged = !before || outlineOf(before.games) !== outlineOf(headersOn(date))
+      const isNews = (before && hasChanged) || unreadable.length > 0
+      const changedAt = isNews ? readAt : before?.changedAt
+      days.set(date, { games: headersOn(date), nextDate, readAt, changedAt })
+      return hasChanged
     },
   }
 }

@@ -10,6 +10,7 @@ const UNTRIED = { attempt: null, attempts: 0, newestRead: 0, failures: 0, retryA
 export function createChores(source, { league, faults, pace, signal }, { isLive, atOnce }) {
   const subjects = new Map()
   const failedInARow = new Set()
+  let rests = 0
   let restUntil = 0
   let running = 0
 
@@ -20,8 +21,10 @@ export function createChores(source, { league, faults, pace, signal }, { isLive,
     state.failures += 1
     state.retryAt = Date.now() + backoff(state.failures)
     failedInARow.add(subject)
-    const excess = failedInARow.size - FAILURES_OF_AN_OUTAGE
-    if (!isLive && excess >= 0) restUntil = Date.now() + backoff(excess + 1)
+    if (!isLive && failedInARow.size >= FAILURES_OF_AN_OUTAGE && Date.now() >= restUntil) {
+      rests += 1
+      restUntil = Date.now() + backoff(rests)
+    }
     faults.of(source).report(subject, error.message)
   }
 
@@ -38,6 +41,7 @@ export function createChores(source, { league, faults, pace, signal }, { isLive,
       onRead(result, attempt.sentAt)
       Object.assign(state, { failures: 0, retryAt: 0 })
       failedInARow.clear()
+      rests = 0
       faults.of(source).clear(subject)
     } catch (error) {
       if (isOvertaken()) return
@@ -53,6 +57,8 @@ export function createChores(source, { league, faults, pace, signal }, { isLive,
 
   return {
     hasRoom,
+    /** Callers try the least-failed first, so that broken subjects cannot hold up the rest. */
+    failuresOf: (subject) => subjects.get(subject)?.failures ?? 0,
 
     /** Starts the read and returns its promise, unless the subject is busy or backing off. */
     attempt(subject, read) {

@@ -1,9 +1,13 @@
-import { descending, inTurn } from '#rules'
+import { ascending, descending, inTurn } from '#rules'
 
 import { playByPlay } from '../league/index.js'
+import { addsUp } from '../live/addsUp.js'
 import { estimateEnd, isRecheckDue } from '../season/rechecks.js'
 import { createChores } from './chores.js'
 import { PRIORITY } from './priorities.js'
+
+// A finished game's plays always add up. If they keep not doing so, they are all that there is.
+const TRIES_TO_ADD_UP = 3
 
 /** Reads the season in the background, and reads recent games again for corrections. */
 export function readFinishedGames(context) {
@@ -20,11 +24,17 @@ export function readFinishedGames(context) {
     return [
       ...(unread ?? []).filter((game) => !ledger.games.has(game.id)).sort(tonightsTeamsFirst),
       ...[...ledger.games.values()].filter((game) => isRecheckDue(game, now, pace)),
-    ].filter((game) => !slate.tracker(game.id))
+    ]
+      .filter((game) => !slate.tracker(game.id))
+      .sort(ascending((game) => chores.failuresOf(game.id)))
   }
 
   function keep(listing, record, readAt) {
     if (record.header.state !== 'final') throw new Error('the reply is from before the game ended')
+    const isShort = !addsUp(record.header, record.plays)
+    if (isShort && chores.failuresOf(listing.id) < TRIES_TO_ADD_UP) {
+      throw new Error('the plays do not add up to the final score and shots')
+    }
     season.keep({ record, readAt, endedAt: listing.endedAt ?? estimateEnd(listing, readAt) })
     planned.games.delete(listing.id)
     if (planned.games.size === 0) season.touch()
@@ -41,9 +51,10 @@ export function readFinishedGames(context) {
         args: { gameId: listing.id, listing },
         priority: PRIORITY.season,
         onRead: (record, readAt) => keep(listing, record, readAt),
+        onFail: () => (planned.view = null),
       })
       // Waiting for the next tick would cap the pace of a cold start.
-      reading?.then(() => context.signal.aborted || readMore(Date.now()))
+      reading?.then(() => context.runJob(readMore))
     }
   }
 

@@ -59,15 +59,24 @@ export function createReader({ settings, source, database, pace, log, outageHint
     log,
     signal,
     outageHint,
+    runJob,
   }
   const jobs = [publisher.tick, ...JOBS.map((job) => job(context))]
   let timer
   let lineupWatch
   publisher.postSeason()
 
-  function tick() {
-    for (const job of jobs) job(Date.now())
+  // A bug that one odd reply brings out must not end the evening for every other game.
+  function runJob(job) {
+    if (signal.aborted) return
+    try {
+      job(Date.now())
+      faults.of('reader').forget(`job ${jobs.indexOf(job)}`)
+    } catch (error) {
+      faults.of('reader').report(`job ${jobs.indexOf(job)}`, error.message)
+    }
   }
+  const tick = () => jobs.forEach(runJob)
 
   return {
     events: publisher.events,

@@ -10,14 +10,14 @@ export function readLivePlays(context) {
   return (now) => {
     chores.retain(slate.tracker)
     for (const tracker of slate.trackers()) {
-      const reason = tracker.playsDue(now)
+      const reason = tracker.chase.due(now)
       if (reason === null) continue
       const gameId = tracker.header.id
       chores.attempt(gameId, {
         endpoint: playByPlay,
         args: { gameId, listing: tracker.header, earlier: tracker.record },
         // Asked when the turn is handed out, since a gentle retry can turn urgent while it waits.
-        priority: () => PRIORITY[tracker.playsDue(Date.now()) ?? reason],
+        priority: () => PRIORITY[tracker.chase.due(Date.now()) ?? reason],
         onRead: (record, sentAt) =>
           publisher.changeGame(tracker, () => tracker.offerRecord(record, sentAt)),
         onFail: () => publisher.changeGame(tracker, () => tracker.noteFailedRead()),

@@ -1,7 +1,7 @@
 /** Who goes first in the league's queue. */
 export const PRIORITY = {
-  score: 9,
-  brisk: 8,
+  score: 8,
+  brisk: 7,
   changed: 7,
   essential: 6,
   schedule: 5,

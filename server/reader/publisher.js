@@ -32,7 +32,7 @@ export function createPublisher({ slate, season, board, lineups }) {
   }
 
   /** Stores what is new, and returns the trackers whose players' figures have changed. */
-  function store(trackers, isNewReading) {
+  function keepReadings(trackers, isNewReading) {
     return trackers.filter((tracker) => {
       const hasEndChanged = tracker.settleEnd(Date.now())
       if (!hasEndChanged && !isNewReading) return false
@@ -43,26 +43,18 @@ export function createPublisher({ slate, season, board, lineups }) {
   }
 
   // A game goes into its players' figures in the same step that shows it as final.
-  function settle(trackers, { isNewReading, isSlateChanged, keys }) {
-    const counted = store(trackers, isNewReading)
-    if (counted.length > 0 || isSlateChanged) postSeason(counted.flatMap(playerKeysOf))
+  function settle(trackers, { isNewReading, isViewStale, keys }) {
+    const counted = keepReadings(trackers, isNewReading)
+    if (counted.length > 0 || isViewStale) postSeason(counted.flatMap(playerKeysOf))
     else post(trackers, { keys })
   }
 
   return {
     events,
 
-    changeDay(date, change) {
-      const outline = () =>
-        slate.day(date) &&
-        slate
-          .headersOn(date)
-          .map((game) => game.id + game.state)
-          .join()
-      const before = outline()
-      change()
-      const isSlateChanged = slate.turnOver(Date.now()) || outline() !== before
-      settle(slate.trackersOn(date), { isSlateChanged, keys: [`day/${date}`] })
+    dayRead(date, { hasChanged }) {
+      const isViewStale = slate.turnOver(Date.now()) || hasChanged
+      settle(slate.trackersOn(date), { isViewStale, keys: [`day/${date}`] })
     },
 
     changeGame(tracker, change) {
@@ -70,11 +62,10 @@ export function createPublisher({ slate, season, board, lineups }) {
       const before = tracker.record
       change()
       const isNewReading = tracker.record !== before
-      // A call-up must be a known player by the time that his row can be tapped.
-      const isSlateChanged = Boolean(
-        tracker.record?.players.some(({ id }) => !season.view().players.has(id)),
-      )
-      settle([tracker], { isNewReading, isSlateChanged })
+      // A call-up, or a man traded today, must be known as such by the time his row can be tapped.
+      const isNewcomer = ({ id, teamId }) => season.view().players.get(id)?.teamId !== teamId
+      const isViewStale = isNewReading && tracker.record.players.some(isNewcomer)
+      settle([tracker], { isNewReading, isViewStale })
     },
 
     tick(now) {

@@ -1,3 +1,5 @@
+import { ascending } from '#rules'
+
 import { roster } from '../league/index.js'
 import { createChores } from './chores.js'
 import { PRIORITY } from './priorities.js'
@@ -10,7 +12,7 @@ export function readRosters(context) {
   return (now) => {
     const { clubs, rosterSeasonId: seasonId } = season.view()
     chores.retain((abbrev) => clubs.includes(abbrev))
-    for (const abbrev of clubs) {
+    for (const abbrev of clubs.toSorted(ascending(chores.failuresOf))) {
       const kept = season.rosters.get(abbrev)
       if (kept?.seasonId === seasonId && now - kept.readAt < pace.daily) continue
       chores.attempt(abbrev, {

@@ -1,3 +1,5 @@
+import { ascending } from '#rules'
+
 import { addDays, datesBetween } from '../gameDay.js'
 import { schedule } from '../league/index.js'
 import { WEEK_DAYS } from '../season/calendar.js'
@@ -9,7 +11,7 @@ const DAYS_BACK_TO_LAST_SEASON = 240
 
 /** Reads this week's schedule often, the past once, and the future daily. */
 export function readSchedule(context) {
-  const { slate, season, pace } = context
+  const { slate, season, faults, pace } = context
   const { calendar } = season
   const thisWeek = createChores('schedule', context, { isLive: false })
   const otherWeeks = createChores('season schedule', context, { isLive: false, atOnce: 4 })
@@ -22,6 +24,9 @@ export function readSchedule(context) {
     priority,
     onRead(week, sentAt) {
       calendar.saveWeek(date, week, sentAt)
+      const [broken] = week.unreadable
+      if (broken) faults.of('games').report('the schedule', `in ${broken.id}, ${broken.reason}`)
+      else faults.of('games').clear('the schedule')
       onSaved?.(week, sentAt)
       season.touch()
     },
@@ -29,8 +34,11 @@ export function readSchedule(context) {
 
   function isDayDue(date, now) {
     const day = calendar.day(date)
-    if (date < slate.dates()[0]) return !day?.isClosed
-    return !day || now - day.readAt >= pace.daily
+    if (!day) return true
+    if (date >= slate.dates()[0]) return now - day.readAt >= pace.daily
+    if (day.readsSinceOver === 0) return true
+    // A past day left out, or with a game undecided, may have been a bad reply. Look again, ever less often.
+    return !day.isSettled && now - day.readAt >= pace.setback * 4 ** (day.readsSinceOver - 1)
   }
 
   /** The first dates of the weeks to read: the past, newest first, and then the future. */
@@ -73,9 +81,13 @@ export function readSchedule(context) {
     const view = season.view()
     if (view.span === null) return
     if (!view.span.hasOpened) findLastSeason()
-    if (view !== planned.view) planned = { view, weeks: planWeeks(view, now) }
+    if (view !== planned.view || now - planned.at >= pace.setback) {
+      planned = { view, at: now, weeks: planWeeks(view, now) }
+    }
     otherWeeks.retain((subject) => subject === 'last season' || planned.weeks.includes(subject))
-    for (const first of planned.weeks.filter((first) => isDayDue(first, now))) {
+    for (const first of planned.weeks
+      .filter((first) => isDayDue(first, now))
+      .sort(ascending(otherWeeks.failuresOf))) {
       const priority = first < date ? PRIORITY.schedule : PRIORITY.futureSchedule
       otherWeeks.attempt(first, read(first, priority))
     }

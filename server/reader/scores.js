@@ -20,13 +20,13 @@ export function readScores(context) {
   function intervalFor(date, now) {
     const games = slate.headersOn(date)
     const untilStarts = games
-      .filter((game) => game.state === 'scheduled')
+      .filter((game) => game.state === 'scheduled' && !game.isStartTimeTbd)
       .map((game) => Date.parse(game.startTime) - now)
     const isDueToStart = untilStarts.some((ms) => ms <= 0 && ms > -LATEST_START_MS)
-    if (games.some(isInProgress) || isDueToStart) {
+    if (games.some(isInProgress)) {
       return Math.max(pace.scoreLive, league.gap() * TURNS_PER_SCORE) - pace.tick
     }
-    if (slate.isInDoubt(date)) return pace.setbackRetry
+    if (isDueToStart || slate.isUnsettled(date, now)) return pace.scoreUnsettled
     if (untilStarts.some((ms) => ms < NEAR_START_MS)) return pace.scoreNearStart
     return untilStarts.length > 0 && date === slate.today() ? pace.scoreGameDay : pace.schedule
   }
@@ -51,7 +51,7 @@ export function readScores(context) {
     hint = null
     if (!slate.dates().includes(date)) return
     reportOddities(date, day)
-    publisher.changeDay(date, () => slate.applyScore(date, day, sentAt))
+    publisher.dayRead(date, { hasChanged: slate.applyScore(date, day, sentAt) })
   }
 
   return (now) => {
@@ -63,7 +63,7 @@ export function readScores(context) {
       if (waited >= 0 && waited < intervalFor(date, now)) continue
       chores.attempt(date, {
         endpoint: score,
-        args: { date, lastKnownState: (gameId) => slate.tracker(gameId)?.header.state },
+        args: { date, lastKnownOf: (gameId) => slate.tracker(gameId)?.header },
         priority: PRIORITY.score,
         onRead: (day, sentAt) => apply(date, day, sentAt),
         onFail: offerHint,

@@ -6,6 +6,8 @@ export const WEEK_DAYS = 7
 // The Final has run past the end date that the league had published.
 const OVERRUN_DAYS = 14
 
+const isDecided = (game) => game.state === 'final' || game.state === 'postponed'
+
 /** The league's schedule, day by day, and the spans of this season and the one before. */
 export function createCalendar(store) {
   const days = store.snapshots('schedule')
@@ -29,11 +31,20 @@ export function createCalendar(store) {
     saveWeek(firstDate, week, readAt) {
       const asked = datesBetween(firstDate, addDays(firstDate, WEEK_DAYS - 1))
       const listed = new Map([
-        ...asked.map((date) => [date, []]),
-        ...week.days.map(({ date, games }) => [date, games]),
+        ...asked.map((date) => [date, null]),
+        ...week.days.map((day) => [day.date, day]),
       ])
-      for (const [date, games] of listed) {
-        days.set(date, { games, readAt, isClosed: readAt >= gameDayEnd(date) })
+      for (const [date, day] of listed) {
+        const isOver = readAt >= gameDayEnd(date)
+        const isSettled = isOver && day?.unreadable.length === 0 && day.games.every(isDecided)
+        const before = days.get(date)
+        const readsSinceOver = isOver ? (before?.readsSinceOver ?? 0) + 1 : 0
+        days.set(date, {
+          games: day?.games ?? before?.games ?? [],
+          readAt,
+          readsSinceOver,
+          isSettled,
+        })
       }
     },
 

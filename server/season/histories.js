@@ -41,7 +41,9 @@ export function createHistories({ ledger, finished, unread }) {
       const isNewSeason = ledger.seasonId !== null && game.seasonId > ledger.seasonId
       if (isNewSeason) return NO_GAMES
       const order = playOrder(game)
-      const earlier = ledger.logOf(id).filter((entry) => entry.game.order < order)
+      const earlier = ledger
+        .logOf(id)
+        .filter((entry) => entry.game.order < order && entry.game.id !== game.id)
       return knownRun(earlier, { date: game.date, teamId })
     },
   }

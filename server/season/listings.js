@@ -45,6 +45,8 @@ export function listGames({ calendar, slate, span }) {
 
     /** Whether the result of every day from `first` to `last` is known. */
     coversResults: (first, last) =>
-      datesBetween(first, last).every((date) => slate.day(date) || calendar.day(date)?.isClosed),
+      datesBetween(first, last).every(
+        (date) => slate.day(date) || calendar.day(date)?.readsSinceOver > 0,
+      ),
   }
 }

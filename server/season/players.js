@@ -1,6 +1,6 @@
 /**
- * Every player once, by id. Later sources win: his last game, then the rosters from the oldest
- * reading to the newest, then a game that he has dressed for today.
+ * Every player once, by id. Later sources win: his last game, then the rosters, then a game that he
+ * has dressed for today. Of two rosters that list him, the team of his last game wins.
  */
 export function listPlayers({ ledger, rosters, teams, trackers, today }) {
   const dressedFor = (test) =>
@@ -18,6 +18,7 @@ export function listPlayers({ ledger, rosters, teams, trackers, today }) {
     ...ledger.players.values(),
     ...dressedFor((date) => date < today),
     ...rostered,
+    ...rostered.filter(({ id, teamId }) => ledger.players.get(id)?.teamId === teamId),
     ...dressedFor((date) => date >= today).map((player) => ({ ...player, isRostered: true })),
   ]
   return new Map(everyone.map((player) => [player.id, player]))

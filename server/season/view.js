@@ -1,3 +1,5 @@
+import { hasStarted } from '#rules'
+
 import { addDays } from '../gameDay.js'
 import { createHistories } from './histories.js'
 import { listPlayers } from './players.js'
@@ -13,10 +15,11 @@ export function seasonIdOf(span, listings) {
 export function viewSeason({ span, listings, ledger, slate, table, rosters }) {
   const today = slate.today()
   const ownGames = listings.all.filter((game) => counts(game) && game.seasonId === ledger.seasonId)
-  const finished = ownGames.filter(
-    (game) => game.state === 'final' && !slate.tracker(game.id)?.isAwaitingLastPlays,
-  )
   const yesterday = addDays(today, -1)
+  const isOver = (game) => (game.date < yesterday ? hasStarted(game) : game.state === 'final')
+  const finished = ownGames.filter(
+    (game) => isOver(game) && !slate.tracker(game.id)?.isAwaitingLastPlays,
+  )
   const isScheduleKnown =
     span !== null &&
     listings.coversResults(span.start, span.isLastSeason ? span.lastDate : yesterday)

@@ -172,3 +172,45 @@ test('a reply past the size limit is refused', async () => {
     .poll(async () => (await sourceOf(stack, 'scores')).lastError)
     .toMatch(/over \d+ bytes/)
 })
+
+test('a goal with two seconds put back on the clock shows at once', async () => {
+  const { stack, game, winger } = await bostonAtToronto({ pace: { setback: 3_600_000 } })
+  game.at(1, '10:02').goal(winger)
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ goals: 1 })
+})
+
+test('a third of the plays gone is doubted as much as all of them', async () => {
+  const { stack, game, winger } = await bostonAtToronto({
+    script: withShots,
+    pace: { setback: 3_600_000 },
+  })
+  stack.standIn.edit(PLAYS, ({ plays }) => void plays.splice(-3))
+  await stack.asksAgain(PLAYS, 3)
+  expect(await stack.row(game, winger)).toMatchObject({ sog: 8 })
+})
+
+test("the night's last score is still read just after the horn", async () => {
+  const { stack, game, winger, visitor } = await bostonAtToronto({ pace: { schedule: 3_600_000 } })
+  stack.standIn.edit(SCORE, ({ games }) => games.forEach(({ homeTeam }) => (homeTeam.score = 0)))
+  game.shootout([winger, 'goal'], [visitor, 'shot']).finish('OVER')
+  await expect.poll(() => stack.game(game)).toMatchObject({ state: 'final', homeScore: 0 })
+  stack.standIn.heal()
+  await expect.poll(() => stack.game(game)).toMatchObject({ homeScore: 1 })
+})
+
+test('games whose shots never add up do not starve a healthy one', async () => {
+  const league = scriptedLeague()
+  const stuck = ['BOS', 'MTL', 'OTT'].map((away) => league.addGame({ away, home: 'TOR' }).start())
+  const healthy = league.addGame({ away: 'EDM', home: 'VAN' }).start()
+  const star = league.player('EDM', 'C1')
+  const endlessChase = {
+    playsChase: 3_600_000,
+    playsLongestLag: 3_600_000,
+    playsRoutine: 3_600_000,
+  }
+  const stack = await serve(league, { settings: { LEAGUE_RATE: '20' }, pace: endlessChase })
+  for (const game of stuck) game.shot(league.player('TOR', 'C1'), { late: true })
+  await stack.asksAgain(new RegExp(stuck[2].id), 6)
+  healthy.shot(star)
+  await expect.poll(() => stack.row(healthy, star)).toMatchObject({ sog: 1 })
+})
