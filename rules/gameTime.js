@@ -7,6 +7,14 @@ export const isInProgress = (game) => game.state === 'live' || game.state === 'i
 
 export const hasStarted = (game) => isInProgress(game) || game.state === 'final'
 
+export const isDecided = (game) => game.state === 'final' || game.state === 'postponed'
+
+/** The ms until each scheduled game with a known start time, negative once it is late. */
+export const untilStarts = (games, now) =>
+  games
+    .filter((game) => game.state === 'scheduled' && !game.isStartTimeTbd)
+    .map((game) => Date.parse(game.startTime) - now)
+
 /** `now` is the server's time in ms: a phone's clock may be wrong. */
 export function isStale(game, now) {
   return isInProgress(game) && now - Date.parse(game.lastUpdated) > STALE_AFTER_MS

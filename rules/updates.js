@@ -4,7 +4,7 @@ import { ascending, byForm, byShots, inTurn } from './orderings.js'
 
 const playerKey = (line) => line.playerId
 const eventKey = (event) => event.id
-const leaderKey = (line) => `${line.gameId}-${line.playerId}`
+export const leaderKey = (line) => `${line.gameId}-${line.playerId}`
 const byGameTime = inTurn(ascending(playTime), ascending(eventKey))
 const byNet = inTurn(
   ascending((line) => line.slot),

@@ -1,7 +1,8 @@
 // Draws the app's icon, adaptive icon, splash image and favicon into app/assets.
 import { fileURLToPath } from 'node:url'
 import { chromium } from '@playwright/test'
-import which from 'which'
+
+import { launchOptions } from '../playwright.config.js'
 
 const GROUND = '#111822'
 const PUCK_TOP = '#adc6ff'
@@ -40,8 +41,7 @@ function drawImage({ size, span, cornerRadius }) {
     </svg>`
 }
 
-const executablePath = (await which('chromium', { nothrow: true })) ?? undefined
-const browser = await chromium.launch({ executablePath })
+const browser = await chromium.launch(launchOptions)
 const page = await browser.newPage()
 for (const image of IMAGES) {
   const path = fileURLToPath(new URL(`../app/assets/${image.name}.png`, import.meta.url))

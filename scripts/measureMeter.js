@@ -1,28 +1,23 @@
 // Checks the next-goal meter against what happened, at each game minute of a recorded season.
 // The Guide quotes these figures: see METER_CHECK in app/src/screens/GuideScreen.
-import { readFileSync, readdirSync } from 'node:fs'
+import { readdirSync } from 'node:fs'
 import { join } from 'node:path'
-import { gunzipSync } from 'node:zlib'
 
-import { PERIOD_SECONDS, clockSeconds, periodLength, playTime, predictNextGoal } from '#rules'
+import { PERIOD_SECONDS, periodLength, playTime, predictNextGoal } from '#rules'
 
 import { playByPlay } from '../server/league/playByPlay.js'
+import { momentOf } from '../server/league/shapes.js'
 import { readSituationCode } from '../server/league/situation.js'
-
-function readReply(path) {
-  const bytes = readFileSync(path)
-  return JSON.parse(path.endsWith('.gz') ? gunzipSync(bytes) : bytes)
-}
+import { readReply } from '../server/testing/recordings.js'
 
 /** The reader keeps only shots and goals, but every play says whether a net is empty. */
 function emptyNetTimeline(reply, { homeId, awayId }) {
   return reply.plays
     .filter((play) => play.situationCode && play.periodDescriptor.periodType !== 'SO')
-    .map(({ situationCode, periodDescriptor, timeInPeriod }) => {
-      const { home, away } = readSituationCode(situationCode)
-      const periodSeconds = clockSeconds(timeInPeriod)
+    .map((play) => {
+      const { home, away } = readSituationCode(play.situationCode)
       return {
-        time: playTime({ period: periodDescriptor.number, periodSeconds }),
+        time: playTime(momentOf(play)),
         teamId: (home.isNetEmpty && homeId) || (away.isNetEmpty && awayId) || null,
       }
     })

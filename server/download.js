@@ -35,3 +35,9 @@ export async function download(url, { userAgent, timeoutMs, maxBytes, signal, re
     signal?.removeEventListener('abort', cancel)
   }
 }
+
+/** `Retry-After`, which is either seconds or a date, in ms from now. NaN if a reply has none. */
+export function retryAfterMs(headers) {
+  const value = headers.get('retry-after')
+  return /^\d+$/.test(value) ? value * 1000 : Date.parse(value) - Date.now()
+}

@@ -1,4 +1,4 @@
-import { download } from '../download.js'
+import { download, retryAfterMs } from '../download.js'
 import { USER_AGENT } from '../product.js'
 import { createQueue } from './queue.js'
 
@@ -7,9 +7,8 @@ const MAX_REPLY_BYTES = 5_000_000
 const DEFAULT_RETRY_AFTER_MS = 60_000
 const LONGEST_RETRY_AFTER_MS = 3_600_000
 
-/** `Retry-After` is either seconds or a date. */
-function retryAfterMs(header) {
-  const ms = /^\d+$/.test(header) ? header * 1000 : Date.parse(header) - Date.now()
+function pauseFor(headers) {
+  const ms = retryAfterMs(headers)
   if (Number.isNaN(ms)) return DEFAULT_RETRY_AFTER_MS
   return Math.min(Math.max(ms, 0), LONGEST_RETRY_AFTER_MS)
 }
@@ -34,7 +33,7 @@ export function createLeagueClient({ url, rate, timeoutMs, signal }) {
       await queue.turn(priority)
       onSent?.()
       const { status, headers, text } = await download(`${url}/${endpoint.path(args)}`, limits)
-      if (status === 429) queue.backOff(retryAfterMs(headers.get('retry-after')))
+      if (status === 429) queue.backOff(pauseFor(headers))
       if (status !== 200) throw new Error(`the league answered ${status}`)
       return endpoint.read(parseJson(text), args)
     },

@@ -1,8 +1,8 @@
 import { z } from 'zod'
 
-import { clockSeconds, playTime } from '#rules'
+import { playTime } from '#rules'
 
-import { clockTime, count, id } from './shapes.js'
+import { clockTime, count, id, momentOf } from './shapes.js'
 
 const MAJOR_MINUTES = 5
 
@@ -17,13 +17,7 @@ export function readMajors(allPlays) {
   const majors = allPlays
     .filter((play) => play.typeDescKey === 'penalty')
     .flatMap((play) => major.safeParse(play).data ?? [])
-    .map(({ periodDescriptor, timeInPeriod, details }) => ({
-      teamId: details.eventOwnerTeamId,
-      from: playTime({
-        period: periodDescriptor.number,
-        periodSeconds: clockSeconds(timeInPeriod),
-      }),
-    }))
+    .map((play) => ({ teamId: play.details.eventOwnerTeamId, from: playTime(momentOf(play)) }))
 
   return (teamId, time) => {
     const served = majors.filter(({ from }) => from <= time && time < from + MAJOR_MINUTES * 60)

@@ -1,10 +1,10 @@
 // The shots and goals among a game's plays.
 import { z } from 'zod'
 
-import { ascending, clockSeconds, inTurn, playTime } from '#rules'
+import { ascending, inTurn, playTime } from '#rules'
 
 import { readMajors } from './majors.js'
-import { clockTime, id, parse, periodDescriptor } from './shapes.js'
+import { clockTime, id, momentOf, parse, periodDescriptor } from './shapes.js'
 import { readSituationCode, situationCode } from './situation.js'
 
 const EVEN_STRENGTH = '1551'
@@ -69,10 +69,7 @@ function toPlay(play, { header, teamOf, isOnAMajor }) {
   const advantage = own.skaters - other.skaters
   const hasShotType = Boolean(details.shotType)
   const isNetEmpty = !details.goalieInNetId && (other.isNetEmpty || (isGoal(play) && hasShotType))
-  const time = {
-    period: play.periodDescriptor.number,
-    periodSeconds: clockSeconds(play.timeInPeriod),
-  }
+  const time = momentOf(play)
 
   return {
     id: play.eventId,

@@ -1,6 +1,8 @@
 // Pieces that several endpoints share. Schemas hold only the fields that we use.
 import { z } from 'zod'
 
+import { clockSeconds } from '#rules'
+
 const POSITIONS = { C: 'C', L: 'LW', R: 'RW', D: 'D', G: 'G' }
 
 export const id = z.int().transform(String)
@@ -27,6 +29,12 @@ export const toPlayer = (playerId, { firstName, lastName, sweaterNumber, positio
   lastName,
   position: POSITIONS[positionCode],
   number: sweaterNumber ?? null,
+})
+
+/** When a play happened, as `playTime` takes it. */
+export const momentOf = (play) => ({
+  period: play.periodDescriptor.number,
+  periodSeconds: clockSeconds(play.timeInPeriod),
 })
 
 /** Parses, or throws an error that names the first field at fault. */

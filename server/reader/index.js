@@ -93,10 +93,10 @@ export function createReader({ settings, source, database, pace, log, outageHint
       if (settings.puckpediaUrl) lineupWatch = readLineups(settings.puckpediaUrl, context)
     },
 
-    async close() {
+    close() {
       clearInterval(timer)
       lifetime.abort()
-      await lineupWatch?.stop()
+      lineupWatch?.stop()
       store.close()
     },
   }

@@ -1,4 +1,4 @@
-import { ascending } from '#rules'
+import { ascending, isDecided } from '#rules'
 
 import { lineupKey } from '../cards/lineup.js'
 import { createPuckPedia, watchLineups } from '../lineups/index.js'
@@ -10,7 +10,7 @@ function fixturesOf(slate, view) {
   const unfinished = slate
     .trackers()
     .filter(({ header }) => header.date >= slate.today())
-    .filter(({ header }) => !['final', 'postponed'].includes(header.state))
+    .filter(({ header }) => !isDecided(header))
     .sort(ascending(({ header }) => header.startTime))
 
   const fixtures = new Map()

@@ -5,6 +5,7 @@ import { schedule } from '../league/index.js'
 import { WEEK_DAYS } from '../season/calendar.js'
 import { createChores } from './chores.js'
 import { PRIORITY } from './priorities.js'
+import { reportUnreadable } from './unreadable.js'
 
 // From an opening night, this lands in the February before.
 const DAYS_BACK_TO_LAST_SEASON = 240
@@ -24,9 +25,7 @@ export function readSchedule(context) {
     priority,
     onRead(week, sentAt) {
       calendar.saveWeek(date, week, sentAt)
-      const [broken] = week.unreadable
-      if (broken) faults.of('games').report('the schedule', `in ${broken.id}, ${broken.reason}`)
-      else faults.of('games').clear('the schedule')
+      reportUnreadable(faults, 'the schedule', week.unreadable)
       onSaved?.(week, sentAt)
       season.touch()
     },

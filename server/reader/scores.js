@@ -1,8 +1,9 @@
-import { isInProgress } from '#rules'
+import { isInProgress, untilStarts } from '#rules'
 
 import { score } from '../league/index.js'
 import { createChores } from './chores.js'
 import { PRIORITY } from './priorities.js'
+import { reportUnreadable } from './unreadable.js'
 
 const NEAR_START_MS = 30 * 60_000
 // A game this late is not merely late, and can wait for the slower polls.
@@ -19,22 +20,19 @@ export function readScores(context) {
 
   function intervalFor(date, now) {
     const games = slate.headersOn(date)
-    const untilStarts = games
-      .filter((game) => game.state === 'scheduled' && !game.isStartTimeTbd)
-      .map((game) => Date.parse(game.startTime) - now)
-    const isDueToStart = untilStarts.some((ms) => ms <= 0 && ms > -LATEST_START_MS)
+    const waits = untilStarts(games, now)
+    const isDueToStart = waits.some((ms) => ms <= 0 && ms > -LATEST_START_MS)
     if (games.some(isInProgress)) {
       return Math.max(pace.scoreLive, league.gap() * TURNS_PER_SCORE) - pace.tick
     }
     if (isDueToStart || slate.isUnsettled(date, now)) return pace.scoreUnsettled
-    if (untilStarts.some((ms) => ms < NEAR_START_MS)) return pace.scoreNearStart
-    return untilStarts.length > 0 && date === slate.today() ? pace.scoreGameDay : pace.schedule
+    if (waits.some((ms) => ms < NEAR_START_MS)) return pace.scoreNearStart
+    return waits.length > 0 && date === slate.today() ? pace.scoreGameDay : pace.schedule
   }
 
   function reportOddities(date, { games, unreadable }) {
     const subject = ['yesterday', 'today', 'tomorrow'][slate.dates().indexOf(date)]
-    if (unreadable.length === 0) faults.of('games').clear(subject)
-    else faults.of('games').report(subject, `in ${unreadable[0].id}, ${unreadable[0].reason}`)
+    reportUnreadable(faults, subject, unreadable)
     for (const { id, unknownState } of games) {
       if (unknownState === null || unknownStates.has(unknownState)) continue
       unknownStates.add(unknownState)

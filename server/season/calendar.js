@@ -1,12 +1,10 @@
-import { hasStarted } from '#rules'
+import { hasStarted, isDecided } from '#rules'
 
 import { addDays, datesBetween, gameDayEnd } from '../gameDay.js'
 
 export const WEEK_DAYS = 7
 // The Final has run past the end date that the league had published.
 const OVERRUN_DAYS = 14
-
-const isDecided = (game) => game.state === 'final' || game.state === 'postponed'
 
 /** The league's schedule, day by day, and the spans of this season and the one before. */
 export function createCalendar(store) {

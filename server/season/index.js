@@ -3,7 +3,10 @@ import { createLedger } from './ledger.js'
 import { listGames } from './listings.js'
 import { seasonIdOf, viewSeason } from './view.js'
 
-/** All that is known beyond tonight's plays. Readers write to its parts and call `touch`. */
+/**
+ * All that is known beyond tonight's plays. It has a view from its first `refresh` on. Readers write
+ * to its parts and call `touch`.
+ */
 export function createSeason({ store, slate, pace }) {
   const calendar = createCalendar(store)
   const rosters = store.snapshots('roster')
@@ -23,7 +26,6 @@ export function createSeason({ store, slate, pace }) {
     const table = standings.get('latest')?.rows
     view = viewSeason({ span, listings, ledger, slate, table, rosters: rosters.values() })
   }
-  refresh()
 
   return {
     calendar,

@@ -12,7 +12,9 @@ export const hasRecordings = existsSync(RECORDED_SEASON)
 export const recordingsIn = (folder) =>
   readdirSync(join(RECORDINGS, 'nhl', folder)).map((name) => `${folder}/${name}`)
 
-export function readRecording(path) {
-  const bytes = readFileSync(join(RECORDINGS, 'nhl', path))
+export function readReply(path) {
+  const bytes = readFileSync(path)
   return JSON.parse(path.endsWith('.gz') ? gunzipSync(bytes) : bytes)
 }
+
+export const readRecording = (path) => readReply(join(RECORDINGS, 'nhl', path))

@@ -37,9 +37,9 @@ export async function serve(league, options) {
     gameIdsOn: async (date) => (await stack.get(`/games?date=${date}`)).games?.map(({ id }) => id),
     status: async (path) => (await fetch(stack.url + path)).status,
 
-    async seasonRead(timeout) {
+    async seasonRead() {
       const health = () => stack.get('/health')
-      await expect.poll(health, { timeout }).toMatchObject({ gamesToRead: 0 })
+      await expect.poll(health).toMatchObject({ gamesToRead: 0 })
     },
 
     /** Waits until the server has asked `times` more, to show that something did not happen. */

@@ -1,5 +1,5 @@
 // How long each kind of data stays fresh, in ms.
-import { isInProgress } from '@hockey/rules'
+import { isInProgress, untilStarts } from '@hockey/rules'
 import { MAX_BACKOFF_MS } from './client'
 
 /** A server that has only just started learns the season within seconds. */
@@ -20,8 +20,5 @@ export const backoff = (failures) =>
 /** A day is read every 15 s from its first start time on. `readAt` is on the server's clock. */
 export function dayInterval(games, readAt) {
   if (games.some(isInProgress)) return LIVE_MS
-  const untilStarts = games
-    .filter((game) => game.state === 'scheduled' && !game.isStartTimeTbd)
-    .map((game) => Date.parse(game.startTime) - readAt)
-  return Math.max(LIVE_MS, Math.min(QUIET_MS, ...untilStarts))
+  return Math.max(LIVE_MS, Math.min(QUIET_MS, ...untilStarts(games, readAt)))
 }

@@ -3,11 +3,11 @@ import { Snackbar } from 'react-native-paper'
 import { useAnnouncement } from './useAnnouncement'
 
 /** Reports how an action went, at the foot of its parent, for as long as there is a `message`. */
-export function MessageBar({ message, action, onDismiss }) {
+export function MessageBar({ message, onDismiss }) {
   useAnnouncement(message)
   if (!message) return null
   return (
-    <Snackbar key={message} visible action={action} onDismiss={onDismiss} wrapperStyle={styles.bar}>
+    <Snackbar key={message} visible onDismiss={onDismiss} wrapperStyle={styles.bar}>
       {message}
     </Snackbar>
   )

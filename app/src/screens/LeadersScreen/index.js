@@ -1,4 +1,4 @@
-import { isInProgress } from '@hockey/rules'
+import { isInProgress, leaderKey } from '@hockey/rules'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
 import { EmptyState, Loaded, RowList, Screen } from '../../components'
@@ -7,7 +7,6 @@ import { selectTodayGames } from '../../redux'
 import { LeaderHeadings, LeaderRow } from './LeaderRow'
 
 const renderRow = ({ item, index }) => <LeaderRow line={item} rank={index + 1} />
-const keyOf = (line) => `${line.gameId}-${line.playerId}`
 
 function NoLeaders() {
   const isGameOn = useSelector((state) => selectTodayGames(state).some(isInProgress))
@@ -22,7 +21,7 @@ function Ranking({ leaders }) {
   return (
     <>
       <LeaderHeadings />
-      <RowList data={leaders} renderItem={renderRow} keyExtractor={keyOf} />
+      <RowList data={leaders} renderItem={renderRow} keyExtractor={leaderKey} />
     </>
   )
 }
