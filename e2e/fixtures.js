@@ -16,6 +16,8 @@ export const test = base.extend({
       stacks.push(await startStack(league, { webDir, ...options }))
       return stacks.at(-1)
     })
+    // The app polls to the end, so a test's route may be mid-request as the page goes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' })
     await page.close()
     await Promise.all(stacks.map((stack) => stack.close()))
   },
