@@ -100,3 +100,10 @@ test('check-sources passes on sound sources, and names a field that has gone', a
   const broken = await run(['check-sources'], loopbackSettings(standIn))
   expect(broken).toEqual({ code: 1, output: expect.stringMatching(/FAIL +standings.*points/) })
 })
+
+test('check-sources names a game of the schedule that it cannot read', async () => {
+  const standIn = await leagueWithANight()
+  standIn.edit(/schedule/, ({ gameWeek }) => void delete gameWeek.at(-1).games[0].startTimeUTC)
+  const output = expect.stringMatching(/FAIL +schedule.*startTimeUTC/)
+  expect(await run(['check-sources'], loopbackSettings(standIn))).toEqual({ code: 1, output })
+})

@@ -136,3 +136,28 @@ test('the date strip moves on when the day turns over', async ({ page, serve }) 
   await page.getByRole('tab', { name: 'Yesterday' }).click()
   await expect(cardOf(page, tonight).head).toBeVisible()
 })
+
+test('start times follow a phone that moves to another zone', async ({ page, serve }) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR', startTime: '2099-01-15T00:00:00Z' })
+  const devTools = await page.context().newCDPSession(page)
+  const moveTo = (timezoneId) => devTools.send('Emulation.setTimezoneOverride', { timezoneId })
+  const setVisibility = (value) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+      document.dispatchEvent(new Event('visibilitychange'))
+    }, value)
+  await moveTo('Europe/Berlin')
+  const stack = await serve(league)
+  await page.goto(stack.url)
+  const { head } = cardOf(page, game)
+  await expect(head).toContainText(/1:00\sAM/)
+
+  await setVisibility('hidden')
+  await moveTo('Asia/Tokyo')
+  // A real journey outlasts the server's next reading of the day.
+  const lastUpdated = async () => (await stack.get(`/games/${game.id}`)).game.lastUpdated
+  await expect.poll(lastUpdated).not.toBe(await lastUpdated())
+  await setVisibility('visible')
+  await expect(head).toContainText(/9:00\sAM/)
+})

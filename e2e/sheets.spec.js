@@ -105,3 +105,14 @@ test('the Guide opens from a header, with the thresholds, slots and acronyms', a
   }
   await expect(page.getByText('It shows who is pressing')).toBeVisible()
 })
+
+test("the Preview counts no goalie's games until they have been read", async ({ page, serve }) => {
+  const league = scriptedLeague()
+  league.history(league.player('TOR', 'RW1'), [{ sog: 2 }], { endingOn: -5 })
+  const game = league.addGame({ away: 'SEA', home: 'TOR' })
+  const prepare = (standIn) => standIn.failWith('serverError', { match: /play-by-play/ })
+  await openSheet(page, await serve(league, { prepare }), game, 'preview')
+
+  const { name } = league.player('TOR', 'G1')
+  await expect(page.getByRole('button', { name })).toHaveText(`${name}— SV%`)
+})

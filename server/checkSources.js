@@ -12,10 +12,12 @@ import { addsUp } from './live/addsUp.js'
 import { PACE } from './pace.js'
 import { USER_AGENT } from './product.js'
 
+const describeUnreadable = ({ id, reason }) => `game ${id}: ${reason}`
+
 const describeScore = ({ games, unreadable }) => ({
   understood: [`${games.length} games today`],
   problems: [
-    ...unreadable.map(({ id, reason }) => `game ${id}: ${reason}`),
+    ...unreadable.map(describeUnreadable),
     ...games.filter((game) => game.unknownState).map((game) => `new state ${game.unknownState}`),
   ],
 })
@@ -49,6 +51,7 @@ export async function* checkAllSources({ leagueUrl: url, leagueRate: rate, puckp
   const day = yield* check(score, { date: today }, describeScore)
   const week = yield* check(schedule, { date: addDays(today, -6) }, (read) => ({
     understood: [`${gamesOf(read).length} games in a season that opens on ${read.span.start}`],
+    problems: read.unreadable.map(describeUnreadable),
   }))
   yield* check(standings, { date: today }, counted('teams'))
 

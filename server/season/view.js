@@ -56,7 +56,8 @@ export function viewSeason({ span, listings, ledger, slate, table, rosters }) {
       id: ledger.seasonId ?? rosterSeasonId,
       phase: nearestGame?.type === 'playoffs' ? 'playoffs' : 'regular',
       startDate: span.start,
-      isOver: span.isLastSeason || (today > span.end && !hasGamesLeft),
+      isOver:
+        ledger.seasonId !== null && (span.isLastSeason || (today > span.end && !hasGamesLeft)),
     },
   }
 }

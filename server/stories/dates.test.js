@@ -139,3 +139,9 @@ test('a preseason game gets a live card and counts toward nothing', async () => 
   await expect.poll(() => stack.game(game)).toMatchObject({ state: 'final', type: 'preseason' })
   expect(await stack.stats(winger)).toMatchObject({ gp: 0, goals: 0 })
 })
+
+test('in the summer a season is not called over before it is known which one it is', async () => {
+  const stack = await serve(scriptedLeague({ phase: 'summer' }))
+  await stack.seasonRead()
+  expect((await stack.get('/meta')).season).toMatchObject({ id: null, isOver: false })
+})

@@ -46,7 +46,7 @@ function Goalies({ teamId, goalies }) {
           playerId={playerId}
           teamId={teamId}
           name={name}
-          detail={t('preview.gamesPlayed', { count: gp })}
+          detail={gp !== null && t('preview.gamesPlayed', { count: gp })}
           figure={t('preview.savePercentage', { svPct: savePercentageOrDash(svPct) })}
         />
       ))}
