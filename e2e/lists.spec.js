@@ -28,6 +28,8 @@ test.describe('Leaders', () => {
 
     shoot(east, bruin, 2)
     await expect(row(east, bruin)).toHaveAccessibleName(/^Rank 1,.*5 shots.*On Fire$/)
+    await expect(row(east, leaf)).toHaveAccessibleName(/^Rank 2,/)
+    await expect(row(west, oiler)).toHaveAccessibleName(/^Rank 3,/)
     const topOf = async (game, player) => (await row(game, player).boundingBox()).y
     await expect.poll(async () => (await topOf(east, bruin)) < (await topOf(east, leaf))).toBe(true)
   })

@@ -6,7 +6,10 @@ import { t } from '../../i18n'
 import { selectTodayGames } from '../../redux'
 import { LeaderHeadings, LeaderRow } from './LeaderRow'
 
-const renderRow = ({ item, index }) => <LeaderRow line={item} rank={index + 1} />
+// The list draws a cell again when its item changes and not when it moves, so rank is in the item.
+const ranked = (leaders) => leaders.map((line, index) => ({ line, rank: index + 1 }))
+const renderRow = ({ item }) => <LeaderRow {...item} />
+const keyOf = ({ line }) => leaderKey(line)
 
 function NoLeaders() {
   const isGameOn = useSelector((state) => selectTodayGames(state).some(isInProgress))
@@ -21,7 +24,7 @@ function Ranking({ leaders }) {
   return (
     <>
       <LeaderHeadings />
-      <RowList data={leaders} renderItem={renderRow} keyExtractor={leaderKey} />
+      <RowList data={ranked(leaders)} renderItem={renderRow} keyExtractor={keyOf} />
     </>
   )
 }
