@@ -5,7 +5,10 @@ const count = (plays, test) => plays.filter(test).length
 function groupByPlayer(plays, idsOf) {
   const groups = new Map()
   for (const play of plays) {
-    for (const id of idsOf(play)) groups.set(id, [...(groups.get(id) ?? []), play])
+    for (const id of idsOf(play)) {
+      if (!groups.has(id)) groups.set(id, [])
+      groups.get(id).push(play)
+    }
   }
   return (id) => groups.get(id) ?? []
 }

@@ -67,7 +67,7 @@ export function readSchedule(context) {
     otherWeeks.attempt('last season', read(date, PRIORITY.schedule, keepSpan))
   }
 
-  return (now) => {
+  function readMore(now) {
     const date = slate.dates()[0]
     if (date !== thisWeekRead.date || now - thisWeekRead.at >= pace.schedule) {
       const keepSpan = ({ span }, at) => {
@@ -88,7 +88,9 @@ export function readSchedule(context) {
       .filter((first) => isDayDue(first, now))
       .sort(ascending(otherWeeks.failuresOf))) {
       const priority = first < date ? PRIORITY.schedule : PRIORITY.futureSchedule
-      otherWeeks.attempt(first, read(first, priority))
+      otherWeeks.attempt(first, read(first, priority))?.then(() => context.runJob(readMore))
     }
   }
+
+  return readMore
 }
