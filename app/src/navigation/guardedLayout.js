@@ -1,6 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary'
 import { EmptyState, RetryButton, Screen } from '../components'
 import { t } from '../i18n'
+import { Scene } from './Scene'
 
 function CrashedScreen({ resetErrorBoundary }) {
   return (
@@ -14,5 +15,7 @@ function CrashedScreen({ resetErrorBoundary }) {
 
 /** A screen that throws keeps its header, so the fan can still leave it. */
 export const guardedLayout = ({ children }) => (
-  <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+  <Scene>
+    <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>
+  </Scene>
 )

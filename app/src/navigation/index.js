@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
+import { Platform } from 'react-native'
 import { t } from '../i18n'
 import {
   GuideScreen,
@@ -23,6 +24,8 @@ const screenOptions = ({ route }) => ({
   presentation: SHEETS.includes(route.name) ? 'modal' : undefined,
   // Without `flex`, a pushed screen grows with its content on the web and cannot scroll.
   cardStyle: { flex: 1 },
+  // On the web a detached screen has no size, and its list would draw every row to fill it.
+  ...Platform.select({ web: { detachPreviousScreen: false } }),
 })
 
 export function Navigation() {
