@@ -5,6 +5,9 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'uuid',
   'color',
+  'memoize',
+  'mimic-function',
+  'quick-lru',
   'react-error-boundary',
 ]
 

@@ -6,9 +6,17 @@ const NO_ANCHOR = { disabled: true }
 /** About two rows. Each one drawn off screen makes a tap or a key slower. */
 const DRAW_DISTANCE = 120
 
+/** Cells kept for reuse stay mounted, and are drawn again whenever their game changes. */
+const SPARE_CELLS = 4
+
 /** A FlashList for rows that change places. */
 export function RowList(props) {
   return (
-    <FlashList maintainVisibleContentPosition={NO_ANCHOR} drawDistance={DRAW_DISTANCE} {...props} />
+    <FlashList
+      maintainVisibleContentPosition={NO_ANCHOR}
+      drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={SPARE_CELLS}
+      {...props}
+    />
   )
 }

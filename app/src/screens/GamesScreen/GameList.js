@@ -8,6 +8,9 @@ import { areSameItems, selectListItems } from './listItems'
 import { cardListStyle, OpeningContext, useOpening } from './LiveCard'
 import { useCardAnchor } from './useCardAnchor'
 
+// When a card closes, the list still has its rows' heights, and asks for three screens of heads.
+const HEADS_IN_SIGHT = 5
+
 const idOf = (item) => item.id
 const typeOf = (item) => item.type
 
@@ -44,8 +47,16 @@ export function GameList({ date }) {
   )
 
   const renderItem = useCallback(
-    ({ item, target }) => (
-      <ListItem {...item} isStuck={target === 'StickyHeader'} onToggle={onToggle} />
+    ({ item, index, target }) => (
+      <ListItem
+        {...item}
+        isInSight={
+          item.type === 'head' &&
+          index < (listRef.current?.getFirstVisibleIndex() ?? 0) + HEADS_IN_SIGHT
+        }
+        isStuck={target === 'StickyHeader'}
+        onToggle={onToggle}
+      />
     ),
     [onToggle],
   )

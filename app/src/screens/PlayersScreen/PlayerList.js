@@ -23,7 +23,6 @@ const Row = memo(function Row({ player }) {
 })
 
 const renderRow = ({ item }) => <Row player={item} />
-const keyOf = (player) => player.id
 
 function NoMatch({ teamId, onTeamChange }) {
   const team = useSelector((state) => selectTeam(state, teamId))
@@ -51,12 +50,12 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
       <EmptyState icon="account-search" title={t('players.none')} body={t('players.noneHint')} />
     )
   }
+  // Without keys, each cell stays where it is and only its text changes.
   return (
     <RowList
       ref={list}
       data={matches}
       renderItem={renderRow}
-      keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListEmptyComponent={<NoMatch teamId={teamId} onTeamChange={onTeamChange} />}

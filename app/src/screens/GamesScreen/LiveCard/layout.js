@@ -20,6 +20,8 @@ function cardLayout(windowWidth, fontScale) {
     scale,
     isStacked,
     chipCount: 1 + Number(room >= TWO_CHIPS_FROM) + Number(room >= THREE_CHIPS_FROM),
+    /** About as tall as a closed card of a game in progress. */
+    headHeight: 50 + 112 * scale,
     rowHeight: Math.ceil(isStacked ? 38 + 44 * scale : 18 + 36 * scale),
     /** A stacked row with no timeline has one line fewer. */
     plainRowHeight: Math.ceil(18 + (isStacked ? 44 : 36) * scale),

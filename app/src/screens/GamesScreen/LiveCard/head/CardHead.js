@@ -6,6 +6,7 @@ import { selectGame, selectTeamsById } from '../../../../redux'
 import { colors, spacing } from '../../../../theme'
 import { CardEnd } from '../CardEnd'
 import { CardText } from '../CardText'
+import { DrawnSoon } from '../DrawnSoon'
 import { cardStyles, useCardLayout } from '../layout'
 import { Badges } from './Badges'
 import { HotChips } from './HotChips'
@@ -36,10 +37,16 @@ function LiveLines({ game, teamColors, staleMinutes, isOpen }) {
   )
 }
 
-export function CardHead({ gameId, isOpen, onToggle }) {
+export function CardHead({ gameId, isOpen, isInSight, onToggle }) {
+  const { headHeight } = useCardLayout()
   const game = useSelector((state) => selectGame(state, gameId))
   // A game that has left the day is gone from the store a moment before its cell is.
-  return game ? <Head game={game} isOpen={isOpen} onToggle={onToggle} /> : null
+  if (!game) return null
+  return (
+    <DrawnSoon isUrgent={isInSight} height={headHeight}>
+      <Head game={game} isOpen={isOpen} onToggle={onToggle} />
+    </DrawnSoon>
+  )
 }
 
 function Head({ game, isOpen, onToggle }) {

@@ -1,5 +1,4 @@
-import { useDeferredValue } from 'react'
-import { View } from 'react-native'
+import { DrawnSoon } from '../DrawnSoon'
 import { useCardLayout } from '../layout'
 import { FormRow } from './FormRow'
 import { GoalieRow } from './GoalieRow'
@@ -13,13 +12,12 @@ const URGENT_ROWS = 3
 
 export function Row({ id, type, gameId, line, rank }) {
   const { rowHeight } = useCardLayout()
-  const isDrawn = useDeferredValue(true, rank < URGENT_ROWS)
-  if (!isDrawn) return <View style={{ height: rowHeight }} />
-
   const Content = CONTENTS[type]
   return (
-    <RowMotion id={id} gameId={gameId} rank={rank} sog={line.sog}>
-      <Content line={line} />
-    </RowMotion>
+    <DrawnSoon isUrgent={rank < URGENT_ROWS} height={rowHeight}>
+      <RowMotion id={id} gameId={gameId} rank={rank} sog={line.sog}>
+        <Content line={line} />
+      </RowMotion>
+    </DrawnSoon>
   )
 }

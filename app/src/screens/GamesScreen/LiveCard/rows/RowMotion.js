@@ -1,20 +1,17 @@
 // With reduced motion on, Reanimated ends each of these animations at once.
 import { createContext, useContext, useLayoutEffect, useMemo, useRef } from 'react'
-import { StyleSheet } from 'react-native'
 import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated'
-import { colors, radius, spacing } from '../../../../theme'
 import { useCardLayout } from '../layout'
+import { ShotFlash } from './ShotFlash'
 
 const EASE_OUT = Easing.out(Easing.cubic)
 const OPEN = { duration: 220, easing: EASE_OUT }
 const SLIDE = { duration: 350, easing: EASE_OUT }
-const FLASH = { duration: 900 }
-const FLASH_OPACITY = 0.35
 /** How far up each row starts, as a share of its distance from the first. */
 const UNFOLD = 0.25
 
@@ -43,52 +40,29 @@ export function RowMotion({ id, gameId, rank, sog, children }) {
   const { cardId, progress } = useContext(OpeningContext)
   const { rowHeight } = useCardLayout()
   const ranksAway = useSharedValue(0)
-  const flash = useSharedValue(0)
-  const shown = useRef({ id, rank, sog })
+  const shown = useRef({ id, rank })
 
   useLayoutEffect(() => {
     const before = shown.current
-    shown.current = { id, rank, sog }
+    shown.current = { id, rank }
     // The list has handed this cell to another player, which is no news.
-    if (before.id !== id) {
-      ranksAway.set(0)
-      flash.set(0)
-      return
-    }
-    if (rank !== before.rank) {
+    if (before.id !== id) ranksAway.set(0)
+    else if (rank !== before.rank) {
       ranksAway.set(before.rank - rank)
       ranksAway.set(withTiming(0, SLIDE))
     }
-    if (sog > before.sog) {
-      flash.set(FLASH_OPACITY)
-      flash.set(withTiming(0, FLASH))
-    }
-  }, [id, rank, sog, ranksAway, flash])
+  }, [id, rank, ranksAway])
 
   const rowStyle = useAnimatedStyle(() => {
     const folded = cardId.get() === gameId ? 1 - progress.get() : 0
     const rows = ranksAway.get() - folded * UNFOLD * rank
     return { opacity: 1 - folded, transform: [{ translateY: rows * rowHeight }] }
   })
-  const flashStyle = useAnimatedStyle(() => ({ opacity: flash.get() }))
 
   return (
     <Animated.View style={rowStyle}>
       {children}
-      <Animated.View testID={`flash-${id}`} style={[styles.flash, flashStyle]} />
+      <ShotFlash id={id} sog={sog} />
     </Animated.View>
   )
 }
-
-const styles = StyleSheet.create({
-  flash: {
-    position: 'absolute',
-    top: 2,
-    bottom: 2,
-    left: spacing.xs,
-    right: spacing.xs,
-    pointerEvents: 'none',
-    borderRadius: radius.row,
-    backgroundColor: colors.shotFlash,
-  },
-})
