@@ -78,11 +78,12 @@ export function gameEntries({ slate, season, board, store, lineups, faults }) {
           : notFound(`That date is outside ${seasonDates()[0]} to ${seasonDates().at(-1)}.`),
     },
 
-    game: aboutGame(({ game, rows }) =>
-      game.arePlaysDelayed && !slate.tracker(game.id)
-        ? notYet('That game has not been read yet.')
-        : found({ game, ...rows }),
-    ),
+    game: aboutGame(({ game, rows }) => {
+      if (!game.arePlaysDelayed || slate.tracker(game.id)) return found({ game, ...rows })
+      return game.type === 'preseason'
+        ? notFound('A preseason game is kept only until the day after it.')
+        : notYet('That game has not been read yet.')
+    }),
 
     lineup: aboutGame(({ lineup }) =>
       lineup.length === 0

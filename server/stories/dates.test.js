@@ -140,6 +140,17 @@ test('a preseason game gets a live card and counts toward nothing', async () => 
   expect(await stack.stats(winger)).toMatchObject({ gp: 0, goals: 0 })
 })
 
+test('a listed preseason game from before yesterday is not found, and never promised for later', async () => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR', type: 'preseason', day: -3 }).finish()
+  const stack = await serve(league)
+  await stack.seasonRead()
+  await expect
+    .poll(() => stack.get(`/games?date=${game.date}`))
+    .toMatchObject({ games: [{ id: String(game.id) }] })
+  expect(await stack.get(`/games/${game.id}`)).toMatchObject({ error: 'Not Found' })
+})
+
 test('in the summer a season is not called over before it is known which one it is', async () => {
   const stack = await serve(scriptedLeague({ phase: 'summer' }))
   await stack.seasonRead()
