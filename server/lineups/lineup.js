@@ -24,8 +24,7 @@ export function matchChart(chart, players) {
   return places
 }
 
-export const matchGoalie = (lastName, players) =>
-  matchTiles([{ lastName, position: 'G' }], players)[0]
+const matchGoalie = (lastName, players) => matchTiles([{ lastName, position: 'G' }], players)[0]
 
 /** A named starter outranks the chart. His backup is known only if the chart lists them both. */
 function goaliesBehind(starter, charted) {

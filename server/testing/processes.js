@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { createServer } from 'node:net'
 import { fileURLToPath } from 'node:url'
 
-export const COMMAND = fileURLToPath(new URL('../../cli/index.js', import.meta.url))
+const COMMAND = fileURLToPath(new URL('../../cli/index.js', import.meta.url))
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1')

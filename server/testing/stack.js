@@ -4,7 +4,7 @@ import { startStandIn } from '../../stand-in/index.js'
 import { createServer, paceFor, readSettings } from '../index.js'
 
 /** Brisk enough for tests. Long waits stay long, unless a test shortens the one that it is about. */
-export const TEST_PACE = {
+const TEST_PACE = {
   ...paceFor(20),
   schedule: 500,
   scoreGameDay: 100,

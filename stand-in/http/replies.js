@@ -6,9 +6,9 @@ export const json = (value) => ({
 
 export const html = (body, status = 200) => ({ status, type: 'text/html; charset=utf-8', body })
 
-export const text = (body) => ({ status: 200, type: 'text/plain; charset=utf-8', body })
+const text = (body) => ({ status: 200, type: 'text/plain; charset=utf-8', body })
 
-export const notFound = () => html('<!DOCTYPE html><h1>404 Not Found</h1>', 404)
+const notFound = () => html('<!DOCTYPE html><h1>404 Not Found</h1>', 404)
 
 /** A reply for whatever a route or a test gave: nothing, text, or a value to send as JSON. */
 export function toReply(content) {

@@ -1,6 +1,6 @@
 export { installedVersion } from './appVersion'
 export { CAPTURE_WIDTH, captureCard } from './capture'
-export { deleteCardFile, findCardFile, writeCardFile } from './cardFiles'
+export { findCardFile } from './cardFiles'
 export { CARD_PIXELS } from './cardSize'
 export { addToPhotos } from './photos'
 export { localPushGateway } from './PushGateway'
