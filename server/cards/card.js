@@ -23,8 +23,8 @@ export function composeCard(source, { view, lineups }) {
   const isStarted = hasStarted(header)
   const record = (isStarted && source.record) || NO_RECORD
   const lineup = composeLineup(header, record, { lineups, view })
-  const players =
-    header.state === 'scheduled' ? expectedPlayers(header, lineup, view) : record.players
+  const isRosterPending = header.state === 'scheduled' || source.isAwaitingFirstPlays
+  const players = isRosterPending ? expectedPlayers(header, lineup, view) : record.players
   const rows = composeRows(header, { ...record, players }, { lineup, histories: view.histories })
   const { seasonId, homeName, awayName, unknownState, isClockRunning, situation, ...shown } = header
 

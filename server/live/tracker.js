@@ -73,7 +73,15 @@ export class Tracker {
     return this.#wasSeenUnfinished && this.endedAt === null && this.chase.isOn(Date.now())
   }
 
+  /** The puck has dropped and nobody has shot, so the first reading of the plays is not missed. */
+  get isAwaitingFirstPlays() {
+    const { state, homeSog, awaySog, homeScore, awayScore } = this.header
+    const isBlank = state === 'live' && !(homeSog || awaySog || homeScore || awayScore)
+    return isBlank && this.record === null && this.#failures < FAILURES_WORTH_SHOWING
+  }
+
   get arePlaysDelayed() {
+    if (this.isAwaitingFirstPlays) return false
     const isBehind = this.#failures >= FAILURES_WORTH_SHOWING && this.endedAt === null
     return hasStarted(this.header) && (this.record === null || isBehind)
   }

@@ -71,6 +71,24 @@ test("one game's broken plays leave the others be, and its score still moves", a
   await expect.poll(() => stack.game(game)).toMatchObject({ homeScore: 1, arePlaysDelayed: true })
 })
 
+test('at puck drop the rows stay, with no warning until a shot is missing', async () => {
+  const league = scriptedLeague()
+  const winger = league.player('TOR', 'RW1')
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  const stack = await serve(league)
+  await expect.poll(() => stack.row(game, winger)).toBeDefined()
+  stack.standIn.failWith('slow', { match: PLAYS })
+
+  game.start()
+  await expect.poll(() => stack.game(game)).toMatchObject({ state: 'live' })
+  expect(await stack.game(game)).toMatchObject({ arePlaysDelayed: false })
+  expect(await stack.row(game, winger)).toMatchObject({ sog: 0 })
+
+  game.shot(winger)
+  await expect.poll(() => stack.game(game)).toMatchObject({ homeSog: 1, arePlaysDelayed: true })
+  expect(await stack.row(game, winger)).toBeUndefined()
+})
+
 test('one unreadable game on the scoreboard keeps its last card', async () => {
   let other
   const { stack, game } = await bostonAtToronto({
