@@ -99,6 +99,23 @@ test('the scroll position holds when the top row shoots up the list', async ({ p
   await expect(page.getByTestId('games-list')).toHaveJSProperty('scrollTop', 500)
 })
 
+test('an open card stays put below a closed one, when a game starts', async ({ page, serve }) => {
+  const league = scriptedLeague()
+  const early = league.addGame({ away: 'NYR', home: 'CAR' })
+  league.addGame({ away: 'BOS', home: 'TOR' }).start()
+  const late = league.addGame({ away: 'EDM', home: 'VAN' }).start()
+  const card = await openCard(page, await serve(league), late)
+  await expect(page.getByTestId(/^skater-/).first()).toBeVisible()
+  await scrollGamesTo(page, 100)
+  await card.head.hover()
+  const top = async () => Math.round((await card.head.boundingBox()).y)
+  const before = await top()
+
+  early.start()
+  await expect(page.getByTestId('games-list')).not.toHaveJSProperty('scrollTop', 100)
+  await expect.poll(top).toBe(before)
+})
+
 test('an open card stays put when the game above it ends and moves', async ({ page, serve }) => {
   const { league, game, late } = busyNight()
   const star = league.player('EDM', 'C1')

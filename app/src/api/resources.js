@@ -154,7 +154,7 @@ export const RESOURCES = {
       previewReceived({ gameId, ...(await get(`${gamePath(gameId)}/preview`)) }),
     select: selectPreview,
     interval: (state) => (selectIsSeasonLoading(state) ? LIVE_MS : QUIET_MS),
-    stamp: lineupTime,
+    stamp: (state, gameId) => `${lineupTime(state, gameId)} ${selectIsSeasonLoading(state)}`,
   },
 }
 

@@ -186,6 +186,17 @@ describe('what a screen is showing', () => {
     expect(readsOf(LINEUP)).toEqual([0, 30])
   })
 
+  test('a preview read while the season loaded is read again once it has', async () => {
+    const meta = aMeta({ progress: { gamesRead: 1, gamesToRead: 9 } })
+    const { readsOf, server, sync } = await startSync({ meta })
+    sync.watch('preview', 'g1')()
+    server.meta = aMeta()
+    await pass(20)
+    sync.watch('preview', 'g1')
+    await pass(0)
+    expect(readsOf('/games/g1/preview')).toEqual([0, 20])
+  })
+
   test("a player's season is read again when a game ends", async () => {
     const { readsOf, server, sync } = await startSync({ games: [aGame()] })
     sync.watch('playerSeason', 'p1')

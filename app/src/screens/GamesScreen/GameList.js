@@ -7,6 +7,7 @@ import { ListItem } from './ListItem'
 import { areSameItems, selectListItems } from './listItems'
 import { cardListStyle, OpeningContext, useOpening } from './LiveCard'
 import { useCardAnchor } from './useCardAnchor'
+import { useCatchUps } from './useCatchUps'
 
 // When a card closes, the list still has its rows' heights, and asks for three screens of heads.
 const HEADS_IN_SIGHT = 5
@@ -27,19 +28,20 @@ export function GameList({ date }) {
   const dispatch = useDispatch()
   const items = useSelector((state) => selectListItems(state, date), areSameItems)
   const stickyIndices = useMemo(() => stickyIndicesOf(items), [items])
+  const catchUps = useCatchUps(items)
   const opening = useOpening()
   const listRef = useRef(null)
-  const { revealHead, ...anchorProps } = useCardAnchor(listRef, items)
+  const { holdHead, ...anchorProps } = useCardAnchor(listRef, items)
 
   // Read through a ref, since a new `onToggle` would draw every cell again.
-  const revealHeadRef = useRef(revealHead)
+  const holdHeadRef = useRef(holdHead)
   useLayoutEffect(() => {
-    revealHeadRef.current = revealHead
+    holdHeadRef.current = holdHead
   })
 
   const onToggle = useCallback(
     (game) => {
-      revealHeadRef.current(game.id)
+      holdHeadRef.current(game.id)
       opening.begin(game.id)
       dispatch(cardToggled(game))
     },
@@ -50,6 +52,7 @@ export function GameList({ date }) {
     ({ item, index, target }) => (
       <ListItem
         {...item}
+        catchUps={catchUps}
         isInSight={
           item.type === 'head' &&
           index < (listRef.current?.getFirstVisibleIndex() ?? 0) + HEADS_IN_SIGHT
@@ -58,7 +61,7 @@ export function GameList({ date }) {
         onToggle={onToggle}
       />
     ),
-    [onToggle],
+    [onToggle, catchUps],
   )
 
   return (

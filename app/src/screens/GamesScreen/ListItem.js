@@ -2,14 +2,14 @@ import { memo } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { CardFoot, CardHead, CardToolbar, CrashedPart, Row, StickyHead } from './LiveCard'
 
-function Part({ id, type, gameId, isOpen, isInSight, line, rank, isStuck, onToggle }) {
+function Part({ id, type, gameId, isOpen, isInSight, line, rank, catchUps, isStuck, onToggle }) {
   // A toolbar sticks as the compact head, until its card's foot pushes it away.
   if (isStuck) return type === 'toolbar' ? <StickyHead gameId={gameId} onClose={onToggle} /> : null
   if (type === 'head')
     return <CardHead gameId={gameId} isOpen={isOpen} isInSight={isInSight} onToggle={onToggle} />
   if (type === 'toolbar') return <CardToolbar gameId={gameId} />
   if (type === 'foot') return <CardFoot gameId={gameId} />
-  return <Row id={id} type={type} gameId={gameId} line={line} rank={rank} />
+  return <Row motionId={`${id}-${catchUps}`} type={type} gameId={gameId} line={line} rank={rank} />
 }
 
 /** One cell of the list. If it throws, the rest of the night stays on screen. */

@@ -1,41 +1,46 @@
 import { useRef } from 'react'
 
 /**
- * Holds the open card at the top of the screen still while cards above it grow, shrink or move.
- * FlashList's own anchor is the top row, which would drag the screen along when it changed rank.
+ * Holds the first open card in sight still while cards above it grow, shrink or move. FlashList's
+ * own anchor is the top row, which would drag the screen along when it changed rank.
  */
 export function useCardAnchor(listRef, items) {
   const anchor = useRef(null)
   const offset = useRef(0)
 
-  function openCardTop(gameId) {
-    const index = items.findIndex((item) => item.gameId === gameId && item.isOpen)
-    return index === -1 ? undefined : listRef.current?.getLayout(index)?.y
-  }
+  const openHeadIndex = (gameId) => items.findIndex((item) => item.gameId === gameId && item.isOpen)
+  const topOf = (index) => (index === -1 ? undefined : listRef.current?.getLayout(index)?.y)
 
-  function dropAnchor() {
-    const gameId = offset.current > 0 && items[listRef.current?.getFirstVisibleIndex()]?.gameId
-    anchor.current = { gameId, top: openCardTop(gameId) }
+  // At the very top nothing is held, so that a game that starts comes into sight.
+  function dropAnchor(gameId, headIndex = openHeadIndex(gameId)) {
+    anchor.current = offset.current > 0 ? { gameId, top: topOf(headIndex) } : null
   }
 
   function onScroll(event) {
     offset.current = event.nativeEvent.contentOffset.y
-    dropAnchor()
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices()
+    const inSight = items.slice(startIndex, endIndex + 1)
+    dropAnchor(inSight.find(({ type, isOpen }) => isOpen || type !== 'head')?.gameId)
   }
 
   function onCommitLayoutEffect() {
-    const shift = anchor.current ? openCardTop(anchor.current.gameId) - anchor.current.top : 0
+    const held = anchor.current
+    const shift = held ? topOf(openHeadIndex(held.gameId)) - held.top : 0
     if (!shift) return
-    anchor.current.top += shift
+    held.top += shift
     offset.current += shift
     listRef.current.scrollToOffset({ offset: offset.current, animated: false })
   }
 
-  /** A card closed from deep in its rows would otherwise leave the fan among other games. */
-  function revealHead(gameId) {
-    const top = openCardTop(gameId)
+  /** A tapped head stays under the thumb, and one closed from deep in its rows comes into sight. */
+  function holdHead(gameId) {
+    const top = topOf(openHeadIndex(gameId))
     if (top < offset.current) listRef.current.scrollToOffset({ offset: top, animated: false })
+    dropAnchor(
+      gameId,
+      items.findIndex((item) => item.gameId === gameId),
+    )
   }
 
-  return { onScroll, onCommitLayoutEffect, revealHead }
+  return { onScroll, onCommitLayoutEffect, holdHead }
 }

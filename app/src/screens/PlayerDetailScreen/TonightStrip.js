@@ -1,7 +1,7 @@
 import { isInProgress } from '@hockey/rules'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { HeatFrame, HeatLabel } from '../../components'
+import { HatMark, HeatFrame, HeatLabel } from '../../components'
 import { t } from '../../i18n'
 import {
   dotted,
@@ -16,23 +16,22 @@ import {
 import { colors, radius, spacing, tabular } from '../../theme'
 import { shownHeat } from './heatArithmetic'
 
-function Detail({ children }) {
+function HeatSum({ line }) {
+  const { score, bonus } = shownHeat(line)
   return (
     <Text variant="bodyMedium" style={styles.detail}>
-      {children}
+      {t('tonight.heat', { score, bonus, sog: line.sog })}
     </Text>
   )
 }
 
-function HeatSum({ game, line }) {
-  const { score, bonus, next } = shownHeat(line)
+function NextLevel({ line }) {
+  const { next } = shownHeat(line)
+  if (!next) return null
   return (
-    <View style={styles.row}>
-      <Detail>{t('tonight.heat', { score, bonus, sog: line.sog })}</Detail>
-      {next && isInProgress(game) && (
-        <Detail>{t('tonight.next', { count: next.shots, level: t(`heat.${next.level}`) })}</Detail>
-      )}
-    </View>
+    <Text variant="bodySmall" style={styles.detail}>
+      {t('tonight.next', { count: next.shots, level: t(`heat.${next.level}`) })}
+    </Text>
   )
 }
 
@@ -54,13 +53,19 @@ export function TonightStrip({ game, line, isGoalie }) {
         </Text>
         {isGoalie ? <Tier line={line} /> : <HeatLabel heat={line.heat} size={14} />}
       </View>
-      <Text variant="bodyLarge" style={tabular}>
-        {isGoalie ? goalieTally(line) : skaterTally(line)}
-      </Text>
-      {!isGoalie && <HeatSum game={game} line={line} />}
-      <Text variant="bodySmall" style={styles.detail}>
-        {dotted(gameInBrief(game), gameStatus(game))}
-      </Text>
+      <View style={styles.row}>
+        <Text variant="bodyLarge" style={tabular}>
+          {isGoalie ? goalieTally(line) : skaterTally(line)}
+        </Text>
+        {!isGoalie && <HatMark line={line} />}
+      </View>
+      {!isGoalie && <HeatSum line={line} />}
+      <View style={styles.row}>
+        <Text variant="bodySmall" style={styles.detail}>
+          {dotted(gameInBrief(game), gameStatus(game))}
+        </Text>
+        {!isGoalie && isInProgress(game) && <NextLevel line={line} />}
+      </View>
     </HeatFrame>
   )
 }

@@ -1,3 +1,4 @@
+import { hatTrickMark } from '@hockey/rules'
 import { StyleSheet, View } from 'react-native'
 import { Flames, HeatFrame } from '../../components'
 import { t } from '../../i18n'
@@ -25,9 +26,16 @@ export function CardRow({ line, abbrev, teamColor }) {
     <HeatFrame heat={heat} style={styles.row} testID={`shared-${playerId}`}>
       <View style={[styles.edge, { backgroundColor: teamColor }]} />
       <View style={styles.names}>
-        <PictureText size={14} isBold>
-          {name}
-        </PictureText>
+        <View style={styles.details}>
+          <PictureText size={14} isBold style={styles.name}>
+            {name}
+          </PictureText>
+          {hatTrickMark(goals) === 'hatTrick' && (
+            <PictureText size={11} color={colors.hatTrickBackground} isBold>
+              {t('hat.hatTrick')}
+            </PictureText>
+          )}
+        </View>
         <View style={styles.details}>
           <PictureText size={11} color={colors.textOnHeat}>
             {dotted(abbrev, slot, goals > 0 && t('tally.goals', { count: goals }))}
@@ -62,6 +70,7 @@ const styles = StyleSheet.create({
   },
   edge: { width: scaled(3), height: scaled(30), borderRadius: scaled(2), marginRight: scaled(8) },
   names: { flex: 1 },
+  name: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: scaled(4) },
   figure: { width: scaled(38), textAlign: 'center' },
 })

@@ -10,12 +10,13 @@ const CONTENTS = { skater: SkaterRow, goalie: GoalieRow, form: FormRow }
 /** A tap draws this many rows at once. The rest follow while the card is still unfolding. */
 const URGENT_ROWS = 3
 
-export function Row({ id, type, gameId, line, rank }) {
+/** A row slides or flashes only for a change under the same `motionId`. */
+export function Row({ motionId, type, gameId, line, rank }) {
   const { rowHeight } = useCardLayout()
   const Content = CONTENTS[type]
   return (
     <DrawnSoon isUrgent={rank < URGENT_ROWS} height={rowHeight}>
-      <RowMotion id={id} gameId={gameId} rank={rank} sog={line.sog}>
+      <RowMotion id={motionId} gameId={gameId} rank={rank} sog={line.sog}>
         <Content line={line} />
       </RowMotion>
     </DrawnSoon>

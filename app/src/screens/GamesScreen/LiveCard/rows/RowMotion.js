@@ -45,7 +45,7 @@ export function RowMotion({ id, gameId, rank, sog, children }) {
   useLayoutEffect(() => {
     const before = shown.current
     shown.current = { id, rank }
-    // The list has handed this cell to another player, which is no news.
+    // The list has handed this cell to another player, or has caught up, which is no news.
     if (before.id !== id) ranksAway.set(0)
     else if (rank !== before.rank) {
       ranksAway.set(before.rank - rank)

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { colors, radius, spacing } from '../../../../theme'
 
 const FADE = { duration: 900 }
-const START_OPACITY = 0.35
+const START_OPACITY = 0.25
 
 function Flash() {
   const opacity = useSharedValue(START_OPACITY)
@@ -17,7 +17,6 @@ function Flash() {
 export function ShotFlash({ id, sog }) {
   const [shown, setShown] = useState({ id, sog, isNewShot: false })
   if (shown.id !== id || shown.sog !== sog) {
-    // A cell that the list has handed to another player has no news.
     setShown({ id, sog, isNewShot: shown.id === id && sog > shown.sog })
   }
   return shown.isNewShot && <Flash key={sog} />

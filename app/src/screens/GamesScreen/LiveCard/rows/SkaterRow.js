@@ -1,11 +1,10 @@
 import { memo } from 'react'
-import { HeatLabel } from '../../../../components'
+import { HatMark, HeatLabel } from '../../../../components'
 import { colors, heatColors } from '../../../../theme'
 import { CardText } from '../CardText'
 import { MAX_FONT_SCALE, useCardLayout } from '../layout'
 import { useGameFields } from '../useGameFields'
 import { Figures } from './Figures'
-import { HatMark } from './HatMark'
 import { RowFrame } from './RowFrame'
 import { ShotTimeline } from './ShotTimeline'
 import { useRowTeam } from './useRowTeam'
@@ -27,7 +26,7 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
       line={line}
       team={team}
       isDim={isDim}
-      mark={<HatMark line={line} />}
+      mark={<HatMark line={line} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
       detail={
         <>
           <CardText style={{ color: detailColor, flexShrink: 0 }}>{team.abbrev}</CardText>

@@ -1,13 +1,11 @@
 import { hatTrickMark } from '@hockey/rules'
-import { StyleSheet, View } from 'react-native'
-import { Icon } from '../../../../components'
-import { t } from '../../../../i18n'
-import { colors, radius } from '../../../../theme'
-import { CardText } from '../CardText'
-import { cardStyles } from '../layout'
+import { StyleSheet, Text, View } from 'react-native'
+import { t } from '../i18n'
+import { colors, radius } from '../theme'
+import { Icon } from './Icon'
 
 /** A plain hat at two goals. From three it is filled in, with the count. */
-export function HatMark({ line: { gameId, playerId, goals } }) {
+export function HatMark({ line: { gameId, playerId, goals }, ...textProps }) {
   const mark = hatTrickMark(goals)
   if (!mark) return null
   const isHatTrick = mark === 'hatTrick'
@@ -16,16 +14,22 @@ export function HatMark({ line: { gameId, playerId, goals } }) {
       testID={`${isHatTrick ? 'hat-trick' : 'hat-watch'}-${gameId}-${playerId}`}
       role="img"
       aria-label={t(`hat.${mark}`)}
-      style={isHatTrick && [cardStyles.line, styles.hatTrick]}
+      style={isHatTrick && styles.hatTrick}
     >
       <Icon name="hat-fedora" size={16} color={isHatTrick ? colors.hatTrickText : colors.text} />
-      {isHatTrick && <CardText style={styles.goals}>{goals}</CardText>}
+      {isHatTrick && (
+        <Text {...textProps} style={styles.goals}>
+          {goals}
+        </Text>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   hatTrick: {
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: 1,
     paddingHorizontal: 4,
     borderRadius: radius.chip,
