@@ -31,7 +31,7 @@ export function CardRow({ line, abbrev, teamColor }) {
             {name}
           </PictureText>
           {hatTrickMark(goals) === 'hatTrick' && (
-            <PictureText size={11} color={colors.hatTrickBackground} isBold>
+            <PictureText size={11} color={colors.hatTrickBackground} isBold style={styles.hatTrick}>
               {t('hat.hatTrick')}
             </PictureText>
           )}
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
   edge: { width: scaled(3), height: scaled(30), borderRadius: scaled(2), marginRight: scaled(8) },
   names: { flex: 1 },
   name: { flexShrink: 1 },
+  hatTrick: { flexShrink: 0 },
   details: { flexDirection: 'row', alignItems: 'center', gap: scaled(4) },
   figure: { width: scaled(38), textAlign: 'center' },
 })

@@ -1,11 +1,13 @@
 // With reduced motion on, Reanimated ends each of these animations at once.
 import { createContext, useContext, useLayoutEffect, useMemo, useRef } from 'react'
+import { StyleSheet } from 'react-native'
 import Animated, {
   Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated'
+import { colors } from '../../../../theme'
 import { useCardLayout } from '../layout'
 import { ShotFlash } from './ShotFlash'
 
@@ -60,9 +62,12 @@ export function RowMotion({ id, gameId, rank, sog, children }) {
   })
 
   return (
-    <Animated.View style={rowStyle}>
+    <Animated.View style={[styles.row, rowStyle]}>
       {children}
       <ShotFlash id={id} sog={sog} />
     </Animated.View>
   )
 }
+
+// Opaque, so that two rows that pass each other do not print over one another.
+const styles = StyleSheet.create({ row: { backgroundColor: colors.cardBackground } })
