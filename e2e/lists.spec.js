@@ -50,6 +50,8 @@ test.describe('Leaders', () => {
 })
 
 test.describe('Players', () => {
+  const rowsOn = (page) => page.getByRole('button').filter({ has: page.getByTestId(/^player-/) })
+
   test('search ignores accents, and a team filter that hides him offers the way back', async ({
     page,
     serve,
@@ -59,7 +61,7 @@ test.describe('Players', () => {
     league.addGame({ away: 'OTT', home: 'TOR' })
     const { url } = await serve(league)
     await page.goto(`${url}/app/players`)
-    const rows = page.getByTestId(/^player-/).filter({ visible: true })
+    const rows = rowsOn(page)
 
     await page.getByRole('button', { name: 'Filter by team' }).click()
     await page.getByRole('radio', { name: 'Boston Bruins' }).first().click()
@@ -75,6 +77,36 @@ test.describe('Players', () => {
 
     await page.getByRole('searchbox').fill('zzzz')
     await expect(page.getByText('No player matches')).toBeVisible()
+  })
+
+  test('a search starts at the top, ends at its last match, and a row opens whom it shows', async ({
+    page,
+    serve,
+  }) => {
+    const league = scriptedLeague()
+    const last = league.player('OTT', 'C1', { firstName: 'Yuri', lastName: 'Zzyzx' })
+    league.addGame({ away: 'OTT', home: 'TOR' })
+    const { url } = await serve(league)
+    await page.goto(`${url}/app/players`)
+    const lastRow = page.getByTestId(`player-${last.id}`)
+    const scrollToEnd = () =>
+      expect(async () => {
+        await page.mouse.move(200, 500)
+        await page.mouse.wheel(0, 100_000)
+        await expect(lastRow).toBeInViewport({ timeout: 500 })
+      }).toPass()
+
+    await rowsOn(page).first().waitFor()
+    await scrollToEnd()
+    await page.getByRole('searchbox').fill('r')
+    await expect(lastRow).not.toBeInViewport()
+    await scrollToEnd()
+    await expect(page.getByRole('button', { name: /^$/ })).toHaveCount(0)
+
+    await page.getByRole('searchbox').fill('zzy')
+    await expect(rowsOn(page)).toHaveAccessibleName(/^Yuri Zzyzx .*Ottawa Senators$/)
+    await lastRow.click()
+    await expect(page).toHaveURL(new RegExp(`/${last.id}$`))
   })
 })
 

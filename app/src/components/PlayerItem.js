@@ -4,24 +4,24 @@ import { colors, spacing, tabular } from '../theme'
 import { PlayerLink } from './PlayerLink'
 import { TeamEdge } from './TeamEdge'
 
-/**
- * A player in a plain list: his name, an optional `detail` under it and `figure` beside it. It is
- * lighter than Paper's list item, because a search draws a screenful of them at every key.
- */
-export function PlayerItem({ playerId, teamId, name, detail, figure, style, testID }) {
+export function PlayerName({ name, detail, testID }) {
   return (
-    <PlayerLink
-      playerId={playerId}
-      label={spoken(name, detail, figure)}
-      style={[styles.item, style]}
-      testID={testID}
-    >
+    <>
+      <Text testID={testID} numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
+      {detail && <Text style={styles.detail}>{detail}</Text>}
+    </>
+  )
+}
+
+/** A player in a plain list: his name, an optional `detail` under it and `figure` beside it. */
+export function PlayerItem({ playerId, teamId, name, detail, figure }) {
+  return (
+    <PlayerLink playerId={playerId} label={spoken(name, detail, figure)} style={styles.item}>
       <TeamEdge teamId={teamId} />
       <View style={styles.names}>
-        <Text numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-        {detail && <Text style={styles.detail}>{detail}</Text>}
+        <PlayerName name={name} detail={detail} />
       </View>
       {figure && <Text style={styles.figure}>{figure}</Text>}
     </PlayerLink>

@@ -3,8 +3,8 @@ import { radius } from '../theme'
 import { useTeamColor } from './useTeamColors'
 
 /** A thin bar in a team's colour, as tall as the row it stands in. */
-export function TeamEdge({ teamId }) {
-  return <View style={[styles.edge, { backgroundColor: useTeamColor(teamId) }]} />
+export function TeamEdge({ teamId, style }) {
+  return <View style={[styles.edge, style, { backgroundColor: useTeamColor(teamId) }]} />
 }
 
 const styles = StyleSheet.create({

@@ -1,28 +1,22 @@
-import { memo, useEffect, useMemo, useRef } from 'react'
-import { StyleSheet } from 'react-native'
+import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react'
 import { useSelector } from 'react-redux'
-import { EmptyState, PlayerItem, RowList, ThumbButton } from '../../components'
+import { EmptyState, RowList, ThumbButton } from '../../components'
 import { t } from '../../i18n'
-import { playerInBrief } from '../../i18n/phrases'
 import { selectTeam } from '../../redux'
-import { spacing } from '../../theme'
+import { MatchesContext, MatchRow } from './MatchRow'
 import { indexPlayers, searchPlayers } from './playerSearch'
 
-const Row = memo(function Row({ player }) {
-  const team = useSelector((state) => selectTeam(state, player.teamId))
-  return (
-    <PlayerItem
-      testID={`player-${player.id}`}
-      playerId={player.id}
-      teamId={player.teamId}
-      name={player.name}
-      style={styles.row}
-      detail={playerInBrief(player, team)}
-    />
-  )
-})
+/** More rows than a phone shows. */
+const SCREENFUL = 16
 
-const renderRow = ({ item }) => <Row player={item} />
+const renderRow = ({ item }) => <MatchRow rank={item} />
+
+/** The list takes its new length just after the key is answered, unless it would show empty rows. */
+function useRanks(count) {
+  const lateCount = useDeferredValue(count)
+  const length = count < SCREENFUL ? Math.min(count, lateCount) : lateCount
+  return useMemo(() => [...Array(length).keys()], [length])
+}
 
 function NoMatch({ teamId, onTeamChange }) {
   const team = useSelector((state) => selectTeam(state, teamId))
@@ -40,9 +34,17 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
   const list = useRef(null)
   const index = useMemo(() => indexPlayers(players), [players])
   const matches = useMemo(() => searchPlayers(index, { query, teamId }), [index, query, teamId])
+  const ranks = useRanks(matches.length)
+  const noMatch = useMemo(
+    () => <NoMatch teamId={teamId} onTeamChange={onTeamChange} />,
+    [teamId, onTeamChange],
+  )
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false })
+    // Scrolling makes a browser lay the page out, even when there is nowhere to go.
+    if (list.current?.getAbsoluteLastScrollOffset() > 0) {
+      list.current.scrollToOffset({ offset: 0, animated: false })
+    }
   }, [query, teamId])
 
   if (players.length === 0) {
@@ -50,19 +52,16 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
       <EmptyState icon="account-search" title={t('players.none')} body={t('players.noneHint')} />
     )
   }
-  // Without keys, each cell stays where it is and only its text changes.
   return (
-    <RowList
-      ref={list}
-      data={matches}
-      renderItem={renderRow}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListEmptyComponent={<NoMatch teamId={teamId} onTeamChange={onTeamChange} />}
-    />
+    <MatchesContext value={matches}>
+      <RowList
+        ref={list}
+        data={ranks}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={noMatch}
+      />
+    </MatchesContext>
   )
-})
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.l, paddingVertical: spacing.m },
 })
