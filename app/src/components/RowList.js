@@ -7,7 +7,7 @@ const NO_ANCHOR = { disabled: true }
 const DRAW_DISTANCE = 120
 
 /** Cells kept for reuse stay mounted, and are drawn again whenever their game changes. */
-const SPARE_CELLS = 4
+const SPARE_CELLS = 1
 
 /** A FlashList for rows that change places. */
 export function RowList(props) {

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Trans } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../../../i18n'
@@ -38,7 +39,7 @@ function Share({ weight, color }) {
 }
 
 /** Who is pressing. Without a prediction, its room holds the reason. */
-export function Meter({ game, teamColors }) {
+export const Meter = memo(function Meter({ game, teamColors }) {
   const { scale } = useCardLayout()
   const room = [styles.room, { height: 10 + 18 * scale }]
 
@@ -72,7 +73,7 @@ export function Meter({ game, teamColors }) {
       </View>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   room: { justifyContent: 'space-between' },

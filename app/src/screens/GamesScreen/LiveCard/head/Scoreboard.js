@@ -1,4 +1,5 @@
 import { hasStarted } from '@hockey/rules'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../../../i18n'
 import { colors, spacing } from '../../../../theme'
@@ -41,7 +42,7 @@ function Side({ game, side, color }) {
 }
 
 /** Away on the left and home on the right, with the clock between them or, in large text, above. */
-export function Scoreboard({ game, teamColors, isStale }) {
+export const Scoreboard = memo(function Scoreboard({ game, teamColors, isStale }) {
   const { isStacked } = useCardLayout()
   const dash = hasStarted(game) && <CardText style={styles.dash}>{t('card.scoreDash')}</CardText>
   const clock = <GameClock game={game} isStale={isStale} isInline={isStacked} />
@@ -55,7 +56,7 @@ export function Scoreboard({ game, teamColors, isStale }) {
       </View>
     </>
   )
-}
+})
 
 const styles = StyleSheet.create({
   side: { flex: 1 },
