@@ -5,11 +5,13 @@ import { brotliCompressSync } from 'node:zlib'
 import { expect, test } from 'vitest'
 
 import { scriptedLeague, simulatedLeague } from '../../stand-in/index.js'
+import { PACE } from '../pace.js'
 import { PLAYS, bostonAtToronto, scratchFolder, serve } from '../testing/stories.js'
 import { REPLIES } from './schemas.js'
 
 test('every route of a busy night answers in its documented shape', async () => {
-  const stack = await serve(simulatedLeague({ weeks: 1 }))
+  // At the tests' brisk pace, sixteen games would leave little time to read the season.
+  const stack = await serve(simulatedLeague({ weeks: 1 }), { pace: { ...PACE, lineupGap: 5 } })
   await stack.seasonRead()
   await expect.poll(() => stack.status('/players')).toBe(200)
   const { games } = await stack.get('/games')

@@ -12,16 +12,17 @@ test('each room hears of a shot, with the changed rows alone, until it is left',
   await expect
     .poll(() => last('leaders:update'))
     .toMatchObject({ leaders: [{ playerId: winger.id, sog: 1 }] })
-  expect(last('game:update')).toMatchObject({
-    game: { homeSog: 1 },
-    skaters: [{ playerId: winger.id }],
-  })
-  expect(last('games:update').changes.revision).toBe(last('game:update').game.revision)
+  // The plays and the scoreboard are read apart, so either can bring the shot first.
+  await expect.poll(() => last('game:update').game.homeSog).toBe(1)
+  expect(heard.flatMap(({ skaters = [] }) => skaters)).toMatchObject([{ playerId: winger.id }])
+  await expect
+    .poll(() => last('games:update').changes.revision - last('game:update').game.revision)
+    .toBe(0)
 
   await socket.emitWithAck('leave', `game:${game.id}`)
   game.shot(winger)
   await expect.poll(() => last('leaders:update')).toMatchObject({ leaders: [{ sog: 2 }] })
-  expect(last('game:update').game.homeSog).toBe(1)
+  expect(heard.flatMap(({ skaters = [] }) => skaters)).toMatchObject([{ sog: 1 }])
 })
 
 test('junk and rooms past the limit are refused', async () => {
