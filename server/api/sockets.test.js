@@ -22,6 +22,7 @@ test('each room hears of a shot, with the changed rows alone, until it is left',
   await socket.emitWithAck('leave', `game:${game.id}`)
   game.shot(winger)
   await expect.poll(() => last('leaders:update')).toMatchObject({ leaders: [{ sog: 2 }] })
+  expect(last('game:update').game.homeSog).toBe(1)
   expect(heard.flatMap(({ skaters = [] }) => skaters)).toMatchObject([{ sog: 1 }])
 })
 
