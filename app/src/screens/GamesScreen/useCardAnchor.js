@@ -8,12 +8,13 @@ export function useCardAnchor(listRef, items) {
   const anchor = useRef(null)
   const offset = useRef(0)
 
+  const headIndex = (gameId) => items.findIndex((item) => item.gameId === gameId)
   const openHeadIndex = (gameId) => items.findIndex((item) => item.gameId === gameId && item.isOpen)
   const topOf = (index) => (index === -1 ? undefined : listRef.current?.getLayout(index)?.y)
 
   // At the very top nothing is held, so that a game that starts comes into sight.
-  function dropAnchor(gameId, headIndex = openHeadIndex(gameId)) {
-    anchor.current = offset.current > 0 ? { gameId, top: topOf(headIndex) } : null
+  function dropAnchor(gameId) {
+    anchor.current = offset.current > 0 ? { gameId, top: topOf(headIndex(gameId)) } : null
   }
 
   function onScroll(event) {
@@ -36,10 +37,7 @@ export function useCardAnchor(listRef, items) {
   function holdHead(gameId) {
     const top = topOf(openHeadIndex(gameId))
     if (top < offset.current) listRef.current.scrollToOffset({ offset: top, animated: false })
-    dropAnchor(
-      gameId,
-      items.findIndex((item) => item.gameId === gameId),
-    )
+    dropAnchor(gameId)
   }
 
   return { onScroll, onCommitLayoutEffect, holdHead }

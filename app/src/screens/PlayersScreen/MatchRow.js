@@ -38,6 +38,6 @@ export function MatchRow({ rank }) {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.l, paddingLeft: 2 * spacing.l, paddingVertical: spacing.m },
+  row: { paddingLeft: 2 * spacing.l, paddingRight: spacing.l, paddingVertical: spacing.m },
   edge: { position: 'absolute', left: spacing.l, top: spacing.m, bottom: spacing.m },
 })

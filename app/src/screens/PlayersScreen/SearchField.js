@@ -31,6 +31,7 @@ export function SearchField({ value, onChange }) {
         style={styles.input}
       />
       {value !== '' && (
+        // Lighter than ThumbIconButton, since the first key has to wait for it.
         <Pressable
           role="button"
           aria-label={t('players.clearSearch')}
