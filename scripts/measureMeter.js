@@ -5,9 +5,9 @@ import { join } from 'node:path'
 
 import { PERIOD_SECONDS, periodLength, playTime, predictNextGoal } from '#rules'
 
-import { playByPlay } from '../server/league/playByPlay.js'
-import { momentOf } from '../server/league/shapes.js'
-import { readSituationCode } from '../server/league/situation.js'
+import { playByPlay } from '../server/sources/league/playByPlay.js'
+import { momentOf } from '../server/sources/league/shapes.js'
+import { readSituationCode } from '../server/sources/league/situation.js'
 import { readReply } from '../server/testing/recordings.js'
 
 /** The reader keeps only shots and goals, but every play says whether a net is empty. */

@@ -6,8 +6,8 @@ import {
   schedule,
   score,
   standings,
-} from './league/index.js'
-import { checkLineups, createPuckPedia } from './lineups/index.js'
+} from './sources/league/index.js'
+import { checkLineups, createPuckPedia } from './sources/lineups/index.js'
 import { addsUp } from './live/addsUp.js'
 import { PACE } from './pace.js'
 import { USER_AGENT } from './product.js'

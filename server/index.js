@@ -1,7 +1,7 @@
 import { createApi } from './api/index.js'
-import { createShelf } from './api/shelf.js'
+import { createShelf } from './replies/replyCache.js'
 import { PACE } from './pace.js'
-import { createReader } from './reader/index.js'
+import { createReader } from './reader.js'
 import { followRedis } from './relay/edge.js'
 import { mirrorToRedis } from './relay/mirror.js'
 

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { typedDate } from '../typedDate.js'
-import { ReadyReply } from './readyReply.js'
+import { ReadyReply } from '../replies/readyReply.js'
 import { ERROR, REPLIES } from './schemas.js'
 
 const MOST_LOG_ENTRIES = 1000

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events'
 
-import { ReadyReply } from '../api/readyReply.js'
-import { found, notYet } from '../catalog/answers.js'
+import { ReadyReply } from '../replies/readyReply.js'
+import { found, notYet } from '../replies/answers.js'
 import { CHANGES, REPLIES, connectRedis } from './channel.js'
 
 const NOT_YET = ReadyReply.of(notYet('This server has not heard from the reader yet.'))

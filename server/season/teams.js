@@ -1,6 +1,6 @@
 import { ascending } from '#rules'
 
-import { clubFacts } from '../league/index.js'
+import { clubFacts } from '../sources/league/index.js'
 
 const UNDECIDED_ID = '-1'
 

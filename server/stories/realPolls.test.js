@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { elapsedTime, playTime } from '#rules'
 
 import { recordedLeague } from '../../stand-in/index.js'
-import { playByPlay } from '../league/index.js'
+import { playByPlay } from '../sources/league/index.js'
 import { Tracker } from '../live/tracker.js'
 import { PACE } from '../pace.js'
 import {

@@ -1,5 +1,5 @@
 import { GAME_TYPES } from './clock.js'
-import { isFinished } from './play-by-play.js'
+import { isFinished } from './playByPlay.js'
 
 const WINS_NEEDED = 4
 

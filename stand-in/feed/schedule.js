@@ -2,7 +2,7 @@ import { addDays, dayAbbrev, weekFrom } from '../dates.js'
 import { seasonOn } from '../seasons.js'
 import { periodDescriptor } from './clock.js'
 import { commonName, gamesOn, hasBegun, listing } from './listing.js'
-import { logo } from './play-by-play.js'
+import { logo } from './playByPlay.js'
 
 function scheduleGame(league, game) {
   const team = (side) => ({

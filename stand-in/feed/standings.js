@@ -1,6 +1,6 @@
 import { conferenceOf } from '../clubs/teams.js'
 import { GAME_TYPES } from './clock.js'
-import { isFinished, logo } from './play-by-play.js'
+import { isFinished, logo } from './playByPlay.js'
 
 function resultFor(team, { awayTeam, homeTeam, gameOutcome }) {
   const [own, other] = homeTeam.id === team.id ? [homeTeam, awayTeam] : [awayTeam, homeTeam]

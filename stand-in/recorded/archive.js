@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { gunzipSync } from 'node:zlib'
-import { isFinished } from '../feed/play-by-play.js'
+import { isFinished } from '../feed/playByPlay.js'
 import { summarize } from '../feed/summary.js'
 
 function listFiles(folder) {

@@ -6,8 +6,8 @@ import { addDays, daysBetween } from '../dates.js'
 import { scoreReply } from '../feed/score.js'
 import { standingsReply } from '../feed/standings.js'
 import { recordedLeague, simulatedLeague } from '../index.js'
-import { hasRecordedSeason, readRecorded, SEASON_FOLDER } from '../testing/recorded-data.js'
-import { createWallClock } from '../testing/wall-clock.js'
+import { hasRecordedSeason, readRecorded, SEASON_FOLDER } from '../testing/recordedData.js'
+import { createWallClock } from '../testing/wallClock.js'
 
 const withoutDates = ({ gameDate, startTimeUTC, ...game }) => game
 

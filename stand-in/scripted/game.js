@@ -8,7 +8,7 @@ import {
   toSeconds,
 } from '../feed/clock.js'
 import { hasBegun } from '../feed/listing.js'
-import { gameOutcome, isFinished, rosterSpot, unplayedGame } from '../feed/play-by-play.js'
+import { gameOutcome, isFinished, rosterSpot, unplayedGame } from '../feed/playByPlay.js'
 import {
   evenIce,
   otherSide,

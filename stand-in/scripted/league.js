@@ -3,7 +3,7 @@ import { Squads } from '../clubs/squads.js'
 import { TEAMS } from '../clubs/teams.js'
 import { addDays, easternTime, gameDay } from '../dates.js'
 import { GAME_TYPES } from '../feed/clock.js'
-import { rosterSpot } from '../feed/play-by-play.js'
+import { rosterSpot } from '../feed/playByPlay.js'
 import { seasonBetween, seasonOn } from '../seasons.js'
 import { ScriptedGame } from './game.js'
 

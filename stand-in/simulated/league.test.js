@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
 import { isGoal, shooterOf, tally } from '../feed/plays.js'
-import { createWallClock } from '../testing/wall-clock.js'
+import { createWallClock } from '../testing/wallClock.js'
 import { simulatedLeague } from './league.js'
 
 function open(options) {

@@ -1,5 +1,5 @@
 import { clock, periodDescriptor, periodSeconds } from '../feed/clock.js'
-import { gameOutcome, rosterSpot, unplayedGame } from '../feed/play-by-play.js'
+import { gameOutcome, rosterSpot, unplayedGame } from '../feed/playByPlay.js'
 import { feedPlay } from '../feed/plays.js'
 import { SIDES } from '../feed/situation.js'
 

@@ -1,7 +1,7 @@
 import { REGULATION_PERIODS } from '../feed/clock.js'
 import { FIVE_ON_FIVE, hasPowerPlay, otherSide, SIDES, toSituationCode } from '../feed/situation.js'
 import { createRandom } from '../random.js'
-import { concede, EMPTY_BOX, penalise, serve, skatersAllowed } from '../timed/penalty-box.js'
+import { concede, EMPTY_BOX, penalise, serve, skatersAllowed } from '../timed/penaltyBox.js'
 import { createBench } from './bench.js'
 import { asGoal, Scoresheet } from './scoresheet.js'
 import { playShootout } from './shootout.js'

@@ -1,4 +1,4 @@
-import { UnfoldingGame } from './unfolding-game.js'
+import { UnfoldingGame } from './unfoldingGame.js'
 
 const LEAD_IN_SECONDS = 10
 /** No real game has a number this high, so copies take their ids from here on. */

@@ -1,7 +1,7 @@
 import { PERIOD_SECONDS, toSeconds } from '../feed/clock.js'
 import { isGoal } from '../feed/plays.js'
 import { fromSituationCode, hasPowerPlay, isPenaltyShot, otherSide } from '../feed/situation.js'
-import { concede, EMPTY_BOX, penalise, serve } from './penalty-box.js'
+import { concede, EMPTY_BOX, penalise, serve } from './penaltyBox.js'
 
 /** Misconducts and penalty shots cost no man. A match penalty costs one for five of its minutes. */
 const SHORT_HANDED_TYPES = ['MIN', 'BEN', 'MAJ', 'MAT']

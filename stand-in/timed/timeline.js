@@ -3,7 +3,7 @@ import { isShootout } from '../feed/plays.js'
 import { evenIce, fromSituationCode, isPenaltyShot, SIDES } from '../feed/situation.js'
 import { playTimes } from './pace.js'
 import { boxAfterEachPlay } from './penalties.js'
-import { nextRelease, serve, skatersAllowed } from './penalty-box.js'
+import { nextRelease, serve, skatersAllowed } from './penaltyBox.js'
 
 const showsTheIce = ({ situationCode }) => situationCode && !isPenaltyShot(situationCode)
 

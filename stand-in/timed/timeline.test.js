@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { toSeconds } from '../feed/clock.js'
 import { toSituationCode } from '../feed/situation.js'
-import { hasRecordedSeason, readRecorded } from '../testing/recorded-data.js'
+import { hasRecordedSeason, readRecorded } from '../testing/recordedData.js'
 import { Timeline } from './timeline.js'
 
 function everySecondOf(gameId) {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 
-import { addsUp } from '../live/addsUp.js'
-import { hasRecordings, readRecording, recordingsIn } from '../testing/recordings.js'
+import { addsUp } from '../../live/addsUp.js'
+import { hasRecordings, readRecording, recordingsIn } from '../../testing/recordings.js'
 import { playByPlay, roster, schedule, score, standings } from './index.js'
 
 const STATES = { FUT: 'scheduled', PRE: 'scheduled', LIVE: 'live', CRIT: 'live' }

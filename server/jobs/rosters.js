@@ -1,7 +1,7 @@
 import { ascending } from '#rules'
 
-import { roster } from '../league/index.js'
-import { createChores } from './chores.js'
+import { roster } from '../sources/league/index.js'
+import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 
 /** Reads each club's roster daily. */

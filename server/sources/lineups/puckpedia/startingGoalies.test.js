@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { startingGoaliesPage } from '../../../stand-in/puckpedia/pages.js'
+import { startingGoaliesPage } from '../../../../stand-in/puckpedia/pages.js'
 import { parseStartingGoalies } from './startingGoalies.js'
 
 const game = (gameId, homeGoalie, awayGoalie) => ({

@@ -1,9 +1,9 @@
 import { ascending } from '#rules'
 
 import { addDays, datesBetween } from '../gameDay.js'
-import { schedule } from '../league/index.js'
+import { schedule } from '../sources/league/index.js'
 import { WEEK_DAYS } from '../season/calendar.js'
-import { createChores } from './chores.js'
+import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 import { reportUnreadable } from './unreadable.js'
 

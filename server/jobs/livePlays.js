@@ -1,5 +1,5 @@
-import { playByPlay } from '../league/index.js'
-import { createChores } from './chores.js'
+import { playByPlay } from '../sources/league/index.js'
+import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 
 /** Reads the plays of the slate's games, whenever a game's tracker asks for them. */

@@ -1,4 +1,4 @@
-import { depthChartPage } from '../../../stand-in/puckpedia/pages.js'
+import { depthChartPage } from '../../../../stand-in/puckpedia/pages.js'
 
 const SURNAMES = {
   LW: ['Abbott', 'Bergström', 'Carver', 'Dubé'],

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { parse } from 'csv-parse/sync'
 import { beforeAll, describe, expect, it } from 'vitest'
-import { RECORDINGS, hasRecordings, readRecording } from '../testing/recordings.js'
+import { RECORDINGS, hasRecordings, readRecording } from '../../testing/recordings.js'
 import { matchTiles } from './matching.js'
 import { findImplausibility } from './plausibility.js'
 

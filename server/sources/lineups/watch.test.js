@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest'
-import { startingGoaliesPage } from '../../stand-in/puckpedia/pages.js'
+import { startingGoaliesPage } from '../../../stand-in/puckpedia/pages.js'
 import { startSite } from './testing/site.js'
 import { FORWARDS, PLAYERS, slotsOf, teamPage } from './testing/team.js'
 import { GAME_ID, HOUR, ONCE, fixture, startWatcher } from './testing/watcher.js'

@@ -3,7 +3,7 @@ import { bySlateOrder, hasStarted } from '#rules'
 import { composeCard } from '../cards/card.js'
 import { composePreview } from '../cards/preview.js'
 import { addDays, datesBetween } from '../gameDay.js'
-import { LINEUP_CREDIT } from '../lineups/index.js'
+import { LINEUP_CREDIT } from '../sources/lineups/index.js'
 import { found, notFound, notYet } from './answers.js'
 
 /** The replies about days and games. */

@@ -1,5 +1,5 @@
 import { download, retryAfterMs } from '../download.js'
-import { USER_AGENT } from '../product.js'
+import { USER_AGENT } from '../../product.js'
 import { createQueue } from './queue.js'
 
 // The largest real reply is about 220 KB.

@@ -1,7 +1,7 @@
 import { isInProgress, untilStarts } from '#rules'
 
-import { score } from '../league/index.js'
-import { createChores } from './chores.js'
+import { score } from '../sources/league/index.js'
+import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 import { reportUnreadable } from './unreadable.js'
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest'
-import { startingGoaliesPage } from '../../stand-in/puckpedia/pages.js'
+import { startingGoaliesPage } from '../../../stand-in/puckpedia/pages.js'
 import { checkLineups } from './index.js'
 import { startSite } from './testing/site.js'
 import { PLAYERS, teamPage } from './testing/team.js'

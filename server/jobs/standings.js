@@ -1,5 +1,5 @@
-import { standings } from '../league/index.js'
-import { createChores } from './chores.js'
+import { standings } from '../sources/league/index.js'
+import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 
 /** Reads today's standings, or the regular season's last ones once it is over. */

@@ -1,7 +1,7 @@
 import { ascending, isDecided } from '#rules'
 
 import { lineupKey } from '../cards/lineup.js'
-import { createPuckPedia, watchLineups } from '../lineups/index.js'
+import { createPuckPedia, watchLineups } from '../sources/lineups/index.js'
 import { USER_AGENT } from '../product.js'
 import { sidesOf } from '../season/teams.js'
 

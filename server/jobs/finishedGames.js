@@ -1,9 +1,9 @@
 import { ascending, descending, inTurn } from '#rules'
 
-import { playByPlay } from '../league/index.js'
+import { playByPlay } from '../sources/league/index.js'
 import { addsUp } from '../live/addsUp.js'
 import { estimateEnd, isRecheckDue } from '../season/rechecks.js'
-import { createChores } from './chores.js'
+import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 
 // A finished game's plays always add up. If they keep not doing so, they are all that there is.

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events'
 
-import { composeCard } from '../cards/card.js'
+import { composeCard } from './card.js'
 
 /**
  * Turns each change into what fans see. It emits `change` with the keys of the replies that are

@@ -1,4 +1,4 @@
-import { createSourceFaults } from '../faults.js'
+import { createSourceFaults } from '../../faults.js'
 import { BlockedError, SourceDownError } from './errors.js'
 import { TrackedTeam } from './trackedTeam.js'
 
