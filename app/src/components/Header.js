@@ -12,7 +12,7 @@ import { useIsNarrow } from './useIsNarrow'
 const MAX_FONT_SCALE = 1.3
 
 function Action(props) {
-  return <ThumbIconButton {...props} iconColor={colors.headerContent} />
+  return <ThumbIconButton {...props} iconColor={colors.topBarInk} />
 }
 
 export function Header({ title, isTab, isSheet, isModal }) {
@@ -66,9 +66,9 @@ export function Header({ title, isTab, isSheet, isModal }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.headerBackground },
+  bar: { backgroundColor: colors.topBarFill },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  appbar: { backgroundColor: colors.headerBackground },
+  appbar: { backgroundColor: colors.topBarFill },
   titles: { flex: 1, marginLeft: spacing.xs },
   tabTitles: { marginLeft: spacing.m },
   source: { color: colors.sourceLabelText },

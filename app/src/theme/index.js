@@ -31,8 +31,8 @@ export const navigationTheme = {
     ...DarkTheme.colors,
     primary: colors.tabBarActive,
     background: colors.screenBackground,
-    card: colors.tabBarBackground,
+    card: colors.tabsFill,
     text: colors.text,
-    border: colors.tabBarBackground,
+    border: colors.tabsFill,
   },
 }

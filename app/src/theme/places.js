@@ -13,9 +13,9 @@ export const places = {
   goalMark: 'accent',
 
   // Header, tab bar and notices
-  headerBackground: 'surfaceVariant',
-  headerContent: 'onSurface',
-  tabBarBackground: 'surfaceVariant',
+  topBarFill: 'surfaceVariant',
+  topBarInk: 'onSurface',
+  tabsFill: 'surfaceVariant',
   tabBarActive: 'primary',
   tabBarInactive: 'muted',
   noticeBackground: 'primaryContainer',

@@ -27,7 +27,7 @@ test.each([
   ['selectedDayText', 'selectedDayBackground'],
   ['noticeText', 'noticeBackground'],
   ['link', 'noticeBackground'],
-  ['tabBarInactive', 'tabBarBackground'],
+  ['tabBarInactive', 'tabsFill'],
 ])('%s on %s keeps 4.5:1', (ink, ground) => {
   expect(contrast(colors[ink], colors[ground])).toBeGreaterThanOrEqual(4.5)
 })
