@@ -1,0 +1,17 @@
+import common from './common'
+import games from './games'
+import guide from './guide'
+import lists from './lists'
+import player from './player'
+import settings from './settings'
+import sheets from './sheets'
+
+export default {
+  ...common,
+  ...games,
+  ...guide,
+  ...lists,
+  ...player,
+  ...settings,
+  ...sheets,
+}

@@ -1,0 +1,45 @@
+export default {
+  leaders: {
+    title: 'Shot Leaders',
+    rank: 'Rank {{rank}}',
+    noGames: 'No live games right now.',
+    noGamesHint: 'Once a game is on, its shooters are ranked here.',
+    noShots: 'No shots on goal yet.',
+    noShotsHint: 'The first shooter will appear here.',
+  },
+  players: {
+    title: 'Players',
+    search: 'Search players',
+    clearSearch: 'Clear search',
+    filter: 'Filter by team: {{team}}',
+    allTeams: 'All teams',
+    pickTeam: 'Team',
+    none: 'No players yet',
+    noneHint: 'They appear once the rosters have been read.',
+    noMatch: 'No player matches',
+    noMatchHint: 'Check the spelling, or try the surname alone.',
+    noMatchOnTeamHint: 'Nobody by that name is listed for the {{team}}.',
+    searchAllTeams: 'Search all teams',
+  },
+  standings: {
+    title: 'Standings',
+    view: { conference: 'Conference', division: 'Division' },
+    conference: { E: 'Eastern Conference', W: 'Western Conference' },
+    otherTeams: 'Other teams',
+    team: 'Team',
+    column: { gp: 'GP', w: 'W', l: 'L', otl: 'OTL', pts: 'PTS', streak: 'STRK', goalDiff: 'DIFF' },
+    inWords: {
+      gp: 'played {{value}}',
+      w: 'won {{value}}',
+      l: 'lost {{value}}',
+      otl: 'lost in overtime {{value}}',
+      pts: 'points {{value}}',
+      streak: 'streak {{value}}',
+      goalDiff: 'goal differential {{value}}',
+    },
+    none: 'No standings yet',
+    noneHint: 'They appear once the season’s first game has been played.',
+  },
+
+  // Player detail
+}

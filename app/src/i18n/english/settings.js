@@ -1,0 +1,21 @@
+export default {
+  settings: {
+    title: 'Settings',
+    savedCards: 'Saved cards',
+    noCards: 'No saved cards',
+    noCardsHint: 'Open a game, then tap Share and Save.',
+    savedAt: 'Saved {{time}}',
+    fileMissing: 'Its picture is missing',
+    send: 'Send {{card}}',
+    delete: 'Delete {{card}}',
+    confirmTitle: 'Delete this card?',
+    confirmBody: '{{card}} will be removed from the app. A copy in your photos or downloads stays.',
+    confirmDelete: 'Delete',
+    deleted: 'Card deleted.',
+    deleteFailed: 'Couldn’t delete the card. Try again.',
+    about: 'About',
+    leagueCredit: 'Scores and statistics: NHL',
+    notAffiliated: 'Not affiliated with or endorsed by the NHL, its teams or PuckPedia.',
+    version: 'Version {{version}}',
+  },
+}
