@@ -39,7 +39,7 @@ program
 program
   .command('replay')
   .description('serve them on a recorded season, with one night unfolding as today')
-  .argument('<folder>', 'a folder that holds play-by-play/<game id>.json.gz')
+  .argument('<folder>', 'a play-by-play folder of .json or .json.gz files, or the folder above it')
   .requiredOption('--date <date>', 'the night to play, such as 2023-11-04', checked(typedDate))
   .option('--speed <times>', 'how many times faster than life', speed, 1)
   .action(action('./serve.js', 'serveReplay'))

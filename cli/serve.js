@@ -7,6 +7,7 @@ import pino from 'pino'
 import pretty from 'pino-pretty'
 
 import { NAME, createServer, paceFor, readSettings } from '../server/index.js'
+import { expandHome } from '../server/typedPath.js'
 import { recordedLeague, simulatedLeague, startStandIn } from '../stand-in/index.js'
 
 const PACKED_WEB_DIR = fileURLToPath(new URL('../web', import.meta.url))
@@ -80,6 +81,15 @@ export const serveDemo = () => serveStandIn('demo', simulatedLeague, 2)
 export function serveReplay(folder, { date, speed }) {
   // npm runs scripts from the project's root, wherever the command was typed.
   const typedFrom = process.env.INIT_CWD ?? '.'
-  const league = () => recordedLeague({ folder: resolve(typedFrom, folder), date, speed })
+  async function league() {
+    const recorded = await recordedLeague({
+      folder: resolve(typedFrom, expandHome(folder)),
+      date,
+      speed,
+    })
+    if (recorded.tonight.length === 0)
+      console.warn(`${date} is after the last recorded game, so none will be played.`)
+    return recorded
+  }
   return serveStandIn('replay', league, speed)
 }

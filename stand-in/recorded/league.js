@@ -14,11 +14,13 @@ const dateOf = ({ summary }) => summary.gameDate
 
 function checkDate(date, recordings) {
   const dates = recordings.map(dateOf).sort()
-  if (dates.includes(date) || date > dates.at(-1)) return
+  if (dates.includes(date)) return
   const next = dates.find((other) => other > date)
-  throw new Error(
-    `No game was played on ${date}. The next night is ${next}, and the last is ${dates.at(-1)}`,
-  )
+  // The summer after the last game is how an off-season is replayed.
+  const endOfSummer = `${recordings.at(-1).summary.season % 10_000}-09-30`
+  if (!next && date <= endOfSummer) return
+  const nearest = next ? `The next night is ${next}` : `The first night is ${dates[0]}`
+  throw new Error(`No game was played on ${date}. ${nearest}, and the last is ${dates.at(-1)}`)
 }
 
 /** Listing a playoff series long before it begins would give away who reaches it. */

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { gzipSync } from 'node:zlib'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { addDays, daysBetween } from '../dates.js'
 import { scoreReply } from '../feed/score.js'
@@ -31,9 +32,25 @@ describe('a folder of plain JSON', () => {
   })
 
   test.each([
+    ['a byte order mark', (json) => ({ 'a.json': `\uFEFF${json}` })],
+    ['a name in capitals', (json) => ({ 'A.JSON.GZ': gzipSync(json) })],
+    ["a Mac's hidden twin", (json) => ({ 'a.json': json, '._a.json.gz': 'Mac OS X' })],
+    ['the game both plain and zipped', (json) => ({ 'a.json': json, 'a.json.gz': gzipSync(json) })],
+  ])('with %s, the folder of games itself holds one game', async (_, filesOf) => {
+    const games = mkdtempSync(join(folder, 'games-'))
+    for (const [name, bytes] of Object.entries(filesOf(JSON.stringify(recorded)))) {
+      writeFileSync(join(games, name), bytes)
+    }
+    const league = await recordedLeague({ folder: games, date: addDays(recorded.gameDate, 1) })
+    const { standings } = standingsReply(league, league.today)
+    expect(standings.map((row) => row.gamesPlayed)).toEqual([1, 1])
+  })
+
+  test.each([
     [{ folder: '/no/such/folder' }, 'Cannot read a play-by-play folder in /no/such/folder'],
     [{ date: '2026-02-30' }, 'The date must be a real one'],
     [{ date: '2026-01-01' }, 'No game was played on 2026-01-01. The next night is 2026-01-08'],
+    [{ date: '2027-01-08' }, 'No game was played on 2027-01-08. The first night is 2026-01-08'],
     [{ games: [5] }, 'Game 5 was not played that night'],
     [{ speed: 0 }, 'The speed must be a number above 0'],
   ])('refuses %j', async (options, message) => {
