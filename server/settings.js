@@ -1,11 +1,44 @@
+import { existsSync, statSync } from 'node:fs'
+import { join } from 'node:path'
+
 import { z } from 'zod'
 
 import { VERSION } from './product.js'
+import { expandHome } from './typedPath.js'
 
 const number = (rule) => z.coerce.number(rule)
-const address = (protocol, rule) =>
-  z.url({ protocol, error: rule }).transform((url) => url.replace(/\/+$/, ''))
+const address = (protocol, error) => z.url({ protocol, error, abort: true })
+const withoutLastSlash = (url) => url.replace(/\/+$/, '')
+const loginOf = (url) => new URL(url).username + new URL(url).password
+
+// A web address can be shown to fans, in /meta or in an error, so it may hold no secret.
 const webAddress = address(/^https?$/, 'must be an http or https address')
+  .refine((url) => !loginOf(url), 'must not hold a user name or password')
+  .overwrite(withoutLastSlash)
+const sourceAddress = webAddress.regex(/^[^?#]*$/, 'must have no ? or #, as paths are added to it')
+
+function isPercentEncoded(text) {
+  try {
+    decodeURIComponent(text)
+    return true
+  } catch {
+    return false
+  }
+}
+
+const REDIS_RULE =
+  'must be a redis:// or rediss:// address, with its password percent-encoded (% is %25)'
+const redisAddress = address(/^rediss?$/, REDIS_RULE)
+  .overwrite(withoutLastSlash)
+  .refine((url) => isPercentEncoded(loginOf(url)), REDIS_RULE)
+  .refine(
+    (url) => /^(\/\d+)?$/.test(new URL(url).pathname),
+    'may end only in a database number, such as /2',
+  )
+
+const path = z.string().overwrite(expandHome)
+const isFile = (name) => existsSync(name) && !statSync(name).isDirectory()
+const isWebBuild = (folder) => existsSync(join(folder, 'index.html'))
 
 const PORT_RULE = 'must be a port number, 0 to 65535'
 const RATE_RULE = 'must be a number of requests a second, above 0'
@@ -28,11 +61,14 @@ const trustProxy = z.union(
 const VARIABLES = {
   PORT: number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: z.string().optional(),
-  LEAGUE_URL: webAddress.default('https://api-web.nhle.com/v1'),
-  LEAGUE_RATE: number(RATE_RULE).positive(RATE_RULE).default(1.5),
+  DATA_DIR: path.refine((name) => !isFile(name), 'must be a folder, not a file').optional(),
+  LEAGUE_URL: sourceAddress.default('https://api-web.nhle.com/v1'),
+  LEAGUE_RATE: number(RATE_RULE).positive(RATE_RULE).default(0.9),
   PUCKPEDIA_URL: z
-    .union([z.literal(''), webAddress], 'must be an http or https address, or empty for no lineups')
+    .union(
+      [z.literal(''), sourceAddress],
+      'must be an http or https address, or empty for no lineups',
+    )
     .default('https://depth-charts.puckpedia.com'),
   LATEST_VERSION: z
     .string()
@@ -44,13 +80,13 @@ const VARIABLES = {
   // An arena's Wi-Fi is one address: 20,000 phones at five requests a minute.
   RATE_LIMIT: number(LIMIT_RULE).int(LIMIT_RULE).min(0, LIMIT_RULE).default(100_000),
   TRUST_PROXY: trustProxy.default(false),
-  REDIS_URL: address(/^rediss?$/, 'must be a redis:// or rediss:// address').optional(),
+  REDIS_URL: redisAddress.optional(),
   ROLE: z
     .string()
     .toLowerCase()
     .pipe(z.enum(['all', 'reader', 'edge'], 'must be all, reader or edge'))
     .default('all'),
-  WEB_DIR: z.string().optional(),
+  WEB_DIR: path.refine(isWebBuild, 'must be a folder that holds an index.html').optional(),
 }
 
 const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase())
@@ -59,6 +95,7 @@ function readVariable(name, schema, text) {
   // An empty variable counts as unset, but for the one that empty turns off.
   const given = text?.trim() || (name === 'PUCKPEDIA_URL' ? text?.trim() : undefined)
   const result = schema.safeParse(given)
+  // The value is never repeated, since it may hold a password.
   if (!result.success) throw new Error(`${name} ${result.error.issues[0].message}.`)
   return result.data
 }
