@@ -6,6 +6,8 @@ import Database from 'better-sqlite3'
 import { MIGRATIONS } from './migrations.js'
 
 const isDamage = (error) => /^SQLITE_(CORRUPT|NOTADB)/.test(error.code)
+const unusable = (file, cause) =>
+  new Error(`DATA_DIR cannot hold the database ${file} (${cause.message}).`, { cause })
 
 function requireSoundPages(database) {
   const verdict = database.pragma('quick_check', { simple: true })
@@ -31,6 +33,8 @@ function open(file, migrations) {
         database.pragma(`user_version = ${version + index + 1}`)
       }),
     )
+    // From here on fans are served, and waiting for another process's lock would stall them all.
+    database.pragma('busy_timeout = 0')
     return database
   } catch (error) {
     database.close()
@@ -40,11 +44,11 @@ function open(file, migrations) {
 
 /** Opens `file` (or ':memory:') at the current format. A damaged one is set aside, not deleted. */
 export function openDatabase(file, { log, migrations = MIGRATIONS }) {
-  mkdirSync(dirname(file), { recursive: true })
   try {
+    mkdirSync(dirname(file), { recursive: true })
     return open(file, migrations)
   } catch (error) {
-    if (!isDamage(error)) throw error
+    if (!isDamage(error)) throw error.code ? unusable(file, error) : error
     const aside = `${file}.damaged-${Date.now()}`
     for (const suffix of ['', '-wal', '-shm']) {
       if (existsSync(file + suffix)) renameSync(file + suffix, aside + suffix)

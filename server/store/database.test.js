@@ -1,9 +1,12 @@
 import { join } from 'node:path'
 
+import pino from 'pino'
 import { expect, test } from 'vitest'
 
+import { createFaults } from '../faults.js'
 import { scratchFolder } from '../testing/stories.js'
 import { openDatabase } from './database.js'
+import { openStore } from './index.js'
 import { MIGRATIONS } from './migrations.js'
 
 function databaseWithARow() {
@@ -24,6 +27,21 @@ test('a new migration runs once, and keeps what was stored', () => {
   const addColumn = 'ALTER TABLE snapshots ADD note TEXT'
   rowsAfter(file, addColumn)
   expect(rowsAfter(file, addColumn)).toEqual([{ kind: 'kind', key: 'key', value: '1', note: null }])
+})
+
+test("another process's lock is not waited for, and what it kept out is written later", () => {
+  const file = databaseWithARow()
+  const log = pino({ enabled: false })
+  const faults = createFaults(log)
+  const store = openStore(file, { log, faults })
+  const other = openDatabase(file, {}).exec('BEGIN IMMEDIATE')
+  expect(other.pragma('busy_timeout', { simple: true })).toBe(0)
+
+  store.snapshots('lineup').set('TOR', 'released')
+  expect(faults.summary().database.lastError).toMatch(/locked/)
+  other.close()
+  store.close()
+  expect(rowsAfter(file)).toContainEqual({ kind: 'lineup', key: 'TOR', value: '"released"' })
 })
 
 test('a migration that fails half way leaves the database as it was', () => {

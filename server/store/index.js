@@ -4,7 +4,7 @@ const GAME_COLUMNS = 'id, read_at AS readAt, ended_at AS endedAt, record'
 
 /**
  * Games, each replaced whole, and the last good reply of every other kind. A failed write is
- * reported and never thrown, so a full disk does not stop the live cards.
+ * reported and made again with the next, so a full or locked disk does not stop the live cards.
  */
 export function openStore(file, { log, faults }) {
   const database = openDatabase(file, { log })
@@ -17,10 +17,19 @@ export function openStore(file, { log, faults }) {
     dropSnapshot: database.prepare('DELETE FROM snapshots WHERE kind = ? AND key = ?'),
   }
   const unsavedGames = new Map()
+  const unwritten = new Map()
 
-  function write(work) {
+  function write(row, work) {
+    unwritten.set(row, work)
+    flush()
+  }
+
+  function flush() {
     try {
-      work()
+      for (const [row, work] of unwritten) {
+        work()
+        unwritten.delete(row)
+      }
       faults.of('database').clear('writes')
     } catch (error) {
       faults.of('database').report('writes', error.message)
@@ -57,12 +66,12 @@ export function openStore(file, { log, faults }) {
     },
 
     saveGame(game) {
-      unsavedGames.set(game.record.header.id, game)
-      write(() => {
-        for (const [id, { record, readAt, endedAt }] of unsavedGames) {
-          sql.saveGame.run(id, record.header.seasonId, readAt, endedAt, JSON.stringify(record))
-          unsavedGames.delete(id)
-        }
+      const { record, readAt, endedAt } = game
+      const { id, seasonId } = record.header
+      unsavedGames.set(id, game)
+      write(id, () => {
+        sql.saveGame.run(id, seasonId, readAt, endedAt, JSON.stringify(record))
+        unsavedGames.delete(id)
       })
     },
 
@@ -76,15 +85,18 @@ export function openStore(file, { log, faults }) {
         values: () => [...values.values()],
         set(key, value) {
           values.set(key, value)
-          write(() => sql.saveSnapshot.run(kind, key, JSON.stringify(value)))
+          write(`${kind} ${key}`, () => sql.saveSnapshot.run(kind, key, JSON.stringify(value)))
         },
         delete(key) {
           values.delete(key)
-          write(() => sql.dropSnapshot.run(kind, key))
+          write(`${kind} ${key}`, () => sql.dropSnapshot.run(kind, key))
         },
       }
     },
 
-    close: () => database.close(),
+    close() {
+      flush()
+      database.close()
+    },
   }
 }
