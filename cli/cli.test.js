@@ -1,6 +1,8 @@
+import { once } from 'node:events'
 import { readdirSync } from 'node:fs'
 
 import { expect, onTestFinished, test } from 'vitest'
+import WebSocket from 'ws'
 
 import { VERSION } from '../server/product.js'
 import { freePort, launchCommand, launchServer } from '../server/testing/processes.js'
@@ -72,6 +74,15 @@ test('SIGTERM closes the database and exits cleanly, and kill -9 loses nothing',
   expect(readdirSync(env.DATA_DIR)).toEqual(['season.sqlite'])
 })
 
+test('a phone that has gone silent does not hold up SIGTERM', async () => {
+  const server = await serve(await unreachableLeague())
+  const phone = new WebSocket(`${server.url}/socket.io/?EIO=4&transport=websocket`)
+  onTestFinished(() => phone.terminate())
+  await once(phone, 'open')
+  phone.pause()
+  expect(await server.kill('SIGTERM')).toBe(0)
+})
+
 test('a port in use gets a plain message', async () => {
   const { port } = new URL((await serve(await unreachableLeague())).url)
   expect(await run([], { PORT: port })).toEqual({
@@ -84,6 +95,7 @@ test.each([
   [['--version'], {}, 0, VERSION],
   [['--help'], {}, 0, 'replay'],
   [[], { LEAGUE_RATE: 'fast' }, 1, 'LEAGUE_RATE must be'],
+  [[], { DATA_DIR: `${import.meta.filename}/data` }, 1, 'DATA_DIR cannot hold'],
   [['dmeo'], {}, 1, 'error'],
   [['replay', 'nowhere', '--date', '2023/11/4'], {}, 1, 'nowhere'],
   [['replay', 'nowhere', '--date', '04/11/2023'], {}, 1, 'year first'],

@@ -60,6 +60,7 @@ test('bad input gets an error that names the cause, and the league hears nothing
   await expect.poll(() => stack.status('/players')).toBe(200)
   for (const [path, status, message] of refusals) {
     const reply = await fetch(stack.url + path)
+    expect(reply.headers.get('access-control-allow-origin')).toBe('*')
     expect({ path, status: reply.status, body: await reply.json() }).toEqual({
       path,
       status,
@@ -134,6 +135,7 @@ test('an address past the rate limit is refused, whatever it claims to be', asyn
   await ask('192.0.2.2')
   const refused = await ask('192.0.2.3')
   expect(refused.status).toBe(429)
+  expect(refused.headers.get('access-control-allow-origin')).toBe('*')
   expect(refused.headers.get('retry-after')).toMatch(/^\d+$/)
   expect(await refused.json()).toEqual({ error: 'Too Many Requests', message: expect.any(String) })
 })

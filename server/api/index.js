@@ -1,6 +1,5 @@
 import { STATUS_CODES } from 'node:http'
 
-import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import Fastify from 'fastify'
 import {
@@ -10,23 +9,19 @@ import {
 } from 'fastify-type-provider-zod'
 
 import { DESCRIPTION, NAME, VERSION } from '../product.js'
+import { PUBLIC_HEADERS } from './headers.js'
+import { limitRate } from './rateLimit.js'
 import { routes } from './routes.js'
 import { attachSockets } from './sockets.js'
 import { web } from './web.js'
 
-const NO_LIMIT_HEADERS = {
-  'x-ratelimit-limit': false,
-  'x-ratelimit-remaining': false,
-  'x-ratelimit-reset': false,
-}
-const ADDRESSES_REMEMBERED = 100_000
 // Longer than the app's 15 s poll, so that a phone keeps one connection all evening.
 const KEEP_ALIVE_MS = 72_000
 
 const refuse = (reply, status, message) =>
   reply
     .code(status)
-    .header('x-content-type-options', 'nosniff')
+    .headers({ ...PUBLIC_HEADERS, 'access-control-expose-headers': 'date, retry-after' })
     .send({ error: STATUS_CODES[status], message })
 
 const describeInput = ([{ instancePath, message }]) =>
@@ -56,14 +51,7 @@ export async function createApi({ shelf, events, settings, webDir, log }) {
     refuse(reply, 404, 'There is no such route. /openapi.json lists them.'),
   )
 
-  if (settings.rateLimit > 0) {
-    await app.register(rateLimit, {
-      max: settings.rateLimit,
-      timeWindow: 60_000,
-      cache: ADDRESSES_REMEMBERED,
-      addHeadersOnExceeding: NO_LIMIT_HEADERS,
-    })
-  }
+  const allowRequest = await limitRate(app, settings)
   await app.register(swagger, {
     openapi: { info: { title: NAME, version: VERSION, description: DESCRIPTION } },
     transform: jsonSchemaTransform,
@@ -72,8 +60,7 @@ export async function createApi({ shelf, events, settings, webDir, log }) {
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
   if (webDir) await app.register(web, { webDir })
 
-  const io = attachSockets(app.server, events)
-  // Closing the transport, unlike a disconnect, tells clients to reconnect by themselves.
-  app.addHook('preClose', async () => void io.engine.close())
+  const sockets = attachSockets(app.server, { events, allowRequest })
+  app.addHook('preClose', async () => sockets.close())
   return app
 }

@@ -42,17 +42,36 @@ function serve(socket) {
   })
 }
 
+/** The connections that have become WebSockets, which the HTTP server waits for but cannot end. */
+function trackUpgrades(httpServer) {
+  const upgraded = new Set()
+  httpServer.on('upgrade', (request, connection) => {
+    upgraded.add(connection.on('close', () => upgraded.delete(connection)))
+  })
+  return upgraded
+}
+
 /** Lets clients join rooms, and sends each push of `events` to its room. */
-export function attachSockets(httpServer, events) {
+export function attachSockets(httpServer, { events, allowRequest }) {
   const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: SOCKET_LIMITS.messageBytes,
     cors: { origin: '*' },
+    allowRequest,
   })
+  const upgraded = trackUpgrades(httpServer)
   io.engine.on('connection', limitMessageRate)
   io.on('connection', serve)
   events.on('change', ({ pushes }) => {
     for (const { room, event, payload } of pushes) io.to(room).emit(event, payload)
   })
-  return io
+
+  return {
+    close() {
+      // Closing the transport, unlike a disconnect, tells clients to reconnect by themselves.
+      io.engine.close()
+      // A phone that has lost its signal would never answer the goodbye.
+      for (const connection of upgraded) connection.destroy()
+    },
+  }
 }

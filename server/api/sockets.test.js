@@ -1,6 +1,10 @@
-import { expect, test } from 'vitest'
+import { once } from 'node:events'
 
-import { bostonAtToronto, times } from '../testing/stories.js'
+import { expect, test } from 'vitest'
+import WebSocket from 'ws'
+
+import { scriptedLeague } from '../../stand-in/index.js'
+import { bostonAtToronto, serve, times } from '../testing/stories.js'
 import { SOCKET_LIMITS } from './sockets.js'
 
 test('each room hears of a shot, with the changed rows alone, until it is left', async () => {
@@ -34,6 +38,23 @@ test('junk and rooms past the limit are refused', async () => {
   for (const junk of [null, ['games'], { toString: 1 }, socket.id]) {
     expect(await socket.emitWithAck('join', junk)).toMatchObject({ error: 'Bad Request' })
   }
+})
+
+test("handshakes and requests share an address's rate limit, behind a proxy too", async () => {
+  const { url } = await serve(scriptedLeague(), {
+    settings: { RATE_LIMIT: '1', TRUST_PROXY: 'true' },
+  })
+  const from = (address) => ({ headers: { 'x-forwarded-for': address } })
+  async function shakeHands(address) {
+    const socket = new WebSocket(`${url}/socket.io/?EIO=4&transport=websocket`, from(address))
+    await once(socket, 'open')
+    socket.close()
+  }
+
+  await shakeHands('192.0.2.1')
+  await expect(shakeHands('192.0.2.1')).rejects.toThrow('400')
+  expect((await fetch(`${url}/meta`, from('192.0.2.1'))).status).toBe(429)
+  await shakeHands('192.0.2.2')
 })
 
 test.each([
