@@ -1,5 +1,6 @@
 export const REGULATION_PERIODS = 3
 export const PERIOD_SECONDS = 20 * 60
+export const REGULATION_SECONDS = REGULATION_PERIODS * PERIOD_SECONDS
 export const STALE_AFTER_MS = 60_000
 const SHORT_OVERTIME_SECONDS = 5 * 60
 
@@ -38,7 +39,7 @@ export function clockSeconds(clock) {
 /** Seconds from the opening faceoff to now. An intermission's clock is not game time. */
 export function elapsedTime({ state, period, periodType, clock, type }) {
   if (period === 0) return 0
-  if (periodType === 'SO') return REGULATION_PERIODS * PERIOD_SECONDS + SHORT_OVERTIME_SECONDS
+  if (periodType === 'SO') return REGULATION_SECONDS + SHORT_OVERTIME_SECONDS
   const left = state === 'intermission' ? 0 : clockSeconds(clock)
   return playTime({ period, periodSeconds: Math.max(0, periodLength(period, type) - left) })
 }
