@@ -6,7 +6,7 @@ import { expect, test, vi } from 'vitest'
 import * as client from '../app/src/api/client.js'
 import { createSync } from '../app/src/api/sync.js'
 import * as redux from '../app/src/redux/index.js'
-import { cacheReducers } from '../app/src/redux/reducers.js'
+import { reducers } from '../app/src/redux/reducers.js'
 import { startStack } from '../server/testing/stack.js'
 import { scriptedLeague } from '../stand-in/index.js'
 import { startHeadlessFan } from './testing/headlessFan.js'
@@ -83,7 +83,7 @@ async function playNight(events) {
   league.history(player(0), [{ sog: 6 }], { endingOn: -3 })
   const game = league.addGame({ away: 'BOS', home: 'TOR' }).at(1, '19:00', { running: true })
   const stack = await startStack(league, { pace: { scoreLive: 30, setback: 400 } })
-  const fan = startHeadlessFan(stack.url, { ...client, createSync, cacheReducers })
+  const fan = startHeadlessFan(stack.url, { ...client, createSync, reducers })
   const night = { game, stack, fan, player, plays: [], mishaps: [], minutesLeft: 19 }
   const held = () =>
     comparable(

@@ -23,7 +23,7 @@ function phoneEvents() {
 export function startHeadlessFan(url, app) {
   const { events, ...phone } = phoneEvents()
   const store = configureStore({
-    reducer: app.cacheReducers,
+    reducer: app.reducers,
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
   })
   const socket = app.createSocket(url)

@@ -6,7 +6,7 @@ import {
   selectFailure,
   selectGame,
   selectIsOffline,
-  selectLineup,
+  selectReply,
   selectServerNow,
   selectToday,
 } from '../redux'
@@ -178,7 +178,7 @@ describe('what a screen is showing', () => {
     const { readsOf, select, server, sync } = await startSync({ games: [aGame()] })
     sync.watch('lineup', 'g1')
     await pass(20)
-    expect(select(selectLineup, 'g1').entries).toEqual([])
+    expect(select(selectReply, 'lineup', 'g1').entries).toEqual([])
     expect(select(selectFailure, 'lineup:g1')).toBeUndefined()
 
     server.games = [aGame({ revision: 11, lineupUpdatedAt: new Date().toISOString() })]

@@ -1,32 +1,51 @@
-import cards from './CardsSlice'
-import connection from './ConnectionSlice'
-import games from './GamesSlice'
-import gamesTab from './GamesTabSlice'
-import leaders from './LeadersSlice'
-import lineups from './LineupsSlice'
-import meta from './MetaSlice'
-import playerSeasons from './PlayerSeasonsSlice'
-import players from './PlayersSlice'
-import previews from './PreviewsSlice'
-import { sourceChanged } from './sharedActions'
-import standings from './StandingsSlice'
-import teams from './TeamsSlice'
+import { combineReducers } from '@reduxjs/toolkit'
+import { PLAIN_REPLIES } from '../api/plainReplies'
+import cards from './copies/CardsSlice'
+import connection from './copies/ConnectionSlice'
+import games from './copies/GamesSlice'
+import gamesTab from './copies/GamesTabSlice'
+import leaders from './copies/LeadersSlice'
+import meta from './copies/MetaSlice'
+import { createReplyReducer } from './copies/RepliesSlice'
+import { recentFields, SAVED_FIELDS } from './copies/shapes'
+import { sourceChanged } from './copies/sharedActions'
+import { pictures } from './own/PicturesSlice'
+import { preferences } from './own/PreferencesSlice'
 
 const forOneSource = (reducer) => (state, action) =>
   reducer(sourceChanged.match(action) ? undefined : state, action)
 
-/** Everything that can be read from the server again. */
-export const cacheReducers = {
+const COPIES = {
   connection,
   meta,
-  teams: forOneSource(teams),
   games: forOneSource(games),
   gamesTab: forOneSource(gamesTab),
   cards: forOneSource(cards),
   leaders: forOneSource(leaders),
-  players: forOneSource(players),
-  playerSeasons: forOneSource(playerSeasons),
-  standings: forOneSource(standings),
-  lineups: forOneSource(lineups),
-  previews: forOneSource(previews),
 }
+
+const OWN_RECORDS = [pictures, preferences]
+
+const mapValues = (table, make) =>
+  Object.fromEntries(Object.entries(table).map(([name, value]) => [name, make(value, name)]))
+
+/** Every reducer, with each copy passed through `saveCopy` and each own slice through `saveOwn`. */
+export function createReducers({ saveCopy, saveOwn }) {
+  const replies = mapValues(PLAIN_REPLIES, ({ shape, limit }, name) =>
+    saveCopy({
+      name,
+      fields: recentFields(shape),
+      reducer: forOneSource(createReplyReducer(name, limit)),
+    }),
+  )
+  return {
+    ...mapValues(COPIES, (reducer, name) => saveCopy({ name, fields: SAVED_FIELDS[name], reducer })),
+    replies: combineReducers(replies),
+    ...Object.fromEntries(OWN_RECORDS.map((slice) => [slice.name, saveOwn(slice)])),
+  }
+}
+
+const unsaved = ({ reducer }) => reducer
+
+/** For a store that saves nothing. */
+export const reducers = createReducers({ saveCopy: unsaved, saveOwn: unsaved })

@@ -1,30 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configureStore } from '@reduxjs/toolkit'
-import { persistReducer, persistStore } from 'redux-persist'
-import { cached, createCacheStorage } from './cache'
-import { cacheReducers } from './reducers'
-import shareCards, { keepSoundCards } from './ShareCardsSlice'
+import { persistStore } from 'redux-persist'
+import { cached, createCacheStorage } from './copies/cache'
+import { createOwnStorage } from './own/ownRecords'
+import { createReducers } from './reducers'
 
 export function createStore(storage = AsyncStorage) {
   const cacheStorage = createCacheStorage(storage)
-  const cacheSlices = Object.entries(cacheReducers).map(([name, reducer]) => [
-    name,
-    cached(name, reducer, cacheStorage),
-  ])
+  const ownStorage = createOwnStorage(storage)
 
   const store = configureStore({
-    reducer: {
-      ...Object.fromEntries(cacheSlices),
-      // The fan's own records cannot be read again, so they are saved at once.
-      shareCards: persistReducer(
-        { key: 'shareCards', version: 1, storage, migrate: keepSoundCards, timeout: 0 },
-        shareCards,
-      ),
-    },
-    // Both development checks walk the whole state on every push.
-    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    reducer: createReducers({
+      saveCopy: (copy) => cached(copy, cacheStorage),
+      saveOwn: (slice) => slice.savedIn(ownStorage),
+    }),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { written } },
+        // Both development checks walk the whole state on every push.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
   })
   const persistor = persistStore(store)
+
+  function written(key) {
+    persistor.flush()
+    return ownStorage.lastWrite(key)
+  }
 
   function saveNow() {
     persistor.flush()

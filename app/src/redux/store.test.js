@@ -1,18 +1,17 @@
 import { aCard, aDay, aGame, aMeta, aSkater, TODAY } from '../../testing/rows'
 import { addDays } from '../time'
-import { SAVE_DELAY_MS } from './cache'
+import { SAVE_DELAY_MS } from './copies/cache'
 import {
   cardReceived,
   cardToggled,
   dayReceived,
   metaReceived,
-  playerSeasonReceived,
-  playersReceived,
+  replyReceived,
   selectCard,
+  selectPictures,
   selectPlayers,
   selectTodayGames,
 } from '.'
-import { selectShareCards } from './ShareCardsSlice'
 import { createStore } from './store'
 
 function fakeDisk(files = {}) {
@@ -35,7 +34,7 @@ async function diskAfterOneNight() {
   dispatch(metaReceived(aMeta()))
   dispatch(dayReceived(aDay([aGame()])))
   dispatch(cardReceived(aCard(aGame(), [aSkater('sniper', { sog: 4 })])))
-  dispatch(playersReceived({ players: [{ id: 'sniper', name: 'A Sniper' }] }))
+  dispatch(replyReceived({ kind: 'players', reply: [{ id: 'sniper', name: 'A Sniper' }] }))
   await saveNow()
   return disk
 }
@@ -68,7 +67,7 @@ test('a damaged share card costs no other', async () => {
   const entities = { a: sound, b: { ...sound, id: 'b', game: null }, c: 7 }
   const shareCards = JSON.stringify({ ids: '["gone","b"]', entities: JSON.stringify(entities) })
   const { getState } = await launch(fakeDisk({ 'persist:shareCards': shareCards }))
-  expect(selectShareCards(getState())).toEqual([sound])
+  expect(selectPictures(getState())).toEqual([sound])
 })
 
 test('a hundred updates make one write, of the slice that changed', async () => {
@@ -97,7 +96,7 @@ test('the cache does not grow with the days', async () => {
       dispatch(dayReceived(aDay([game], { date, today: date })))
       dispatch(cardToggled(game))
       dispatch(cardReceived(aCard(game, [aSkater('sniper')])))
-      dispatch(playerSeasonReceived({ playerId: `player-${date}`, stats: {}, log: [] }))
+      dispatch(replyReceived({ kind: 'playerSeason', id: `player-${date}`, reply: { log: [] } }))
     }
     await saveNow()
     return JSON.stringify(disk.files).length

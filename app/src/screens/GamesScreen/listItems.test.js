@@ -1,11 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit'
 import { aCard, aDay, aGame, aSkater, TODAY } from '../../../testing/rows'
 import { cardReceived, cardToggled, dayReceived } from '../../redux'
-import { cacheReducers } from '../../redux/reducers'
+import { reducers } from '../../redux/reducers'
 import { selectListItems } from './listItems'
 
 function listAfter(...actions) {
-  const store = configureStore({ reducer: cacheReducers })
+  const store = configureStore({ reducer: reducers })
   actions.forEach(store.dispatch)
   return selectListItems(store.getState(), TODAY)
 }

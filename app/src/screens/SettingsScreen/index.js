@@ -6,7 +6,8 @@ import { useDispatch, useSelector } from 'react-redux'
 import { EmptyState, MessageBar, Screen } from '../../components'
 import { sendImage } from '../../device'
 import { t } from '../../i18n'
-import { deleteShareCard, selectShareCards } from '../../redux/ShareCardsSlice'
+import { selectPictures } from '../../redux'
+import { deletePicture } from '../../redux/own/pictureFiles'
 import { About } from './About'
 import { ConfirmRemoval } from './ConfirmRemoval'
 import { SavedCard } from './SavedCard'
@@ -15,7 +16,7 @@ const keyOf = (card) => card.id
 
 export default function SettingsScreen() {
   const dispatch = useDispatch()
-  const cards = useSelector(selectShareCards)
+  const cards = useSelector(selectPictures)
   const [cardToDelete, setCardToDelete] = useState(null)
   const [message, setMessage] = useState(null)
 
@@ -25,7 +26,7 @@ export default function SettingsScreen() {
   async function confirmDelete() {
     setCardToDelete(null)
     try {
-      await dispatch(deleteShareCard(cardToDelete))
+      await dispatch(deletePicture(cardToDelete))
       setMessage(t('settings.deleted'))
     } catch {
       setMessage(t('settings.deleteFailed'))

@@ -6,8 +6,14 @@ import { CardFrame } from './CardFrame'
 import { ShareCard } from './ShareCard'
 import { useShareActions } from './useShareActions'
 
+/** A picture outlives its game in the cache, so it keeps what Settings calls it by. */
+const subjectOf = ({ id, state, awayAbbrev, awayScore, homeAbbrev, homeScore }) => ({
+  gameId: id,
+  game: { state, awayAbbrev, awayScore, homeAbbrev, homeScore },
+})
+
 function Composer({ game, skaters }) {
-  const { cardRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(game)
+  const { cardRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(subjectOf(game))
 
   const renderButton = (action, props) => (
     <ThumbButton

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react'
 import { useDispatch } from 'react-redux'
 import { addToPhotos, captureCard, sendImage } from '../../device'
-import { saveShareCard } from '../../redux/ShareCardsSlice'
+import { savePicture } from '../../redux/own/pictureFiles'
 
 /**
  * Saves or sends the view behind `cardRef` as it stands. `busyWith` is 'save' or 'send' meanwhile,
  * and afterwards `outcome` names one of the `share.outcome` messages, if there is anything to say.
  */
-export function useShareActions(game) {
+export function useShareActions(subject) {
   const dispatch = useDispatch()
   const cardRef = useRef(null)
   const [busyWith, setBusyWith] = useState(null)
@@ -28,7 +28,7 @@ export function useShareActions(game) {
   // The app keeps its own copy first, so a refused permission loses nothing.
   const save = () =>
     withPicture('save', async (imageUri) => {
-      await dispatch(saveShareCard(game, imageUri))
+      await dispatch(savePicture(subject, imageUri))
       return addToPhotos(imageUri).catch(() => 'photosFailed')
     })
 

@@ -1,11 +1,8 @@
 import { createMigrate, persistReducer } from 'redux-persist'
-import { CACHE_SHAPES, shape } from './cacheShapes'
+import * as z from 'zod/mini'
+import { CACHE_VERSION, FIRST_KEYS, MIGRATIONS } from './migrations'
 
 export const SAVE_DELAY_MS = 5000
-const CACHE_VERSION = 1
-
-/** For each slice, the steps that bring an older cache up: `{ games: { 2: (state) => … } }`. */
-const MIGRATIONS = {}
 
 /**
  * Holds writes back and serialises only the last of each slice. redux-persist's own throttle
@@ -37,19 +34,18 @@ export function createCacheStorage(storage) {
   }
 }
 
-/** Saves a slice under a key of its own. One that comes back damaged starts clean, alone. */
-export function cached(name, reducer, storage) {
-  const fields = CACHE_SHAPES[name]
+/** Saves a copy's `fields` under a key of its own. If they come back damaged it starts clean, alone. */
+export function cached({ name, fields, reducer }, storage) {
   const upgrade = createMigrate(MIGRATIONS[name] ?? {})
 
   async function migrate(saved, version) {
     const state = await upgrade(saved, version)
-    return shape(fields)(state) ? state : undefined
+    return z.object(fields).safeParse(state).success ? state : undefined
   }
 
   return persistReducer(
     {
-      key: name,
+      key: FIRST_KEYS[name] ?? name,
       keyPrefix: 'cache:',
       version: CACHE_VERSION,
       whitelist: Object.keys(fields),

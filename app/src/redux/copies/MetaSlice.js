@@ -1,5 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
-import { addDays } from '../time'
+import { addDays } from '../../time'
 import { dayReceived, sourceChanged } from './sharedActions'
 
 const metaSlice = createSlice({

@@ -1,0 +1,87 @@
+import * as z from 'zod/mini'
+import { CHART_GAMES, selectGame, selectIsSeasonLoading, selectPlayer, selectPlayerSeason, selectStripGames, selectTeam } from '../redux'
+import { anyRow, namedRow, playerRow } from '../redux/copies/shapes'
+import { HOUR_MS, LIVE_MS, MINUTE_MS, QUIET_MS } from './pace'
+
+const NOT_RELEASED = { entries: [], credit: null }
+
+export const gamePath = (gameId) => `/games/${encodeURIComponent(gameId)}`
+const playerPath = (playerId) => `/players/${encodeURIComponent(playerId)}`
+const lineupTime = (state, gameId) => selectGame(state, gameId)?.lineupUpdatedAt
+const teamIdsOf = (game) => [game.awayId, game.homeId]
+
+function unknownTeamIds(state) {
+  const teamIds = selectStripGames(state).flatMap(teamIdsOf)
+  return teamIds.filter((teamId) => !selectTeam(state, teamId)).join()
+}
+
+function finishedGamesOf(state, playerId) {
+  const teamId = selectPlayer(state, playerId)?.teamId
+  return selectStripGames(state)
+    .filter((game) => game.state === 'final' && (!teamId || teamIdsOf(game).includes(teamId)))
+    .map((game) => `${game.id}@${game.rowsRevision}`)
+    .join()
+}
+
+function notReleasedOn404(error) {
+  if (error.response?.status === 404) return NOT_RELEASED
+  throw error
+}
+
+/**
+ * The routes whose replies are held whole. An entry is a resource (`resources.js`), except that:
+ *
+ * - `read(get, id)` gives the data to hold.
+ * - `shape` is what that data must look like to be trusted at the next launch.
+ * - `limit`, for one that `hasId`, is how many are held.
+ */
+export const PLAIN_REPLIES = {
+  teams: {
+    read: async (get) => (await get('/teams')).teams,
+    shape: z.array(namedRow),
+    interval: (state) => (selectIsSeasonLoading(state) ? MINUTE_MS : HOUR_MS),
+    stamp: unknownTeamIds,
+  },
+  players: {
+    read: async (get) => (await get('/players')).players,
+    shape: z.array(namedRow),
+    interval: (state) => (selectIsSeasonLoading(state) ? MINUTE_MS : HOUR_MS),
+    stamp: selectIsSeasonLoading,
+  },
+  playerSeason: {
+    hasId: true,
+    limit: 30,
+    async read(get, playerId) {
+      const [totals, { log }] = await Promise.all([
+        get(`${playerPath(playerId)}/stats`),
+        get(`${playerPath(playerId)}/log?limit=${CHART_GAMES}`),
+      ])
+      return { ...totals, log }
+    },
+    shape: z.object({ stats: anyRow, log: z.array(anyRow) }),
+    interval: (state, playerId) =>
+      selectPlayerSeason(state, playerId)?.stats.isComplete ? QUIET_MS : LIVE_MS,
+    stamp: finishedGamesOf,
+  },
+  standings: {
+    read: (get) => get('/standings'),
+    shape: z.object({ standings: z.array(z.object({ teamId: z.string() })) }),
+    interval: () => QUIET_MS,
+  },
+  lineup: {
+    hasId: true,
+    limit: 16,
+    read: (get, gameId) => get(`${gamePath(gameId)}/lineup`).catch(notReleasedOn404),
+    shape: z.object({ entries: z.array(playerRow) }),
+    interval: () => QUIET_MS,
+    stamp: lineupTime,
+  },
+  preview: {
+    hasId: true,
+    limit: 16,
+    read: (get, gameId) => get(`${gamePath(gameId)}/preview`),
+    shape: z.object({ teams: z.array(anyRow) }),
+    interval: (state) => (selectIsSeasonLoading(state) ? LIVE_MS : QUIET_MS),
+    stamp: (state, gameId) => `${lineupTime(state, gameId)} ${selectIsSeasonLoading(state)}`,
+  },
+}

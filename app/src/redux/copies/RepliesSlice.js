@@ -1,0 +1,35 @@
+import { createAction, createReducer, createSelector } from '@reduxjs/toolkit'
+import { NO_RECENT, putRecent } from './recent'
+
+/** The id under which a route without one is held. */
+export const SOLE_ID = 'all'
+
+/** How many games of a player's log are held, and so how many bars his chart has. */
+export const CHART_GAMES = 5
+
+/** `{ kind, id, reply }`, where `kind` names an entry of `api/plainReplies.js`. */
+export const replyReceived = createAction('server/replyReceived')
+
+/** Holds the latest replies of one kind, each whole. */
+export const createReplyReducer = (kind, limit = 1) =>
+  createReducer(NO_RECENT, (builder) =>
+    builder.addCase(replyReceived, (state, { payload }) => {
+      if (payload.kind === kind) putRecent(state, payload.id ?? SOLE_ID, payload.reply, limit)
+    }),
+  )
+
+export const selectReply = (state, kind, id = SOLE_ID) => state.replies[kind].byId[id]
+
+export const selectTeams = (state) => selectReply(state, 'teams')
+export const selectPlayers = (state) => selectReply(state, 'players')
+
+/** `{ stats, playoffs, log }`. */
+export const selectPlayerSeason = (state, playerId) => selectReply(state, 'playerSeason', playerId)
+
+const byId = (rows = []) => Object.fromEntries(rows.map((row) => [row.id, row]))
+
+export const selectTeamsById = createSelector(selectTeams, byId)
+export const selectPlayersById = createSelector(selectPlayers, byId)
+
+export const selectTeam = (state, teamId) => selectTeamsById(state)[teamId]
+export const selectPlayer = (state, playerId) => selectPlayersById(state)[playerId]

@@ -1,0 +1,16 @@
+import { NO_RECENT } from './recent'
+import { SOLE_ID } from './RepliesSlice'
+
+export const CACHE_VERSION = 2
+
+/** Replies that are still saved under the key that version 1 gave them. */
+export const FIRST_KEYS = { lineup: 'lineups', preview: 'previews', playerSeason: 'playerSeasons' }
+
+const soleReply = (reply) => (reply ? { ids: [SOLE_ID], byId: { [SOLE_ID]: reply } } : NO_RECENT)
+
+/** For each slice or kind of reply, the step that brings it up to each version. */
+export const MIGRATIONS = {
+  teams: { 2: ({ list }) => soleReply(list) },
+  players: { 2: ({ list }) => soleReply(list) },
+  standings: { 2: ({ list }) => soleReply(list && { standings: list, updatedAt: null }) },
+}

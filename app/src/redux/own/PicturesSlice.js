@@ -1,0 +1,17 @@
+import * as z from 'zod/mini'
+import { createOwnRecords } from './ownRecords'
+
+/** The list of the pictures that the fan saved, newest first. `pictureFiles.js` changes it. */
+export const pictures = createOwnRecords({
+  name: 'pictures',
+  key: 'shareCards',
+  shape: z.object({
+    id: z.string(),
+    createdAt: z.iso.datetime(),
+    fileUri: z.string(),
+    game: z.object({ state: z.string(), awayAbbrev: z.string(), homeAbbrev: z.string() }),
+  }),
+  sortComparer: (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+})
+
+export const selectPictures = pictures.selectAll
