@@ -1,7 +1,6 @@
 export const REGULATION_PERIODS = 3
 export const PERIOD_SECONDS = 20 * 60
 export const REGULATION_SECONDS = REGULATION_PERIODS * PERIOD_SECONDS
-export const STALE_AFTER_MS = 60_000
 const SHORT_OVERTIME_SECONDS = 5 * 60
 
 export const isInProgress = (game) => game.state === 'live' || game.state === 'intermission'
@@ -15,11 +14,6 @@ export const untilStarts = (games, now) =>
   games
     .filter((game) => game.state === 'scheduled' && !game.isStartTimeTbd)
     .map((game) => Date.parse(game.startTime) - now)
-
-/** `now` is the server's time in ms: a phone's clock may be wrong. */
-export function isStale(game, now) {
-  return isInProgress(game) && now - Date.parse(game.lastUpdated) > STALE_AFTER_MS
-}
 
 export function periodLength(period, gameType) {
   const isShortOvertime = period > REGULATION_PERIODS && gameType !== 'playoffs'

@@ -30,5 +30,9 @@ export function describeFailure(error) {
   if (isTimeout(error)) return { cause: 'slow' }
   if (error.isAxiosError && !error.response) return { cause: 'unreachable' }
   const message = error.response?.data?.message
-  return { cause: 'refused', message: typeof message === 'string' ? message : undefined }
+  return {
+    cause: 'refused',
+    status: error.response?.status,
+    message: typeof message === 'string' ? message : undefined,
+  }
 }

@@ -1,5 +1,13 @@
 import * as z from 'zod/mini'
-import { CHART_GAMES, selectGame, selectIsSeasonLoading, selectPlayer, selectPlayerSeason, selectStripGames, selectTeam } from '../redux'
+import {
+  CHART_GAMES,
+  selectGame,
+  selectIsSeasonLoading,
+  selectPlayer,
+  selectPlayerSeason,
+  selectStripGames,
+  selectTeam,
+} from '../redux'
 import { anyRow, namedRow, playerRow } from '../redux/copies/shapes'
 import { HOUR_MS, LIVE_MS, MINUTE_MS, QUIET_MS } from './pace'
 

@@ -1,5 +1,5 @@
+import { resourceKey } from '../redux'
 import { createReader } from './reader'
-import { resourceKey } from './resources'
 
 /** Reads each watched resource when it falls due, on one timer. */
 export function createPoller({ store, client }) {

@@ -1,7 +1,14 @@
-import { requestFailed, requestSucceeded, selectIsSocketUp, selectServerNow } from '../redux'
+import {
+  requestFailed,
+  requestLagged,
+  requestSucceeded,
+  resourceKey,
+  selectIsSocketUp,
+  selectServerNow,
+} from '../redux'
 import { describeFailure } from './client'
 import { backoff, CATCH_UP_MS } from './pace'
-import { resourceKey, RESOURCES } from './resources'
+import { RESOURCES } from './resources'
 
 /**
  * Reads one resource and knows when it is next due. Its requests never overlap. Times are
@@ -14,7 +21,7 @@ export function createReader({ kind, id, store, client, onSettled }) {
   let isReading = false
   let isExpired = true
   let failures = 0
-  let wasUnreachable = false
+  let wasUnanswered = false
   let behindSince = null
   let last = null
 
@@ -46,8 +53,14 @@ export function createReader({ kind, id, store, client, onSettled }) {
     }
     store.dispatch(await resource.read(get, id))
     failures = 0
-    wasUnreachable = false
+    wasUnanswered = false
     store.dispatch(requestSucceeded({ key, now: Date.now(), serverTime }))
+  }
+
+  function reportLag() {
+    const state = store.getState()
+    const isHeld = resource.select(state, id) !== undefined
+    if (isHeld && resource.isBehind?.(state, id)) store.dispatch(requestLagged(key))
   }
 
   async function read() {
@@ -55,14 +68,16 @@ export function createReader({ kind, id, store, client, onSettled }) {
     isExpired = false
     behindSince = null
     last = { stamp: stampNow(), startedAt: performance.now() }
+    const lagTimer = setTimeout(reportLag, CATCH_UP_MS)
     try {
       await fetchAndStore()
     } catch (error) {
       const failure = describeFailure(error)
       failures += 1
-      wasUnreachable = failure.cause === 'unreachable'
+      wasUnanswered = failure.cause !== 'refused'
       store.dispatch(requestFailed({ key, ...failure }))
     }
+    clearTimeout(lagTimer)
     last = { ...last, endedAt: performance.now(), serverTime: selectServerNow(store.getState()) }
     isReading = false
     onSettled()
@@ -73,7 +88,7 @@ export function createReader({ kind, id, store, client, onSettled }) {
     dueAt,
     read,
     hasFailed: () => failures > 0,
-    wasUnreachable: () => wasUnreachable,
+    wasUnanswered: () => wasUnanswered,
     expire() {
       isExpired = true
     },

@@ -1,5 +1,26 @@
-import { cardReceived, dayReceived, leadersReceived, metaReceived, replyReceived, selectAreLeadersBehind, selectCard, selectDay, selectGame, selectGamesOn, selectIsSeasonLoading, selectLeaders, selectLeagueProblem, selectMeta, selectReply, selectSeason, selectToday } from '../redux'
-import { dayInterval, LIVE_MS, QUIET_MS, STARTING_MS } from './pace'
+import {
+  cardReceived,
+  dayReceived,
+  leadersReceived,
+  metaReceived,
+  replyReceived,
+  selectAreLeadersBehind,
+  selectAreRowsBehind,
+  selectCard,
+  selectDay,
+  selectGame,
+  selectGamesOn,
+  selectHasTimedOut,
+  selectIsAnyGameInDoubt,
+  selectIsSeasonLoading,
+  selectLeaders,
+  selectLeagueProblem,
+  selectMeta,
+  selectReply,
+  selectSeason,
+  selectToday,
+} from '../redux'
+import { CATCH_UP_MS, dayInterval, LIVE_MS, QUIET_MS, STARTING_MS } from './pace'
 import { gamePath, PLAIN_REPLIES } from './plainReplies'
 
 const hasLeagueProblem = (state) => selectLeagueProblem(state) !== null
@@ -29,7 +50,9 @@ export const RESOURCES = {
     read: async (get) => metaReceived(await get('/meta')),
     select: selectMeta,
     interval(state) {
-      if (hasLeagueProblem(state)) return LIVE_MS
+      // It tells one hung route from a dead network, and says why a game has gone quiet.
+      if (selectHasTimedOut(state)) return CATCH_UP_MS
+      if (hasLeagueProblem(state) || selectIsAnyGameInDoubt(state)) return LIVE_MS
       if (!selectSeason(state)) return STARTING_MS
       return selectIsSeasonLoading(state) ? LIVE_MS : QUIET_MS
     },
@@ -48,10 +71,7 @@ export const RESOURCES = {
     read: async (get, gameId) => cardReceived(await get(gamePath(gameId))),
     select: selectCard,
     interval: () => Infinity,
-    isBehind(state, gameId) {
-      const game = selectGame(state, gameId)
-      return !game || game.rowsRevision > selectCard(state, gameId).rowsRevision
-    },
+    isBehind: (state, gameId) => !selectGame(state, gameId) || selectAreRowsBehind(state, gameId),
     room: (gameId) => `game:${gameId}`,
   },
   leaders: {
@@ -63,5 +83,3 @@ export const RESOURCES = {
   },
   ...Object.fromEntries(Object.entries(PLAIN_REPLIES).map(asResource)),
 }
-
-export const resourceKey = (kind, id) => (id === undefined ? kind : `${kind}:${id}`)

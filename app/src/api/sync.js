@@ -1,13 +1,13 @@
 import {
   clockTicked,
   networkLost,
+  resourceKey,
   retryRequested,
   selectIsOffline,
   selectStripDates,
 } from '../redux'
 import { createPoller } from './poller'
 import { listenForPushes } from './pushes'
-import { resourceKey } from './resources'
 
 /** How often cards are checked for staleness when no reply comes. */
 const TICK_MS = 5000
@@ -41,7 +41,7 @@ export function createSync({ store, client, socket, appState, network, onPause }
 
   // Reads and the socket may be a minute into their backoff when the server answers again.
   function recover() {
-    poller.refreshWhere((reader) => reader.wasUnreachable())
+    poller.refreshWhere((reader) => reader.wasUnanswered())
     if (ticker !== null && !socket.connected) socket.disconnect().connect()
   }
 

@@ -122,7 +122,11 @@ describe('failures', () => {
     const { select, server, sync } = await startSync({ fault: 503 })
     await pass(70)
     expect(select(selectIsOffline)).toBe(false)
-    expect(select(selectFailure, 'meta')).toEqual({ cause: 'refused', message: 'Not now' })
+    expect(select(selectFailure, 'meta')).toEqual({
+      cause: 'refused',
+      status: 503,
+      message: 'Not now',
+    })
 
     server.fault = undefined
     sync.retry('meta')
@@ -138,8 +142,30 @@ describe('failures', () => {
     setConnected(true)
     await pass(17)
     expect(readsOf(TONIGHT)).toEqual([0, 15, 25, 37])
-    expect(select(selectIsOffline)).toBe(false)
     expect(select(selectGame, 'g1')).toBeDefined()
+  })
+
+  test('one timeout is a slow reply, and a second means offline until any answer', async () => {
+    const { select, server } = await startSync({ games: [aGame()] })
+    server.fault = 'silent'
+    await pass(30)
+    expect(select(selectIsOffline)).toBe(false)
+    await pass(6)
+    expect(select(selectIsOffline)).toBe(true)
+
+    server.fault = undefined
+    await pass(3)
+    expect(select(selectIsOffline)).toBe(false)
+  })
+
+  test('one route that hangs never means offline', async () => {
+    const { select, sync } = await startSync({ silentPath: '/standings' })
+    sync.watch('standings')
+    for (let second = 0; second < 120; second += 1) {
+      await pass(1)
+      expect(select(selectIsOffline)).toBe(false)
+    }
+    expect(select(selectFailure, 'standings').cause).toBe('slow')
   })
 
   test("Android's timeout is slow too, and not offline", async () => {

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { createContext, useCallback, useContext } from 'react'
 import { useSelector } from 'react-redux'
-import { selectFailure } from '../redux'
-import { resourceKey, RESOURCES } from './resources'
+import { resourceKey, selectFailure, selectOldCopyTime } from '../redux'
+import { RESOURCES } from './resources'
 
 export const SyncContext = createContext(null)
 
@@ -26,5 +26,6 @@ export function useFailure(kind, id) {
 export function useResource(kind, id) {
   useWatch(kind, id)
   const data = useSelector((state) => RESOURCES[kind].select(state, id))
-  return { data, ...useFailure(kind, id) }
+  const oldCopyTime = useSelector((state) => selectOldCopyTime(state, resourceKey(kind, id)))
+  return { data, oldCopyTime, ...useFailure(kind, id) }
 }

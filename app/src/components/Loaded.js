@@ -1,12 +1,18 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { t } from '../i18n'
+import { sentences } from '../i18n/phrases'
 import { colors, spacing } from '../theme'
+import { formatMoment } from '../time'
 import { EmptyState } from './EmptyState'
 import { Notice } from './Notice'
 import { RetryButton } from './RetryButton'
 
-export const failureReason = (failure) => failure.message ?? t(`request.${failure.cause}`)
+/** In a fan's words. The server's own are fit for one only when it says what does not exist. */
+export function failureReason({ cause, status, message }) {
+  if (status === 404 && message) return message
+  return t(`request.${status === 503 && message ? 'notYet' : cause}`)
+}
 
 export function Loading() {
   return (
@@ -23,7 +29,7 @@ export function Loading() {
  * Draws `children(data)` once a `useResource` has data, and until then a spinner or a retry
  * button. Data that is held stays on show through a failure.
  */
-export function Loaded({ resource: { data, failure, retry }, children }) {
+export function Loaded({ resource: { data, oldCopyTime, failure, retry }, children }) {
   if (data === undefined) {
     if (!failure) return <Loading />
     return (
@@ -37,16 +43,19 @@ export function Loaded({ resource: { data, failure, retry }, children }) {
     )
   }
 
-  // An unreachable server has the offline bar, and a slow one has the stale marks.
+  const age = oldCopyTime && t('request.oldCopy', { time: formatMoment(oldCopyTime) })
+  // A server that does not answer has the offline bar.
   return (
     <>
-      {failure?.cause === 'refused' && (
+      {failure?.cause === 'refused' ? (
         <Notice
           icon="cloud-alert-outline"
-          text={t('request.notRefreshed', { reason: failureReason(failure) })}
+          text={sentences(t('request.notRefreshed'), failureReason(failure), age)}
         >
           <RetryButton mode="text" onPress={retry} isRetrying={failure.isRetrying} />
         </Notice>
+      ) : (
+        age && <Notice testID="old-copy" icon="clock-alert-outline" text={age} />
       )}
       {children(data)}
     </>

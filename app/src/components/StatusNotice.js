@@ -32,14 +32,16 @@ function progressText({ gamesRead: read, gamesToRead }) {
 /** The most pressing reason, if there is one, why the data on screen is not the whole truth. */
 export function StatusNotice() {
   const offlineText = useSelector(selectOfflineText)
-  const reason = useSelector(selectLeagueProblem)
+  const leagueProblem = useSelector(selectLeagueProblem)
   const progress = useSelector(selectSeasonProgress)
 
   if (offlineText)
     return <Notice testID="offline-bar" icon="cloud-off-outline" text={offlineText} />
-  if (reason) {
-    return <Notice icon="alert-circle-outline" text={t('notices.leagueProblem', { reason })} />
+  if (leagueProblem) {
+    return (
+      <Notice testID="league-bar" icon="alert-circle-outline" text={t('notices.leagueProblem')} />
+    )
   }
   if (!progress || progress.gamesToRead === 0) return null
-  return <Notice icon="progress-download" text={progressText(progress)} />
+  return <Notice testID="season-bar" icon="progress-download" text={progressText(progress)} />
 }

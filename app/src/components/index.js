@@ -1,6 +1,7 @@
 export { AppDialog } from './AppDialog'
 export { EmptyState } from './EmptyState'
 export { GameHeading } from './GameHeading'
+export { GameWarning, useGameWarning, WarningMark } from './GameWarning'
 export { Flames, HeatFrame, HeatLabel } from './Heat'
 export { HatMark } from './HatMark'
 export { Icon } from './Icon'

@@ -14,6 +14,7 @@ export function useSheetGame(gameId) {
 /** The `card` resource, kept live, with its Game as `data.game`. */
 export function useSheetCard(gameId) {
   const game = useGame(gameId)
-  const { data, ...request } = useResource('card', gameId)
-  return { ...request, data: game && data && { ...data, game } }
+  // The age of its rows is for the game's warning to give.
+  const { data, failure, retry } = useResource('card', gameId)
+  return { failure, retry, data: game && data && { ...data, game } }
 }

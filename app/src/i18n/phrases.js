@@ -40,6 +40,9 @@ export function slotInWords(slot) {
 /** One sentence, as a screen reader hears it, from the parts that apply. */
 export const spoken = (...parts) => parts.filter(Boolean).join(', ')
 
+/** A paragraph, from the sentences that apply. */
+export const sentences = (...parts) => parts.filter(Boolean).join(' ')
+
 /** Short facts on one line, from the parts that apply. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ')
 

@@ -39,7 +39,9 @@ export function createReducers({ saveCopy, saveOwn }) {
     }),
   )
   return {
-    ...mapValues(COPIES, (reducer, name) => saveCopy({ name, fields: SAVED_FIELDS[name], reducer })),
+    ...mapValues(COPIES, (reducer, name) =>
+      saveCopy({ name, fields: SAVED_FIELDS[name], reducer }),
+    ),
     replies: combineReducers(replies),
     ...Object.fromEntries(OWN_RECORDS.map((slice) => [slice.name, saveOwn(slice)])),
   }

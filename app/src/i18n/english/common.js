@@ -10,15 +10,39 @@ export default {
   notices: {
     offline: 'Offline — showing data from {{time}}',
     offlineWithoutData: 'Offline',
-    leagueProblem: 'League data is delayed. {{reason}}',
+    leagueProblem: 'The league isn’t answering, so scores and shots may be behind.',
     scheduleLoading: 'Loading the season. Heat and SSLG will fill in.',
     seasonLoading: 'Loading the season: {{read}} of {{total}} games. Heat and SSLG will fill in.',
+  },
+  warning: {
+    stale: {
+      brief: 'Stale · {{age}}',
+      full: 'No news since {{time}}, so these figures may be behind.',
+    },
+    overdue: {
+      brief: 'May have started',
+      full: 'No news since {{time}}, so play may have started.',
+    },
+    behind: {
+      brief: 'Shots behind',
+      full: 'The league’s plays are behind, so shots and goals may be missing here.',
+    },
+    oldRows: {
+      brief: 'Rows from {{time}}',
+      full: 'The players’ figures are from {{time}}, and have changed since.',
+    },
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+    about: '{{games}}: {{warning}}',
+    games: '{{count}} games',
   },
   request: {
     loading: 'Loading…',
     retry: 'Retry',
     failed: 'Couldn’t load this',
-    notRefreshed: 'Couldn’t refresh. {{reason}}',
+    notRefreshed: 'Couldn’t refresh.',
+    oldCopy: 'Last updated {{time}}.',
+    notYet: 'Still waiting for this from the league.',
     unreachable: 'The server can’t be reached. Check your connection.',
     slow: 'The server is taking too long to answer.',
     refused: 'The server couldn’t answer.',

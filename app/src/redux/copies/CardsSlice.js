@@ -7,8 +7,8 @@ import { cardPushed, cardReceived } from './sharedActions'
 export const CARD_LIMIT = 20
 
 function cardAfter(held, update) {
-  const { revision, rowsRevision } = update.game
-  return { ...applyCardRows(held, update), revision, rowsRevision }
+  const { revision, rowsRevision, lastUpdated } = update.game
+  return { ...applyCardRows(held, update), revision, rowsRevision, lastUpdated }
 }
 
 /** Each game's `skaters`, `goalies`, `shots` and `goals`. The Game itself is in GamesSlice. */
@@ -26,13 +26,14 @@ const cardsSlice = createSlice({
         putRecent(state, game.id, cardAfter(held, { game, ...changes }), CARD_LIMIT)
       })
       .addCase(cardPushed, (state, { payload: update }) => {
-        const { id, revision, rowsRevision } = update.game
+        const { id, revision, rowsRevision, lastUpdated } = update.game
         const held = original(state).byId[id]
         if (!held) return
         const verdict = judgePush(held.revision, { ...update, revision })
         if (verdict === 'drop') return
         // A missed push costs nothing unless rows changed, and then the card reads as behind.
-        if (rowsRevision <= held.rowsRevision) state.byId[id].revision = revision
+        if (rowsRevision <= held.rowsRevision)
+          Object.assign(state.byId[id], { revision, lastUpdated })
         else if (verdict === 'apply') state.byId[id] = cardAfter(held, update)
       }),
 })

@@ -1,4 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit'
+import { leadersPushed } from './LeadersSlice'
+import { NO_RECENT, putRecent } from './recent'
+
+/** More than the cache holds replies. */
+const RECEIPT_LIMIT = 200
 
 const connectionSlice = createSlice({
   name: 'connection',
@@ -10,7 +15,13 @@ const connectionSlice = createSlice({
     /** The phone's time at the last tick, and at the last good reply. */
     tickedAt: 0,
     refreshedAt: null,
+    /** The phone's time when each resource last arrived. */
+    receipts: NO_RECENT,
     failures: {},
+    /** The resources that are behind, and whose read is taking long enough to notice. */
+    lagging: {},
+    /** The resources that have timed out since the server last answered anything. */
+    timedOut: [],
   },
   reducers: {
     clockTicked(state, { payload: now }) {
@@ -18,6 +29,9 @@ const connectionSlice = createSlice({
     },
     requestSucceeded(state, { payload: { key, now, serverTime } }) {
       delete state.failures[key]
+      delete state.lagging[key]
+      putRecent(state.receipts, key, now, RECEIPT_LIMIT)
+      state.timedOut = []
       state.isOffline = false
       state.tickedAt = now
       state.refreshedAt = now
@@ -25,7 +39,14 @@ const connectionSlice = createSlice({
     },
     requestFailed(state, { payload: { key, ...failure } }) {
       state.failures[key] = failure
-      if (failure.cause !== 'slow') state.isOffline = failure.cause === 'unreachable'
+      delete state.lagging[key]
+      if (failure.cause === 'refused') Object.assign(state, { isOffline: false, timedOut: [] })
+      // One timeout is a slow reply. A second of the same read is Wi-Fi that leads nowhere.
+      else if (failure.cause === 'slow' && !state.timedOut.includes(key)) state.timedOut.push(key)
+      else state.isOffline = true
+    },
+    requestLagged(state, { payload: key }) {
+      state.lagging[key] = true
     },
     retryRequested(state, { payload: key }) {
       if (state.failures[key]) state.failures[key].isRetrying = true
@@ -37,6 +58,10 @@ const connectionSlice = createSlice({
       state.isSocketUp = isUp
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(leadersPushed, (state) =>
+      putRecent(state.receipts, 'leaders', state.tickedAt, RECEIPT_LIMIT),
+    ),
 })
 
 export default connectionSlice.reducer
@@ -44,11 +69,16 @@ export const {
   clockTicked,
   networkLost,
   requestFailed,
+  requestLagged,
   requestSucceeded,
   retryRequested,
   socketChanged,
 } = connectionSlice.actions
 
+/** What a resource goes by here. */
+export const resourceKey = (kind, id) => (id === undefined ? kind : `${kind}:${id}`)
+
+export const selectHasTimedOut = (state) => state.connection.timedOut.length > 0
 export const selectIsOffline = (state) => state.connection.isOffline
 export const selectIsSocketUp = (state) => state.connection.isSocketUp
 export const selectRefreshedAt = (state) => state.connection.refreshedAt
@@ -56,5 +86,11 @@ export const selectRefreshedAt = (state) => state.connection.refreshedAt
 /** The server's time in ms, a few seconds behind at most. A phone's own clock may be wrong. */
 export const selectServerNow = ({ connection }) => connection.tickedAt + connection.clockOffset
 
-/** `{ cause, message, isRetrying }`, where `cause` is `unreachable`, `slow` or `refused`. */
+/** `{ cause, status, message, isRetrying }`, where `cause` is `unreachable`, `slow` or `refused`. */
 export const selectFailure = (state, key) => state.connection.failures[key]
+
+export const selectReceivedAt = (state, key) => state.connection.receipts.byId[key]
+
+/** Whether a newer copy is not about to arrive. */
+export const selectIsHeldUp = (state, key) =>
+  selectIsOffline(state) || key in state.connection.failures || key in state.connection.lagging

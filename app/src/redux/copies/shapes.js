@@ -22,6 +22,7 @@ const game = z.object({
 })
 
 const card = z.object({
+  lastUpdated: text,
   revision: z.number(),
   skaters: z.array(playerRow),
   goalies: z.array(playerRow),
@@ -31,7 +32,11 @@ const card = z.object({
 
 /** Only the fields listed here are saved. */
 export const SAVED_FIELDS = {
-  connection: { clockOffset: z.number(), refreshedAt: z.nullable(z.number()) },
+  connection: {
+    clockOffset: z.number(),
+    refreshedAt: z.nullable(z.number()),
+    receipts: z.object(recentFields(z.number())),
+  },
   meta: {
     reply: z.nullable(z.object({ source: text, latestVersion: text })),
     today: z.nullable(date),

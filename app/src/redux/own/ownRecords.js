@@ -7,7 +7,14 @@ import { createMigrate, KEY_PREFIX, persistReducer } from 'redux-persist'
  * `put(record)` and `remove(ids)` are thunks. A change shows and is saved at once, and one that
  * cannot be saved is taken back and rejects. `migrations` are redux-persist's, by `version`.
  */
-export function createOwnRecords({ name, key = name, shape, version = 1, migrations = {}, sortComparer }) {
+export function createOwnRecords({
+  name,
+  key = name,
+  shape,
+  version = 1,
+  migrations = {},
+  sortComparer,
+}) {
   const adapter = createEntityAdapter({ sortComparer })
   const selectors = adapter.getSelectors((state) => state[name])
   const { reducer, actions } = createSlice({

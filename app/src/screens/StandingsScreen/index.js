@@ -61,7 +61,7 @@ export default function StandingsScreen() {
         style={styles.toggle}
       />
       <Loaded resource={resource}>
-        {(standings) => <Tables standings={standings} view={view} />}
+        {({ standings }) => <Tables standings={standings} view={view} />}
       </Loaded>
     </Screen>
   )
