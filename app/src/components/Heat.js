@@ -54,7 +54,7 @@ export function HeatLabel({ heat, size = FLAME.height, ...textProps }) {
 export function HeatFrame({ heat, style, children, ...props }) {
   const palette = heatColors[heat]
   return (
-    <View style={[styles.frame, palette && { borderColor: palette.color }, style]} {...props}>
+    <View style={[styles.frame, palette && { borderColor: palette.border }, style]} {...props}>
       {palette && (
         <LinearGradient
           colors={palette.gradient}

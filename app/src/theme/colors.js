@@ -4,7 +4,12 @@ import { places } from './places'
 import { roles } from './roles'
 import { tone } from './tones'
 
-const HEAT_TINT = { from: 0.22, to: 0.05 }
+/** Graded, so that On Fire stands out late in a game, when most rows are warm. */
+const HEAT_STRENGTH = {
+  heatingUp: { border: 0.3, tint: [0.06, 0.01] },
+  hot: { border: 0.55, tint: [0.15, 0.03] },
+  onFire: { border: 1, tint: [0.3, 0.1] },
+}
 
 const resolve = (layer) =>
   Object.fromEntries(Object.entries(layer).map(([key, name]) => [key, tone(roles[name] ?? name)]))
@@ -16,11 +21,12 @@ export const colors = { ...resolve(places), clear: 'transparent' }
 export const onCard = (color, opacity) =>
   Color(colors.cardBackground).mix(Color(color), opacity).hex()
 
-/** For each heat level, its `color` and its background `gradient`. There is none for `none`. */
+/** For each heat level, its `color`, `border` and background `gradient`. `none` has none. */
 export const heatColors = Object.fromEntries(
   HEAT_LEVELS.map(({ level }) => {
     const color = colors[`${level}Border`]
-    const gradient = [onCard(color, HEAT_TINT.from), onCard(color, HEAT_TINT.to)]
-    return [level, { color, gradient }]
+    const { border, tint } = HEAT_STRENGTH[level]
+    const gradient = tint.map((opacity) => onCard(colors[`${level}Glow`], opacity))
+    return [level, { color, border: onCard(color, border), gradient }]
   }),
 )

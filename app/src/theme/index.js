@@ -4,6 +4,7 @@ import { colors, roleColors } from './colors'
 
 export { colors, heatColors, onCard } from './colors'
 export * from './metrics'
+export { teamKit } from './teamKits'
 export { matchupColors, visibleColor } from './teamColors'
 
 const { surface, surfaceVariant } = roleColors

@@ -1,6 +1,6 @@
 import Color from 'color'
 import { CLUBS } from '../../../server/league/clubs'
-import { colors, heatColors, matchupColors, visibleColor } from '.'
+import { colors, heatColors, matchupColors, teamKit, visibleColor } from '.'
 import { colorDistance } from './teamColors'
 
 const contrast = (a, b) => Color(a).contrast(Color(b))
@@ -24,7 +24,9 @@ test.each([
   ['powerPlayText', 'powerPlayBackground'],
   ['emptyNetText', 'emptyNetBackground'],
   ['hatTrickText', 'hatTrickBackground'],
-  ['selectedDayText', 'selectedDayBackground'],
+  ['chosenPillText', 'chosenPillBackground'],
+  ['statusTagText', 'statusTagBackground'],
+  ['goalBannerText', 'goalBannerBackground'],
   ['noticeText', 'noticeBackground'],
   ['link', 'noticeBackground'],
   ['tabBarInactive', 'tabsFill'],
@@ -39,6 +41,33 @@ test("every club's colour can be seen on a card, a chip and the compact head", (
     grounds.some((ground) => contrast(visibleColor(color), ground) < 3),
   )
   expect(faint).toEqual([])
+})
+
+test.each(clubs)(
+  '%s has a badge of its own, which can be read and stands off the card',
+  (abbrev) => {
+    const { fill, ink } = teamKit(abbrev)
+    expect(fill).not.toBe(colors.unknownTeamBadge)
+    expect(contrast(ink, fill)).toBeGreaterThanOrEqual(4.5)
+    expect(colorDistance(fill, colors.cardBackground)).toBeGreaterThan(30)
+  },
+)
+
+test('a club that is new to the league has a badge that can be read', () => {
+  const { fill, ink } = teamKit('QUE')
+  expect(contrast(ink, fill)).toBeGreaterThanOrEqual(4.5)
+})
+
+test('each heat level stands further off the card than the one below it', () => {
+  const offCard = (color) => colorDistance(color, colors.cardBackground)
+  const { heatingUp, hot, onFire } = heatColors
+  for (const [cooler, hotter] of [
+    [heatingUp, hot],
+    [hot, onFire],
+  ]) {
+    expect(offCard(hotter.border)).toBeGreaterThan(1.3 * offCard(cooler.border))
+    expect(offCard(hotter.gradient[0])).toBeGreaterThan(1.5 * offCard(cooler.gradient[0]))
+  }
 })
 
 test('any two clubs look different on one card, Toronto and Tampa Bay included', () => {

@@ -1,12 +1,12 @@
 import { hasStarted, REGULATION_PERIODS } from '@hockey/rules'
 import { StyleSheet, View } from 'react-native'
+import { timelineSegments } from '../../../../components'
 import { t } from '../../../../i18n'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 import { useGameFields } from '../useGameFields'
 import { ROW_INSET } from './RowFrame'
-import { timelineSegments } from './timeline'
 
 function Periods({ game, width }) {
   return (

@@ -1,12 +1,11 @@
 import { memo } from 'react'
-import { HatMark, HeatLabel } from '../../../../components'
+import { HatMark, HeatLabel, ShotTimeline } from '../../../../components'
 import { colors, heatColors } from '../../../../theme'
 import { CardText } from '../CardText'
 import { MAX_FONT_SCALE, useCardLayout } from '../layout'
 import { useGameFields } from '../useGameFields'
 import { Figures } from './Figures'
 import { RowFrame } from './RowFrame'
-import { ShotTimeline } from './ShotTimeline'
 import { useRowTeam } from './useRowTeam'
 import { describeSkater } from './wording'
 

@@ -1,8 +1,10 @@
-// Where a skater's shots and goals fall on his timeline, in pixels.
+// Where a skater's shots, goals and misses fall on his timeline, in pixels.
 import { periodLength, PERIOD_SECONDS, playTime, REGULATION_PERIODS, sum } from '@hockey/rules'
 
 export const TICK_ROOM = 4
 const GOAL_ROOM = 9
+export const RING_ROOM = 5.4
+const NUDGES = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7, 8, -8, 10, -10, 12, -12]
 const SEGMENT_GAP = 3
 const OVERTIME_WEIGHT = 0.75
 
@@ -26,8 +28,10 @@ export function timelineSegments({ period, periodType, type }, width) {
 // A play is a ShotEvent, or else a GoalEvent, which has no `isGoal`.
 const isGoal = (play) => play.isGoal ?? true
 
+const segmentOf = (play, segments) => segments[Math.min(play.period, segments.length) - 1]
+
 function trueX(play, segments) {
-  const segment = segments[Math.min(play.period, segments.length) - 1]
+  const segment = segmentOf(play, segments)
   const progress = Math.min((playTime(play) - segment.startsAt) / segment.seconds, 1)
   return segment.x + progress * segment.width
 }
@@ -63,4 +67,23 @@ export function timelineMarks(plays, segments, width) {
     x: (rightwards[index] + leftwards[index]) / 2,
     isGoal: isGoal(play),
   }))
+}
+
+/**
+ * Each missed or blocked shot's `x`: the nearest free place in its own period. A shot never moves
+ * for a miss or lies under one, so a miss that finds no room is left out.
+ */
+export function missMarks(misses, shotMarks, segments) {
+  const taken = shotMarks.map(({ x, isGoal }) => ({ x, room: isGoal ? GOAL_ROOM : TICK_ROOM }))
+  const isFree = (x) => taken.every((mark) => Math.abs(mark.x - x) >= (mark.room + RING_ROOM) / 2)
+
+  for (const miss of misses) {
+    const segment = segmentOf(miss, segments)
+    const isInside = (x) =>
+      x >= segment.x + RING_ROOM / 2 && x <= segment.x + segment.width - RING_ROOM / 2
+    const wanted = trueX(miss, segments)
+    const x = NUDGES.map((nudge) => wanted + nudge).find((x) => isInside(x) && isFree(x))
+    if (x !== undefined) taken.push({ x, room: RING_ROOM })
+  }
+  return taken.slice(shotMarks.length)
 }

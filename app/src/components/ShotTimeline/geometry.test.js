@@ -1,5 +1,5 @@
-import { aGame } from '../../../../../testing/rows'
-import { TICK_ROOM, timelineMarks, timelineSegments } from './timeline'
+import { aGame } from '../../../testing/rows'
+import { missMarks, RING_ROOM, TICK_ROOM, timelineMarks, timelineSegments } from './geometry'
 
 const WIDTH = 64
 const shot = (period, periodSeconds) => ({ period, periodSeconds, isGoal: false })
@@ -44,4 +44,25 @@ test('more shots than there is room for still stay inside, in order', () => {
 
 test('an overtime shot that runs ahead of the header stays on the line', () => {
   expect(positions([shot(4, 30)], aGame({ period: 3 }))[0]).toBeLessThan(WIDTH)
+})
+
+describe('a missed shot', () => {
+  const segments = timelineSegments(aGame(), WIDTH)
+  const rings = (misses, shots) =>
+    missMarks(misses, timelineMarks(shots, segments, WIDTH), segments).map((mark) => mark.x)
+
+  test('steps aside for the rebound that he puts on goal', () => {
+    const [x] = rings([shot(2, 598)], [shot(2, 600)])
+    expect(Math.abs(x - WIDTH / 2)).toBeGreaterThanOrEqual((TICK_ROOM + RING_ROOM) / 2)
+  })
+
+  test('at the horn stays in its own period', () => {
+    const [x] = rings([shot(1, 1200)], [])
+    expect(x + RING_ROOM / 2).toBeLessThanOrEqual(segments[0].width)
+  })
+
+  test('is left out of a period that his shots fill', () => {
+    const flurry = Array.from({ length: 6 }, () => shot(2, 600))
+    expect(rings([shot(1, 300), shot(2, 600)], flurry)).toHaveLength(1)
+  })
 })
