@@ -17,8 +17,15 @@ export function cardOf(page, game) {
   const part = (name) => page.getByTestId(`${name}-${game.id}`)
   const ofPlayer = (name) => (player) => page.getByTestId(`${name}-${game.id}-${player.id}`)
   const badge = (name) => (teamId) => page.getByTestId(`${name}-${game.id}-${teamId}`)
+  const head = part('game')
+  // A night's only game opens by itself.
+  async function setOpen(isOpen) {
+    if ((await head.getAttribute('aria-expanded')) !== String(isOpen)) await head.click()
+  }
   return {
-    head: part('game'),
+    head,
+    open: () => setOpen(true),
+    close: () => setOpen(false),
     stickyHead: part('sticky'),
     meter: part('meter'),
     pp: badge('pp'),
@@ -33,7 +40,7 @@ export function cardOf(page, game) {
 export async function openCard(page, stack, game) {
   await page.goto(stack.url)
   const card = cardOf(page, game)
-  await card.head.click()
+  await card.open()
   return card
 }
 

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises'
 
 import { scriptedLeague } from '../stand-in/index.js'
 import { expect, test } from './fixtures.js'
+import { cardOf } from './gamesPage.js'
 
 function liveGame() {
   const league = scriptedLeague()
@@ -34,7 +35,7 @@ test('acceptance 9: a saved card is in Settings, and deleting it removes file an
   const { league, game } = liveGame()
   const { url } = await serve(league)
   await page.goto(url)
-  await page.getByTestId(`game-${game.id}`).click()
+  await cardOf(page, game).open()
   await page.getByRole('button', { name: 'Share' }).click()
 
   const png = await readFile(await (await downloadBy(page, 'Save')).path())

@@ -1,5 +1,6 @@
 import { scriptedLeague } from '../stand-in/index.js'
 import { expect, test } from './fixtures.js'
+import { cardOf } from './gamesPage.js'
 
 const openSheet = (page, { url }, game, sheet) => page.goto(`${url}/app/games/${game.id}/${sheet}`)
 
@@ -14,7 +15,7 @@ test('acceptance 11: one assist reads "1 Assist" in the Summary, and two "2 Assi
   game.at(2, '09:30').goal(scorer, { assists: [centre] })
   game.at(3, '00:00').finish()
   await page.goto((await serve(league)).url)
-  await page.getByTestId(`game-${game.id}`).click()
+  await cardOf(page, game).open()
   await page.getByRole('button', { name: 'Summary' }).click()
 
   const rows = (list) => page.getByTestId(`summary-${list}`).getByRole('button')

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, configure, render, screen } from '@testing-library/react-native'
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native'
 import { addNetworkStateListener } from 'expo-network'
 import App from '../App'
 import { forkBackend } from './backend'
@@ -8,6 +8,12 @@ configure({ asyncUtilTimeout: 30_000 })
 
 // Replies and pushes arrive when they will, and not inside `act`.
 const EXPECTED_WARNINGS = /not wrapped in act|not configured to support act/
+
+/** Taps a game's card, unless it has opened by itself as a night's only game. */
+export async function openCard(game) {
+  const head = await screen.findByTestId(`game-${game.id}`)
+  if (!head.props.accessibilityState.expanded) fireEvent.press(head)
+}
 
 /**
  * Call once in a test file. Each test then has a backend of its own and an empty phone:

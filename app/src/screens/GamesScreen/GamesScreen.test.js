@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { screen, waitFor, within } from '@testing-library/react-native'
 import { AccessibilityInfo, Platform } from 'react-native'
-import { wholeApp } from '../../../testing/wholeApp'
+import { openCard, wholeApp } from '../../../testing/wholeApp'
 import * as headWording from './LiveCard/head/wording'
 import * as rowWording from './LiveCard/rows/wording'
 
@@ -17,7 +17,6 @@ async function shoot(game, player, count) {
   for (let shot = 0; shot < count; shot += 1) await game.shot(player)
 }
 
-const open = async (game) => fireEvent.press(await screen.findByTestId(`game-${game.id}`))
 const rowOf = (game, player) => screen.getByTestId(`skater-${game.id}-${player.id}`)
 
 const expectFigure = (name, game, player, value) =>
@@ -42,7 +41,7 @@ test('acceptance 2: heat goes from none to Heating Up to On Fire', async () => {
   await league.history(sniper, [{ sog: 2 }, { sog: 3 }])
   await shoot(game, sniper, 2)
   await launch(league)
-  await open(game)
+  await openCard(game)
   await expectFigure('sog', game, sniper, 2)
   expect(rowOf(game, sniper)).not.toHaveTextContent(/Heating Up|Hot|On Fire/)
 
@@ -56,7 +55,7 @@ test('acceptance 3: SSLG goes from 7 to 9, 0 and 1', async () => {
   const { league, game, sniper } = await leafsNight()
   await league.history(sniper, [{ sog: 8, goals: 1 }])
   await launch(league)
-  await open(game)
+  await openCard(game)
   await expectFigure('sslg', game, sniper, 7)
   await shoot(game, sniper, 2)
   await expectFigure('sslg', game, sniper, 9)
@@ -70,7 +69,7 @@ test('acceptance 4: a second goal brings the hat', async () => {
   const { league, game, sniper } = await leafsNight()
   await game.goal(sniper)
   await launch(league)
-  await open(game)
+  await openCard(game)
   await expectFigure('sog', game, sniper, 1)
   expect(screen.queryByLabelText('Hat-trick watch')).toBeNull()
   await game.goal(sniper)
@@ -96,7 +95,7 @@ test('acceptance 6: 2 against 1 has no meter, and 8 against 2 is Strong', async 
   await shoot(game, sniper, 2)
   await shoot(game, rival, 1)
   await launch(league)
-  await open(game)
+  await openCard(game)
   await expectFigure('sog', game, rival, 1)
   expect(screen.queryByTestId(`meter-${game.id}`)).toBeNull()
 
@@ -110,7 +109,7 @@ test('acceptance 10: offline, the cached rows stay under the bar, after a relaun
   const { league, game, sniper } = await leafsNight()
   await shoot(game, sniper, 3)
   const stack = await launch(league)
-  await open(game)
+  await openCard(game)
   await expectFigure('sog', game, sniper, 3)
 
   await stack.stop()
@@ -135,7 +134,7 @@ test('with three cards open, a shot draws again only its row, the goalie and the
   for (const other of others) await other.start()
   await shoot(game, await league.player('TOR', 'C1'), 1)
   await launch(league)
-  for (const each of [game, ...others]) await open(each)
+  for (const each of [game, ...others]) await openCard(each)
   await waitFor(() => expect(screen.queryAllByTestId(/^skater-/).length).toBe(3 * 36))
   await waitFor(() => expect(screen.queryAllByText('–').length).toBe(0))
 

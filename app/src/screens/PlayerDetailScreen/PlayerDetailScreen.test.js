@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { Appbar } from 'react-native-paper'
-import { wholeApp } from '../../../testing/wholeApp'
+import { openCard, wholeApp } from '../../../testing/wholeApp'
 
 const { scriptedLeague, launch } = wholeApp()
 
@@ -46,7 +46,7 @@ test('while he plays, his SSLG is the one on his row of the card', async () => {
   const game = await league.addGame({ away: 'BOS', home: 'TOR' })
   await game.shot(sniper)
   await launch(league)
-  fireEvent.press(await screen.findByTestId(`game-${game.id}`))
+  await openCard(game)
   fireEvent.press(await screen.findByTestId(`skater-${game.id}-${sniper.id}`))
   expect(await screen.findByLabelText('Shots since last goal, 8')).toBeOnTheScreen()
 
@@ -61,7 +61,7 @@ test('opened from a sheet on iOS, it leaves no second gap for the status bar', a
   const game = await league.addGame({ away: 'BOS', home: 'TOR' })
   await league.releaseLineup('TOR')
   await launch(league)
-  fireEvent.press(await screen.findByTestId(`game-${game.id}`))
+  await openCard(game)
   fireEvent.press(await screen.findByTestId(`lineup-button-${game.id}`))
   const lineup = within(await screen.findByTestId(`lineup-${game.homeId}`))
   fireEvent.press(await lineup.findByText(sniper.name))

@@ -4,7 +4,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library'
 import { shareAsync } from 'expo-sharing'
 import { PixelRatio, Platform } from 'react-native'
 import { captureRef } from 'react-native-view-shot'
-import { wholeApp } from '../../../testing/wholeApp'
+import { openCard, wholeApp } from '../../../testing/wholeApp'
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }))
@@ -33,7 +33,7 @@ async function openShareSheet() {
   const game = await league.addGame({ away: 'BOS', home: 'TOR' })
   await game.goal(await league.player('TOR', 'RW1'))
   await launch(league)
-  fireEvent.press(await screen.findByTestId(`game-${game.id}`))
+  await openCard(game)
   fireEvent.press(await screen.findByText('Share'))
   await screen.findByTestId('share-card')
 }
