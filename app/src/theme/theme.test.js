@@ -1,5 +1,5 @@
 import Color from 'color'
-import { CLUBS } from '../../../server/league/clubs'
+import { CLUBS } from '../../../server/sources/league/clubs'
 import { colors, heatColors, matchupColors, teamKit, visibleColor } from '.'
 import { colorDistance } from './teamColors'
 
