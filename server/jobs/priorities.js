@@ -10,4 +10,6 @@ export const PRIORITY = {
   gentle: 2,
   futureSchedule: 1,
   season: 0,
+  olderFormat: -1,
+  boxScore: -2,
 }

@@ -29,11 +29,12 @@ export const loopbackSettings = (standIn, variables) => ({
 
 /**
  * The real server on an in-memory database, reading `league` from a loopback stand-in.
- * `settings` are environment variables, and `prepare(standIn)` runs before the first request.
+ * `settings` are environment variables, `host` is the stand-in's options, and
+ * `prepare(standIn)` runs before the first request.
  */
 export async function startStack(league, options = {}) {
   const { settings, webDir, database = ':memory:', source = 'live', pace, prepare } = options
-  const standIn = await startStandIn(league)
+  const standIn = await startStandIn(league, options.host)
   await prepare?.(standIn)
   const logged = []
   const log = pino({}, { write: (line) => logged.push(JSON.parse(line).msg) })

@@ -38,7 +38,8 @@ export class Tampering {
     )
   }
 
-  async apply(path, answer) {
+  /** `answer` gives the content that is due, and `fresh` gives it past any cache. */
+  async apply(path, answer, fresh) {
     const reply = this.#edited(path, toReply(await this.#content(path, answer)))
     const earlier = this.#earlier.get(path) ?? []
     const fault = this.#faults.find(
@@ -46,7 +47,7 @@ export class Tampering {
     )
     if (fault) {
       fault.times -= 1
-      return FAULTS[fault.name](reply, fault.options, earlier)
+      return FAULTS[fault.name](reply, fault.options, { earlier, fresh })
     }
     if (reply.body !== earlier.at(-1)?.body) {
       this.#earlier.set(path, [...earlier, reply].slice(-REPLIES_REMEMBERED))

@@ -26,8 +26,17 @@ function multiplied(slate, copies) {
 /** Turns wall-clock ms into the night's seconds and back. It starts when it is made. */
 function createNightClock({ opensAt, speed, now }) {
   const openedAt = now()
+  let stoppedAt = null
   return {
-    second: () => opensAt + ((now() - openedAt) / 1000) * speed,
+    asOf(time, look) {
+      stoppedAt = time
+      try {
+        return look()
+      } finally {
+        stoppedAt = null
+      }
+    },
+    second: () => opensAt + (((stoppedAt ?? now()) - openedAt) / 1000) * speed,
     wallTime: (second) => Math.ceil(openedAt + ((second - opensAt) * 1000) / speed),
   }
 }
@@ -55,6 +64,7 @@ export function startNight(slate, options) {
   return {
     tonight,
     nightClock,
+    asOf: nightClock.asOf,
     shots: () => tonight.flatMap((game) => game.shots()).sort((a, b) => a.appearsAt - b.appearsAt),
     isOver: () => tonight.every((game) => game.isOver),
   }

@@ -49,12 +49,20 @@ export class UnfoldingGame {
     return this.#second() >= this.#publishTimes.at(-1)
   }
 
-  /** Every shot on goal, with the wall-clock ms at which its play first shows in the feed. */
+  /** Every shot on goal, with the wall-clock ms at which it is taken and its play is entered. */
   shots() {
     return this.#game.plays.flatMap((play, index) => {
       if (!isShotOnGoal(play)) return []
-      const appearsAt = this.#nightClock.wallTime(this.#dropsAt + this.#publishTimes[index])
-      return { gameId: this.id, eventId: play.eventId, playerId: `${shooterOf(play)}`, appearsAt }
+      const [takenAt, appearsAt] = [this.#timeline.playTimes, this.#publishTimes].map((times) =>
+        this.#nightClock.wallTime(this.#dropsAt + times[index]),
+      )
+      return {
+        gameId: this.id,
+        eventId: play.eventId,
+        playerId: `${shooterOf(play)}`,
+        takenAt,
+        appearsAt,
+      }
     })
   }
 
