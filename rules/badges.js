@@ -4,10 +4,12 @@ import {
   clockSeconds,
   elapsedTime,
   isInProgress,
+  isPeriodOn,
   playTime,
 } from './gameTime.js'
 
-const HOLD_VANISHED_POWER_PLAY_MS = 20_000
+// Long enough to outlast one edition of the feed.
+const HOLD_VANISHED_POWER_PLAY_MS = 25_000
 const MINOR_PENALTY_SECONDS = 120
 const LATE_GAME_SECONDS = 10 * 60
 // A goal's recorded time and the stopped clock differ by a second or so.
@@ -23,53 +25,66 @@ export const NO_BADGES = {
 export const EMPTY_BADGE_MEMORY = {
   powerPlay: null,
   vanishedAt: null,
-  totalScore: null,
-  goalClock: -Infinity,
-  endsAtBeforeGoal: null,
+  scores: null,
+  lastGoal: null,
 }
 
 /** A goalie skating to the bench at an early whistle is not an empty net. */
 function isEmptyNetCredible(game) {
-  if (game.state !== 'live') return false
+  if (!isPeriodOn(game)) return false
   if (game.isClockRunning || game.period > REGULATION_PERIODS) return true
   return game.period === REGULATION_PERIODS && clockSeconds(game.clock) <= LATE_GAME_SECONDS
 }
 
+/** The score shows a goal some time before a play describes it. */
 function rememberGoal(memory, game) {
-  const totalScore = game.homeScore + game.awayScore
-  if (memory.totalScore === null || totalScore <= memory.totalScore)
-    return { ...memory, totalScore }
-  const endsAtBeforeGoal = memory.powerPlay?.endsAt ?? null
-  return { ...memory, totalScore, goalClock: elapsedTime(game), endsAtBeforeGoal }
+  const scores = { [game.awayId]: game.awayScore, [game.homeId]: game.homeScore }
+  const teamId = Object.keys(scores).find((id) => scores[id] > memory.scores?.[id])
+  if (teamId === undefined) return { ...memory, scores }
+  const { powerPlay } = memory
+  const couldEndPowerPlay =
+    powerPlay?.teamId === teamId &&
+    powerPlay.skaters - powerPlay.opponents === 1 &&
+    !powerPlay.isMajor
+  const lastGoal = { teamId, time: elapsedTime(game), couldEndPowerPlay, powerPlay }
+  return { ...memory, scores, lastGoal }
 }
 
+const isSameWhistle = (game, time) => elapsedTime(game) - time <= SAME_WHISTLE_SECONDS
+
 function rememberPowerPlay(memory, game, now) {
+  const { powerPlay: known, lastGoal } = memory
   const elapsed = elapsedTime(game)
+  const isAtGoal = isSameWhistle(game, lastGoal?.time)
   const reported = game.situation?.powerPlay
   if (reported) {
     const endsAt = reported.secondsLeft === null ? null : elapsed + reported.secondsLeft
-    return { ...memory, powerPlay: { ...reported, endsAt }, vanishedAt: null }
+    const isMajor =
+      reported.secondsLeft > 2 * MINOR_PENALTY_SECONDS ||
+      (known?.teamId === reported.teamId && known.isMajor && elapsed < known.endsAt)
+    return { ...memory, powerPlay: { ...reported, endsAt, isMajor, isAtGoal }, vanishedAt: null }
   }
 
+  if (known === null) return memory
   const vanishedAt = memory.vanishedAt ?? now
+  const secondsLeft = known.endsAt === null ? null : known.endsAt - elapsed
   const isHeld =
     game.situation === null &&
-    !game.isClockRunning &&
-    elapsed < (memory.powerPlay?.endsAt ?? Infinity) &&
-    elapsed - memory.goalClock > SAME_WHISTLE_SECONDS &&
+    (secondsLeft === null || secondsLeft > 0) &&
+    !isAtGoal &&
+    !known.isAtGoal &&
     now - vanishedAt < HOLD_VANISHED_POWER_PLAY_MS
-  return { ...memory, powerPlay: isHeld ? memory.powerPlay : null, vanishedAt }
+  return { ...memory, powerPlay: isHeld ? { ...known, secondsLeft } : null, vanishedAt }
 }
 
 /** The feed goes on showing a power play until the faceoff after the goal that ended it. */
-function isEndedByGoal({ powerPlay, endsAtBeforeGoal }, game, plays) {
-  const goal = plays.filter((play) => play.isGoal).pop()
+function isEndedByGoal({ powerPlay, lastGoal }, game, plays) {
+  const described = plays.filter((play) => play.isGoal && isSameWhistle(game, playTime(play))).pop()
+  const goal = described ?? (powerPlay.isAtGoal ? lastGoal : null)
   if (game.isClockRunning || goal?.teamId !== powerPlay.teamId || !goal.couldEndPowerPlay)
     return false
-  const scoredAt = playTime(goal)
-  const secondsLeft = Math.max(endsAtBeforeGoal ?? 0, powerPlay.endsAt ?? 0) - scoredAt
-  const isSameWhistle = elapsedTime(game) - scoredAt <= SAME_WHISTLE_SECONDS
-  return isSameWhistle && secondsLeft <= MINOR_PENALTY_SECONDS
+  const endsAt = Math.max(lastGoal?.powerPlay?.endsAt ?? 0, powerPlay.endsAt ?? 0)
+  return endsAt - elapsedTime(game) <= MINOR_PENALTY_SECONDS
 }
 
 /** Folds the feed's latest header into what the badges need to remember. */

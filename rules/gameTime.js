@@ -5,6 +5,10 @@ const SHORT_OVERTIME_SECONDS = 5 * 60
 
 export const isInProgress = (game) => game.state === 'live' || game.state === 'intermission'
 
+/** At 00:00 the period is over, although the feed may not have raised its intermission flag yet. */
+export const isPeriodOn = (game) =>
+  game.state === 'live' && game.periodType !== 'SO' && clockSeconds(game.clock) > 0
+
 export const hasStarted = (game) => isInProgress(game) || game.state === 'final'
 
 export const isDecided = (game) => game.state === 'final' || game.state === 'postponed'

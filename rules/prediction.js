@@ -1,4 +1,4 @@
-import { elapsedTime, playTime } from './gameTime.js'
+import { elapsedTime, isPeriodOn, playTime } from './gameTime.js'
 import { sum } from './numbers.js'
 
 export const PREDICTION_WINDOW_SECONDS = 10 * 60
@@ -15,7 +15,7 @@ function confidenceOf(leading, total) {
 }
 
 function shotsInWindow(game, shots) {
-  if (game.state !== 'live' || game.periodType === 'SO') return []
+  if (!isPeriodOn(game)) return []
   // The league's clock can trail its newest play by a moment.
   const now = Math.max(elapsedTime(game), ...shots.map(playTime))
   return shots.filter((shot) => playTime(shot) > now - PREDICTION_WINDOW_SECONDS)

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon'
 
 const LEAGUE_ZONE = 'America/New_York'
 const TURNOVER_HOUR = 6
+const LATEST_TURNOVER_HOUR = 12
 const DAY_MS = 86_400_000
 
 export const addDays = (date, days) =>
@@ -13,10 +14,12 @@ export function datesBetween(first, last) {
   return Array.from({ length }, (_, day) => addDays(first, day))
 }
 
-/** The game day by the clock alone. A game still in progress can hold the day before open. */
-export function gameDayAt(now) {
+/** A game still in progress holds its day open, but one that the feed has left stuck cannot for long. */
+export function gameDayAt(now, hasGameInProgress = () => false) {
   const local = DateTime.fromMillis(now, { zone: LEAGUE_ZONE })
-  return addDays(local.toISODate(), local.hour < TURNOVER_HOUR ? -1 : 0)
+  const dayBefore = addDays(local.toISODate(), -1)
+  const turnoverHour = hasGameInProgress(dayBefore) ? LATEST_TURNOVER_HOUR : TURNOVER_HOUR
+  return local.hour < turnoverHour ? dayBefore : local.toISODate()
 }
 
 /** When a game day turns over, in ms. */

@@ -172,8 +172,8 @@ const Standing = row({
   pts: count,
   streak: z.string().nullable(),
   goalDiff: z.int(),
-  conferenceRank: count,
-  divisionRank: count,
+  conferenceRank: count.nullable(),
+  divisionRank: count.nullable(),
 })
 
 const TeamPreview = row({

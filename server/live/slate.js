@@ -37,9 +37,7 @@ export function createSlate({ store, pace }) {
 
   /** Moves to the right game day, and says if that is a new one. */
   function turnOver(now) {
-    const byClock = gameDayAt(now)
-    const dayBefore = addDays(byClock, -1)
-    const next = headersOn(dayBefore).some(isInProgress) ? dayBefore : byClock
+    const next = gameDayAt(now, (date) => headersOn(date).some(isInProgress))
     const hasTurned = next !== today
     today = next
     for (const date of days.keys().filter((date) => date < dates()[0])) {

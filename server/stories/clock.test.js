@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 
 import { scriptedLeague } from '../../stand-in/index.js'
-import { PLAYS, SCORE, bostonAtToronto, serve } from '../testing/stories.js'
+import { PLAYS, SCORE, bostonAtToronto, serve, times } from '../testing/stories.js'
 
 test("an intermission's countdown is not game time, and its players stay on Leaders", async () => {
   const { stack, game, winger } = await bostonAtToronto()
@@ -105,4 +105,25 @@ test('six on five is an empty net alone, and six on four is both', async () => {
     .toMatchObject({ emptyNetTeamId: game.awayId, ppTeamId: game.awayId, ppStrength: '6-on-4' })
   game.finish()
   await expect.poll(() => stack.game(game)).toMatchObject({ emptyNetTeamId: null, ppTeamId: null })
+})
+
+test('at 00:00 the meter and the empty net go, before the intermission is flagged', async () => {
+  const { stack, game, winger } = await bostonAtToronto()
+  game.at(3, '00:30').pullGoalie('BOS')
+  times(5, () => game.shot(winger))
+  await expect
+    .poll(() => stack.game(game))
+    .toMatchObject({ emptyNetTeamId: game.awayId, prediction: { confidence: 'strong' } })
+  game.at(3, '00:00')
+  await expect
+    .poll(() => stack.game(game))
+    .toMatchObject({ state: 'live', emptyNetTeamId: null, prediction: { confidence: 'none' } })
+})
+
+test('a power-play goal puts the badge out with the score, before its play arrives', async () => {
+  const { stack, game, winger } = await bostonAtToronto()
+  game.powerPlay('TOR')
+  await expect.poll(() => stack.game(game)).toMatchObject({ ppTeamId: game.homeId })
+  game.at(1, '09:30', { running: false }).goal(winger, { late: true })
+  await expect.poll(() => stack.game(game)).toMatchObject({ homeScore: 1, ppTeamId: null })
 })

@@ -157,8 +157,10 @@ test('a live game that drops off the scoreboard for a moment stays listed', asyn
   expect(await stack.gameIdsOn(league.today)).toEqual([game.id])
 })
 
+// The period is given twice, and either will do.
+const keysOf = (field) => new RegExp(`"${field}(Descriptor)?":`, 'g')
 const rename = (field) => (reply) =>
-  Object.assign(reply, JSON.parse(JSON.stringify(reply).replaceAll(`"${field}":`, '"renamed":')), {
+  Object.assign(reply, JSON.parse(JSON.stringify(reply).replace(keysOf(field), '"renamed":')), {
     [field]: undefined,
   })
 
@@ -173,7 +175,7 @@ test.each([
   ['scores', 'sog'],
   ['scores', 'score'],
   ['scores', 'clock'],
-  ['scores', 'periodDescriptor'],
+  ['scores', 'period'],
   ['scores', 'games'],
 ])('%s without `%s` are refused and reported', async (source, field) => {
   const { stack, game, winger } = await bostonAtToronto({ script: withShots })

@@ -17,7 +17,7 @@ function scoreGame(league, game, recordOf) {
     homeTeam: team(game.homeTeam),
     ...(hasBegun(game) && {
       clock: game.clock,
-      period: game.periodDescriptor?.number,
+      period: game.period ?? game.periodDescriptor?.number,
       periodDescriptor: game.periodDescriptor,
       situation: game.situation,
       goals: game.goals,

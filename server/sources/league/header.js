@@ -1,9 +1,9 @@
 // A game's header, as `score`, `schedule` and `play-by-play` all give it.
 import { z } from 'zod'
 
-import { elapsedTime, hasStarted, isInProgress } from '#rules'
+import { REGULATION_PERIODS, elapsedTime, hasStarted, isInProgress } from '#rules'
 
-import { clockTime, count, id, localized, parse, periodDescriptor } from './shapes.js'
+import { clockTime, count, dispensable, id, localized, parse, periodType } from './shapes.js'
 import { situationShape, toSituation } from './situation.js'
 
 const TYPES = { 1: 'preseason', 2: 'regular', 3: 'playoffs' }
@@ -19,15 +19,13 @@ const STATES = {
 // Until a few shots have been taken, a live game may lack its clock, period and counts.
 const OPENING_SHOTS = 5
 
-const decoration = (schema) => schema.optional().catch(undefined)
-
 const team = z.object({
   id,
   abbrev: z.string(),
-  name: decoration(localized),
-  commonName: decoration(localized),
-  placeName: decoration(localized),
-  record: decoration(z.string()),
+  name: dispensable(localized),
+  commonName: dispensable(localized),
+  placeName: dispensable(localized),
+  record: dispensable(z.string()),
   score: count.optional(),
   sog: count.optional(),
 })
@@ -40,7 +38,7 @@ const series = z.object({
   bottomSeedWins: count,
 })
 
-const listing = z.object({ gameType: z.int(), gameScheduleState: z.string().default('OK') })
+const listing = z.object({ gameType: z.int(), gameScheduleState: z.string().catch('OK') })
 
 const shape = listing.extend({
   id,
@@ -49,19 +47,38 @@ const shape = listing.extend({
   gameState: z.string(),
   awayTeam: team,
   homeTeam: team,
-  periodDescriptor: periodDescriptor.optional(),
-  gameOutcome: z.object({ lastPeriodType: periodDescriptor.shape.periodType }).optional(),
-  clock: z
-    .object({ timeRemaining: clockTime, running: z.boolean(), inIntermission: z.boolean() })
-    .optional(),
-  situation: situationShape.nullish(),
-  seriesStatus: decoration(series),
+  period: dispensable(count),
+  periodDescriptor: dispensable(
+    z.object({ number: dispensable(count), periodType: dispensable(periodType) }),
+  ),
+  gameOutcome: dispensable(z.object({ lastPeriodType: periodType })),
+  clock: dispensable(
+    z.object({
+      timeRemaining: clockTime,
+      running: dispensable(z.boolean()),
+      inIntermission: z.boolean(),
+    }),
+  ),
+  situation: dispensable(situationShape),
+  seriesStatus: dispensable(series),
 })
 
 /** False for cancelled, all-star and international games. */
 function isListed(game) {
   const { gameType, gameScheduleState } = parse(listing, game)
   return gameType in TYPES && gameScheduleState !== 'CNCL'
+}
+
+function usualPeriodType(period, type) {
+  if (!(period > REGULATION_PERIODS)) return 'REG'
+  return period > REGULATION_PERIODS + 1 && type !== 'playoffs' ? 'SO' : 'OT'
+}
+
+/** The feed gives the period in more than one place, and its type follows from its number. */
+function withPeriod({ periodDescriptor, gameOutcome, ...game }) {
+  const period = periodDescriptor?.number ?? game.period
+  const given = gameOutcome?.lastPeriodType ?? periodDescriptor?.periodType
+  return { ...game, period, periodType: given ?? usualPeriodType(period, TYPES[game.gameType]) }
 }
 
 function stateOf(game, lastKnown) {
@@ -72,21 +89,20 @@ function stateOf(game, lastKnown) {
 }
 
 /** Refuses a game under way that has lost a figure, which would otherwise show as zero. */
-function requireFigures({ awayTeam, homeTeam, clock, periodDescriptor }, state, lastKnown) {
+function requireFigures({ awayTeam, homeTeam, clock, period, periodType }, state, lastKnown) {
   const isPastOpening =
     state === 'final' ||
-    periodDescriptor?.number > 1 ||
+    period > 1 ||
     awayTeam.score + homeTeam.score > 1 ||
     awayTeam.sog + homeTeam.sog > OPENING_SHOTS ||
     (clock !== undefined && clock.timeRemaining < '15:00')
-  const hasHadClock =
-    clock !== undefined || periodDescriptor?.number > 1 || (lastKnown && elapsedTime(lastKnown) > 0)
-  const isClockDue = hasHadClock && state !== 'final' && periodDescriptor?.periodType !== 'SO'
+  const hasHadClock = clock !== undefined || period > 1 || (lastKnown && elapsedTime(lastKnown) > 0)
+  const isClockDue = hasHadClock && state !== 'final' && periodType !== 'SO'
   const missing = Object.entries({
     score: awayTeam.score === undefined || homeTeam.score === undefined,
     sog: awayTeam.sog === undefined && homeTeam.sog === undefined,
     clock: isClockDue && clock === undefined,
-    periodDescriptor: isClockDue && periodDescriptor?.number === undefined,
+    periodDescriptor: isClockDue && period === undefined,
   }).find(([, isMissing]) => isMissing)
   if (isPastOpening && missing) throw new Error(`${missing[0]} is missing from a game under way`)
 }
@@ -108,14 +124,13 @@ function seriesOf({ seriesStatus: status, homeTeam }) {
  * never seen keeps that of the `lastKnown` header, and is named in `unknownState`.
  */
 export function readHeader(reply, { date, hasLiveFigures, lastKnown }) {
-  const game = parse(shape, reply)
+  const game = withPeriod(parse(shape, reply))
   const { awayTeam: away, homeTeam: home, clock } = game
   const state = stateOf(game, lastKnown)
   const isStarted = hasStarted({ state })
   if (isStarted && hasLiveFigures) requireFigures(game, state, lastKnown)
   const teamIds = { awayId: away.id, homeId: home.id }
   const sogOf = ({ sog }) => (isStarted ? (sog ?? (hasLiveFigures ? 0 : null)) : 0)
-  const periodType = game.gameOutcome?.lastPeriodType ?? game.periodDescriptor?.periodType
 
   return {
     id: game.id,
@@ -133,8 +148,8 @@ export function readHeader(reply, { date, hasLiveFigures, lastKnown }) {
     homeRecord: home.record ?? null,
     state,
     unknownState: game.gameState in STATES ? null : game.gameState,
-    period: isStarted ? game.periodDescriptor?.number || 1 : 0,
-    periodType: (isStarted && periodType) || 'REG',
+    period: isStarted ? game.period || 1 : 0,
+    periodType: isStarted ? game.periodType : 'REG',
     clock: (isStarted && clock?.timeRemaining) || (state === 'final' ? '00:00' : '20:00'),
     isClockRunning: state === 'live' && Boolean(clock?.running),
     awayScore: (isStarted && away.score) || 0,

@@ -1,8 +1,8 @@
 import { z } from 'zod'
 
-import { id, parse, person, toPlayer } from './shapes.js'
+import { id, parse, person, rowsOf, toPlayer } from './shapes.js'
 
-const group = z.array(person.extend({ id }))
+const group = rowsOf(person.extend({ id }))
 
 const shape = z.object({ forwards: group, defensemen: group, goalies: group })
 

@@ -1,13 +1,13 @@
 import { z } from 'zod'
 
 import { readHeaders } from './header.js'
-import { date, parse } from './shapes.js'
+import { date, dispensable, parse, rowsOf } from './shapes.js'
 
 const shape = z.object({
   regularSeasonStartDate: date,
   regularSeasonEndDate: date,
-  playoffEndDate: date.nullish(),
-  gameWeek: z.array(z.object({ date, games: z.array(z.unknown()) })),
+  playoffEndDate: dispensable(date),
+  gameWeek: rowsOf(z.object({ date, games: z.array(z.unknown()) })),
 })
 
 /** Seven days of games from a date, and the span of the season that the date belongs to. */

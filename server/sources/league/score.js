@@ -1,11 +1,11 @@
 import { z } from 'zod'
 
 import { readHeaders } from './header.js'
-import { date, parse } from './shapes.js'
+import { date, dispensable, parse } from './shapes.js'
 
 const shape = z.object({
-  currentDate: date.optional(),
-  nextDate: date.nullish(),
+  currentDate: dispensable(date),
+  nextDate: dispensable(date),
   games: z.array(z.unknown()),
 })
 

@@ -10,16 +10,29 @@ export const count = z.int().nonnegative()
 export const date = z.iso.date()
 export const clockTime = z.string().regex(/^\d{1,2}:\d\d$/)
 export const localized = z.object({ default: z.string() }).transform((name) => name.default)
+export const periodType = z.enum(['REG', 'OT', 'SO'])
+
+/** A field whose odd value costs that field alone. */
+export const dispensable = (schema) => schema.optional().catch(undefined)
+
+/** A list whose odd rows are left out. When most are odd the shape has changed, and it is refused. */
+export const rowsOf = (row) =>
+  z.array(z.unknown()).transform((rows, context) => {
+    const results = rows.map((value) => row.safeParse(value))
+    const odd = results.filter(({ success }) => !success)
+    if (odd.length > rows.length / 2) context.addIssue(odd[0].error.issues[0])
+    return results.flatMap(({ data }) => data ?? [])
+  })
 
 export const periodDescriptor = z.object({
   number: count.optional(),
-  periodType: z.enum(['REG', 'OT', 'SO']).optional(),
+  periodType: periodType.optional(),
 })
 
 export const person = z.object({
   firstName: localized,
   lastName: localized,
-  sweaterNumber: count.nullish(),
+  sweaterNumber: dispensable(count),
   positionCode: z.enum(Object.keys(POSITIONS)),
 })
 

@@ -1,15 +1,17 @@
 import { z } from 'zod'
 
-import { count } from './shapes.js'
+import { count, dispensable } from './shapes.js'
 
 /** Away goalie, away skaters, home skaters, home goalie. */
 export const situationCode = z.string().regex(/^[01]\d\d[01]$/)
 
-const side = z.object({ situationDescriptions: z.array(z.string()).default([]) }).prefault({})
+const side = z
+  .object({ situationDescriptions: z.array(z.string()) })
+  .catch({ situationDescriptions: [] })
 
 export const situationShape = z.object({
   situationCode,
-  secondsRemaining: count.optional(),
+  secondsRemaining: dispensable(count),
   awayTeam: side,
   homeTeam: side,
 })

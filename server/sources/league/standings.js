@@ -1,25 +1,25 @@
 import { z } from 'zod'
 
-import { count, localized, parse } from './shapes.js'
+import { count, dispensable, localized, parse, rowsOf } from './shapes.js'
 
 const row = z.object({
   teamAbbrev: localized,
-  teamName: localized,
-  conferenceAbbrev: z.enum(['E', 'W']),
-  divisionName: z.string(),
-  conferenceSequence: count,
-  divisionSequence: count,
+  teamName: dispensable(localized),
+  conferenceAbbrev: dispensable(z.enum(['E', 'W'])),
+  divisionName: dispensable(z.string().min(1)),
+  conferenceSequence: dispensable(count),
+  divisionSequence: dispensable(count),
   gamesPlayed: count,
   wins: count,
   losses: count,
   otLosses: count,
   points: count,
   goalDifferential: z.int(),
-  streakCode: z.string().nullish(),
-  streakCount: count.nullish(),
+  streakCode: dispensable(z.string()),
+  streakCount: dispensable(count),
 })
 
-const shape = z.object({ standings: z.array(row) })
+const shape = z.object({ standings: rowsOf(row) })
 
 // On opening day a team with no games can still carry a streak from before the season.
 const streakOf = ({ gamesPlayed, streakCode, streakCount }) =>
@@ -33,9 +33,9 @@ export const standings = {
     parse(shape, reply).standings.map((team) => ({
       club: {
         abbrev: team.teamAbbrev,
-        name: team.teamName,
-        conference: team.conferenceAbbrev,
-        division: team.divisionName,
+        name: team.teamName ?? team.teamAbbrev,
+        conference: team.conferenceAbbrev ?? null,
+        division: team.divisionName ?? null,
       },
       standing: {
         gp: team.gamesPlayed,
@@ -45,8 +45,8 @@ export const standings = {
         pts: team.points,
         streak: streakOf(team),
         goalDiff: team.goalDifferential,
-        conferenceRank: team.conferenceSequence,
-        divisionRank: team.divisionSequence,
+        conferenceRank: team.conferenceSequence ?? null,
+        divisionRank: team.divisionSequence ?? null,
       },
     })),
 }

@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest'
+
+import { bostonAtToronto } from '../testing/stories.js'
+
+const withEdit = (match, change) =>
+  bostonAtToronto({ prepare: (standIn) => standIn.edit(match, change) })
+
+test.each([
+  [{ periodDescriptor: { number: 4, periodType: '' } }],
+  [{ periodDescriptor: { periodType: 'OT' }, period: 4 }],
+  [{ periodDescriptor: null, period: 4 }],
+  [{ gameOutcome: { lastPeriodType: '' } }],
+  [{ situation: { situationCode: 'PP' } }],
+  [{ clock: { timeRemaining: '03:00', running: null, inIntermission: false } }],
+])('a header with %j still carries the game into overtime', async (fields) => {
+  const { stack, game, winger } = await bostonAtToronto()
+  game.at(4, '03:00').override(fields).shot(winger)
+  await expect
+    .poll(() => stack.game(game))
+    .toMatchObject({ period: 4, periodType: 'OT', clock: '03:00' })
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ sog: 1 })
+})
+
+test('an odd position costs a roster that man, and an odd number only his number', async () => {
+  const { stack, game, league } = await withEdit(/roster\/TOR/, ({ forwards }) => {
+    forwards.at(-1).positionCode = ''
+    for (const forward of forwards) forward.sweaterNumber = ''
+  })
+  const scratches = ['C5', 'RW5'].map((slot) => league.player('TOR', slot).id)
+  const listed = async () =>
+    (await stack.get('/players')).players?.filter(({ id }) => scratches.includes(id))
+  await expect.poll(listed).toMatchObject([{ teamId: game.homeId, number: null }])
+})
+
+test('standings without conferences keep their figures, and a row without its points is left out', async () => {
+  const { stack } = await withEdit(/standings/, ({ standings }) => {
+    for (const row of standings) {
+      delete row.conferenceAbbrev
+      delete row.conferenceSequence
+    }
+    standings[5].points = null
+  })
+  await expect.poll(async () => (await stack.get('/standings')).standings?.length).toBe(31)
+  expect((await stack.get('/standings')).standings[0]).toMatchObject({
+    conferenceRank: null,
+    divisionRank: 1,
+  })
+})
+
+test('standings in which every row has lost its points are refused, and the field is named', async () => {
+  const { stack } = await withEdit(/standings/, ({ standings }) => {
+    for (const row of standings) delete row.points
+  })
+  await expect.poll(() => stack.logged.join()).toContain('standings.points is not as expected')
+  expect(await stack.status('/standings')).toBe(503)
+})
