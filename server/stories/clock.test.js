@@ -109,8 +109,9 @@ test('six on five is an empty net alone, and six on four is both', async () => {
 
 test('at 00:00 the meter and the empty net go, before the intermission is flagged', async () => {
   const { stack, game, winger } = await bostonAtToronto()
-  game.at(3, '00:30').pullGoalie('BOS')
+  game.at(3, '00:30')
   times(5, () => game.shot(winger))
+  game.pullGoalie('BOS')
   await expect
     .poll(() => stack.game(game))
     .toMatchObject({ emptyNetTeamId: game.awayId, prediction: { confidence: 'strong' } })

@@ -1,4 +1,4 @@
-import { matchTiles } from './matching.js'
+import { matchTiles, namesakesOf, shareGroup } from './matching.js'
 import { findImplausibility } from './plausibility.js'
 
 const FORWARD_POSITIONS = ['LW', 'C', 'RW']
@@ -24,7 +24,12 @@ export function matchChart(chart, players) {
   return places
 }
 
-const matchGoalie = (lastName, players) => matchTiles([{ lastName, position: 'G' }], players)[0]
+/** The goalies' page gives a surname alone, so the chart's tile of that name says who he is. */
+function matchGoalie(lastName, places, players) {
+  const named = { lastName, position: 'G' }
+  const tiles = namesakesOf(named, places).filter((place) => shareGroup(named, place))
+  return tiles.every(({ player }) => player) ? matchTiles([named], players)[0] : null
+}
 
 /** A named starter outranks the chart. His backup is known only if the chart lists them both. */
 function goaliesBehind(starter, charted) {
@@ -36,10 +41,12 @@ function goaliesBehind(starter, charted) {
 
 /** The lineup entries of a chart, given the surname of the game's starting goalie if one is named. */
 export function toEntries(chart, players, starterName) {
-  const places = matchChart(chart, players).filter(({ player }) => player)
-  const skaters = places.filter(({ position }) => position !== 'G')
-  const charted = places.filter(({ position }) => position === 'G')
-  const goalies = starterName ? goaliesBehind(matchGoalie(starterName, players), charted) : charted
+  const places = matchChart(chart, players)
+  const skaters = places.filter(({ player, position }) => player && position !== 'G')
+  const charted = places.filter(({ player, position }) => player && position === 'G')
+  const goalies = starterName
+    ? goaliesBehind(matchGoalie(starterName, places, players), charted)
+    : charted
   return [...skaters, ...goalies].map(({ player, slot }) => ({
     playerId: player.id,
     slot,

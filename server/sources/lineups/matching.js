@@ -14,19 +14,32 @@ export function namesakesOf(tile, players) {
   return players.filter((player) => surnameKey(player) === key)
 }
 
-/** A number settles a tie but cannot veto a lone candidate, since numbers change. */
+/** Mitch is Mitchell, but Jack is not Luke. */
+function shareFirstName(...men) {
+  const [one, other] = men.map(({ firstName }) => foldName(firstName).replaceAll(' ', ''))
+  return one.startsWith(other) || other.startsWith(one)
+}
+
+/** With another number he is the same man renumbered, or a newcomer: only his given name can tell. */
+function couldBe(tile, player) {
+  if (shareNumber(tile, player)) return true
+  if (tile.firstName && player.firstName) return shareFirstName(tile, player)
+  return !Number.isInteger(tile.number) || !Number.isInteger(player.number)
+}
+
 function settle(candidates, hasRightNumber) {
   return only(candidates) ?? only(candidates.filter(hasRightNumber))
 }
 
 /**
- * The player of each tile (`{ lastName, number, position }`), or null while in doubt. A tile picks
- * among its namesakes, and a player then picks among the tiles that claim him.
+ * The player of each tile (`{ firstName, lastName, number, position }`), or null while in doubt.
+ * A tile picks among its namesakes, and a player then picks among the tiles that claim him.
  */
 export function matchTiles(tiles, players) {
   const claims = tiles.map((tile) => {
     const candidates = namesakesOf(tile, players).filter((player) => shareGroup(tile, player))
-    return { tile, player: settle(candidates, (player) => shareNumber(tile, player)) }
+    const likeliest = settle(candidates, (player) => shareNumber(tile, player))
+    return { tile, player: likeliest && couldBe(tile, likeliest) ? likeliest : null }
   })
   return claims.map((claim) => {
     if (!claim.player) return null

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { matchTiles } from './matching.js'
 
-const man = (lastName, position, number) => ({ lastName, position, number })
+const man = (lastName, position, number, firstName) => ({ firstName, lastName, position, number })
 
 describe('a tile', () => {
   it.each([
@@ -13,8 +13,21 @@ describe('a tile', () => {
     ['Vanriemsdyk', 'van Riemsdyk'],
     ['O’Connor', "O'Connor"],
   ])('reading %s finds %s, even with a new number', (written, listed) => {
-    const player = man(listed, 'C', 18)
-    expect(matchTiles([man(written, 'LW', 81)], [player])).toEqual([player])
+    const player = man(listed, 'C', 18, 'Mitch')
+    expect(matchTiles([man(written, 'LW', 81, 'mitchell')], [player])).toEqual([player])
+  })
+
+  it.each([
+    ['another number and given name', man('Hughes', 'D', 43, 'quinn')],
+    ['another number', man('Hughes', 'D', 43, null)],
+    ['another given name', man('Hughes', 'D', null, 'quinn')],
+  ])('of a newcomer with %s does not take his namesake, who has no tile', (_, tile) => {
+    expect(matchTiles([tile], [man('Hughes', 'D', 4, 'Luke')])).toEqual([null])
+  })
+
+  it('trusts the number over the spelling of a given name', () => {
+    const player = man('Zamula', 'D', 5, 'Egor')
+    expect(matchTiles([man('Zamula', 'D', 5, 'yegor')], [player])).toEqual([player])
   })
 
   it('tells three Petterssons apart', () => {

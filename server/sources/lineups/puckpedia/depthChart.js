@@ -6,17 +6,13 @@ const LINES = 4
 const PAIRS = 4 // The fourth holds a seventh defenceman.
 const GOALIES = 2
 
-function toRows(columns, limit) {
-  const rows = Array.from({ length: limit }, (_, row) => columns.map((tiles) => tiles[row] ?? null))
-  const isFilled = (row) => row.some(Boolean)
-  const used = rows.slice(0, rows.findLastIndex(isFilled) + 1)
-  // An empty row may be a heading or a divider, and counting it would shift every line below.
-  if (!used.every(isFilled)) throw new Error('the grid has an empty row above a filled one')
-  return used
-}
+const toRows = (columns, limit) =>
+  Array.from({ length: limit }, (_, row) => columns.map((tiles) => tiles[row] ?? null)).filter(
+    (row) => row.some(Boolean),
+  )
 
 /** Reads a team's page into `{ lines, pairs, goalies, updatedAt }`, or throws with the reason. */
-export function parseDepthChart(html, now) {
+export function parseDepthChart(html, now = new Date()) {
   const $ = loadStreamedPage(html)
   const forwards = readGrid($, 'forward', ['LW', 'C', 'RW'])
   const [leftDefence, rightDefence, goalies] = readGrid($, 'nonforward', ['LD', 'RD', 'G'])

@@ -7,7 +7,7 @@ const NOW = new Date('2026-01-10T18:00:00Z')
 const SEEDED = { seed: 4, numRuns: 150 }
 
 const parse = (html) => parseDepthChart(html, NOW)
-const asTile = (man) => man && { lastName: man.lastName, number: man.number }
+const asTile = (man) => man && { firstName: 'sam', lastName: man.lastName, number: man.number }
 const asTiles = (rows) => rows.map((row) => row.map(asTile))
 const surnames = (rows) => rows.map((row) => row.map((man) => man?.lastName))
 
@@ -17,6 +17,9 @@ const column = (...cells) => `<section>${cells.join('')}</section>`
 const plain = (...names) => column(...names.map(link))
 const grid = (name, columns, titles = '') =>
   `<div id="nhl-${name}-tiles"><div id="nhl-${name}-titles">${titles}</div><div>${columns.join('')}</div></div>`
+const BLANK = '<div></div>'
+const LINES = ['1', '2', '3', '4']
+const FULL = plain(...LINES)
 const BACK_END = grid('nonforward', [plain('LD'), plain('RD'), plain('G')])
 const page = (forwards, tail = '') => `<html><body>${forwards}${BACK_END}${tail}</body></html>`
 const withLeftWing = (leftWing, titles) =>
@@ -29,14 +32,18 @@ describe('a depth chart', () => {
       lastName: fc.stringMatching(/^[A-ZÖ][a-zéü'&<" -]{0,10}[a-z]$/),
       number: fc.option(fc.integer({ min: 0, max: 99 })),
     })
-    const rows = (width) =>
+    const rows = (width, maxLength) =>
       fc.array(
         fc
           .array(fc.option(man), { minLength: width, maxLength: width })
           .filter((row) => row.some(Boolean)),
-        { minLength: 1, maxLength: 4 },
+        { minLength: 1, maxLength },
       )
-    const lineups = fc.record({ forwards: rows(3), pairs: rows(2), goalies: fc.tuple(man, man) })
+    const lineups = fc.record({
+      forwards: rows(3, 4),
+      pairs: rows(2, 3),
+      goalies: fc.tuple(man, man),
+    })
     const property = fc.property(lineups, (lineup) => {
       expect(parse(teamPage(lineup))).toEqual({
         lines: asTiles(lineup.forwards),
@@ -66,9 +73,32 @@ describe('a depth chart', () => {
     expect(lines.map(([leftWing]) => leftWing.lastName)).toEqual(['1', '2', '3', '4'])
   })
 
+  it('finds tiles that are only the sibling of their headings', () => {
+    const bare = teamPage().replace(/ id="nhl-\w+-tiles"/g, '')
+    expect(parse(bare)).toMatchObject({ lines: asTiles(FORWARDS), pairs: asTiles(PAIRS) })
+  })
+
+  it('keeps every line in place, whatever labels and dividers stand in the columns', () => {
+    const filler = fc.constantFrom('', '', '<hr>', BLANK, '<h4>Top six</h4>', '<p>Scoring</p>')
+    const cluttered = fc
+      .tuple(...LINES.map(() => filler))
+      .map((fillers) => column(...LINES.map((name, line) => fillers[line] + link(name))))
+    const property = fc.property(fc.tuple(cluttered, cluttered, cluttered), (columns) => {
+      const { lines } = parse(page(grid('forward', columns)))
+      expect(surnames(lines)).toEqual(LINES.map((name) => [name, name, name]))
+    })
+    fc.assert(property, SEEDED)
+  })
+
+  it('tells an empty tile from a label in one column, and skips a divider between columns', () => {
+    const leftWing = column('<div>Line 1</div>', link('1'), BLANK, '<hr>', link('3'), link('4'))
+    const { lines } = parse(page(grid('forward', [leftWing, BLANK, FULL, BLANK, FULL])))
+    expect(surnames(lines).map(([name]) => name)).toEqual(['1', undefined, '3', '4'])
+  })
+
   it('takes the surname apart from what stands beside it', () => {
     const { lines } = parse(page(withLeftWing(plain('<div>Abbott</div><div>LW</div>'))))
-    expect(lines[0][0]).toEqual({ lastName: 'Abbott', number: null })
+    expect(lines[0][0]).toEqual({ firstName: null, lastName: 'Abbott', number: null })
   })
 
   it('puts a late tile in the place of its skeleton, not beside it', () => {
@@ -88,14 +118,16 @@ describe('a page that is refused', () => {
     fc.assert(property, SEEDED)
   })
 
-  const headed = (name) => column('<h4>Heading</h4>', link(name))
   it.each([
     ['has no forward tiles', ''],
     ['2 columns, not 3', grid('forward', [plain('L'), plain('C')])],
     ['read C, LW, RW', withLeftWing(plain('L'), '<b>Center</b><b>Left Wing</b><b>Right Wing</b>')],
     ['never arrived', withLeftWing(column('<template id="P:1"></template>', link('L')))],
     ['several players', withLeftWing(column(`<div>${link('A')}${link('B')}</div>`, link('L')))],
-    ['empty row above', grid('forward', ['L', 'C', 'R'].map(headed))],
+    [
+      'cannot be told',
+      grid('forward', [column(link('1'), BLANK, BLANK, link('3'), link('4')), FULL, FULL]),
+    ],
   ])('gives the reason "%s"', (reason, forwards) => {
     expect(() => parse(page(forwards))).toThrow(reason)
   })

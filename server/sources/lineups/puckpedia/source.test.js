@@ -67,3 +67,14 @@ it('holds a page back for the Crawl-delay', async () => {
   await expect(site.source.readChart('TOR', options)).rejects.toThrow()
   expect(site.paths()).not.toContain('/TOR')
 })
+
+it('goes on answering while a page of megabytes is parsed', async () => {
+  const padded = teamPage().replace('<main>', `${'<p>Padding</p>'.repeat(100_000)}<main>`)
+  const site = await startSite({ '/TOR': padded, '/ping': 'pong' })
+  let lines
+  const reading = site.source.readChart('TOR', NO_GAP).then((chart) => (lines = chart.lines))
+  await expect.poll(() => site.requests[1], { interval: 1 }).toMatchObject({ isOpen: false })
+  for (let ping = 0; ping < 20; ping++) await (await fetch(`${site.url}/ping`)).text()
+  expect(lines).toBeUndefined()
+  expect(await reading).toHaveLength(4)
+})
