@@ -15,7 +15,7 @@ function Action(props) {
   return <ThumbIconButton {...props} iconColor={colors.topBarInk} />
 }
 
-export function Header({ title, isTab, isSheet, isModal }) {
+export function Header({ title, action, isTab, isSheet, isModal }) {
   const navigation = useNavigation()
   const simulation = useSelector(selectSimulation)
   const isNarrow = useIsNarrow()
@@ -57,6 +57,7 @@ export function Header({ title, isTab, isSheet, isModal }) {
               </Text>
             )}
           </View>
+          {action}
           <Action icon="help-circle-outline" label={t('header.guide')} onPress={open('Guide')} />
           <Action icon="cog" label={t('header.settings')} onPress={open('Settings')} />
         </Appbar.Header>

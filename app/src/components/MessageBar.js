@@ -7,7 +7,13 @@ export function MessageBar({ message, onDismiss }) {
   useAnnouncement(message)
   if (!message) return null
   return (
-    <Snackbar key={message} visible onDismiss={onDismiss} wrapperStyle={styles.bar}>
+    <Snackbar
+      key={message}
+      visible
+      pointerEvents="none"
+      onDismiss={onDismiss}
+      wrapperStyle={styles.bar}
+    >
       {message}
     </Snackbar>
   )

@@ -6,7 +6,7 @@ import { StatusNotice } from './StatusNotice'
 import { usePlacement } from './usePlacement'
 
 /** Every screen's frame: the header, the status notice and a centred column that does not scroll. */
-export function Screen({ title, children }) {
+export function Screen({ title, action, children }) {
   const { left, right, bottom } = useSafeAreaInsets()
   const { isTab, ...placement } = usePlacement()
   // The tab bar keeps a tab clear of the home bar.
@@ -14,7 +14,7 @@ export function Screen({ title, children }) {
 
   return (
     <View style={styles.screen}>
-      <Header title={title} isTab={isTab} {...placement} />
+      <Header title={title} action={action} isTab={isTab} {...placement} />
       <View style={[styles.column, insets]}>
         <StatusNotice />
         {children}

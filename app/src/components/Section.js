@@ -13,7 +13,7 @@ export function Sections({ children }) {
 }
 
 /** A card under a heading, which has a team's colour beside it if it is about one. */
-export function Section({ title, teamId, testID, children }) {
+export function Section({ title, teamId, action, testID, children }) {
   return (
     <View style={styles.section} testID={testID}>
       <View style={styles.heading}>
@@ -21,6 +21,7 @@ export function Section({ title, teamId, testID, children }) {
         <Text variant="titleMedium" role="heading" style={styles.title}>
           {title}
         </Text>
+        {action}
       </View>
       {children}
     </View>
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.cardBackground,
   },
   heading: { flexDirection: 'row', gap: spacing.s },
-  title: { flex: 1 },
+  title: { flex: 1, alignSelf: 'center' },
   subheading: { color: colors.link, marginTop: spacing.xs },
   remark: { color: colors.mutedText },
 })

@@ -9,6 +9,8 @@ import meta from './copies/MetaSlice'
 import { createReplyReducer } from './copies/RepliesSlice'
 import { recentFields, SAVED_FIELDS } from './copies/shapes'
 import { sourceChanged } from './copies/sharedActions'
+import messages from './MessagesSlice'
+import { follows } from './own/FollowsSlice'
 import { pictures } from './own/PicturesSlice'
 import { preferences } from './own/PreferencesSlice'
 
@@ -24,7 +26,7 @@ const COPIES = {
   leaders: forOneSource(leaders),
 }
 
-const OWN_RECORDS = [pictures, preferences]
+const OWN_RECORDS = [follows, pictures, preferences]
 
 const mapValues = (table, make) =>
   Object.fromEntries(Object.entries(table).map(([name, value]) => [name, make(value, name)]))
@@ -42,6 +44,7 @@ export function createReducers({ saveCopy, saveOwn }) {
     ...mapValues(COPIES, (reducer, name) =>
       saveCopy({ name, fields: SAVED_FIELDS[name], reducer }),
     ),
+    messages,
     replies: combineReducers(replies),
     ...Object.fromEntries(OWN_RECORDS.map((slice) => [slice.name, saveOwn(slice)])),
   }

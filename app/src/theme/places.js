@@ -60,7 +60,17 @@ export const places = {
   shakyTier: 'onSurfaceVariant',
   strugglingTier: 'tertiary',
 
+  // Followed players and their targets
+  followStar: 'primary',
+  targetChasing: 'primary',
+  targetReached: 'accent',
+  targetOpenPip: 'outline',
+  targetBackground: 'background',
+  chosenTargetBackground: 'primaryContainer',
+
   // The 5-game chart
+  chartShortBar: 'secondary35',
+  chartTargetLine: 'primary',
   chartBar: 'secondary48',
   chartSelectedBar: 'secondary56',
   chartSelectedBorder: 'onSurface',

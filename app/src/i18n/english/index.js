@@ -2,6 +2,7 @@ import common from './common'
 import games from './games'
 import guide from './guide'
 import lists from './lists'
+import myPlayers from './myPlayers'
 import player from './player'
 import settings from './settings'
 import sheets from './sheets'
@@ -11,6 +12,7 @@ export default {
   ...games,
   ...guide,
   ...lists,
+  ...myPlayers,
   ...player,
   ...settings,
   ...sheets,

@@ -4,6 +4,9 @@ import { createOwnRecords } from './ownRecords'
 /** What the fan can set: the `shape` of each value, and its `initial` one. */
 const PREFERENCES = {
   favouriteTeamId: { shape: z.nullable(z.string()), initial: null },
+  isTapOn: { shape: z.boolean(), initial: true },
+  keepsScreenOn: { shape: z.boolean(), initial: false },
+  areMyPlayersFolded: { shape: z.boolean(), initial: false },
 }
 
 export const preferences = createOwnRecords({

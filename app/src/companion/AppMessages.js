@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch, useSelector } from 'react-redux'
+import { MessageBar } from '../components'
+import { messagesDismissed, selectMessage } from '../redux'
+import { COLUMN_WIDTH } from '../theme'
+
+const ABOVE_TAB_BAR = 56
+
+/** Shows what `messagePosted` says, over every screen. */
+export function AppMessages() {
+  const dispatch = useDispatch()
+  const message = useSelector(selectMessage)
+  const { bottom } = useSafeAreaInsets()
+  if (!message) return null
+  return (
+    <View testID="app-message" style={[styles.layer, { bottom: bottom + ABOVE_TAB_BAR }]}>
+      <MessageBar message={message} onDismiss={() => dispatch(messagesDismissed())} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
+})
