@@ -16,6 +16,27 @@ const barImports = (folder, barred) => ({
   },
 })
 
+const OUTSIDE_SERVER = '/(app|cli|stand-in)/'
+
+/** The folders of the server that each of its folders may import. `index.js` wires them all. */
+const SERVER_IMPORTS = {
+  sources: [],
+  store: [],
+  delay: [],
+  live: [],
+  season: ['sources'],
+  jobs: ['sources', 'live', 'season'],
+  cards: ['live', 'season'],
+  replies: ['sources', 'cards', 'delay'],
+  api: ['replies', 'delay'],
+  relay: ['replies', 'delay'],
+}
+
+function holdServerFolder([folder, allowed]) {
+  const others = Object.keys(SERVER_IMPORTS).filter((name) => ![folder, ...allowed].includes(name))
+  return barImports(`server/${folder}`, `${OUTSIDE_SERVER}|\\.\\./(${others.join('|')})/`)
+}
+
 export default defineConfig([
   globalIgnores(['web', 'app/dist', 'app/ios', 'app/android', '**/.expo', 'test-results']),
   expo,
@@ -37,7 +58,8 @@ export default defineConfig([
   },
   { files: ['bench/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
   barImports('rules', '^(?!\\./)'),
-  barImports('server', '/(app|cli|stand-in)/'),
+  barImports('server', OUTSIDE_SERVER),
+  ...Object.entries(SERVER_IMPORTS).map(holdServerFolder),
   barImports('stand-in', '#rules|/(app|cli|rules|server)/'),
   barImports('app', '\\.\\./(cli|server|stand-in)/'),
   barImports('cli', '/app/'),

@@ -1,3 +1,5 @@
+import { addsUp } from '#rules'
+
 import { addDays, gameDayAt } from './gameDay.js'
 import {
   createLeagueClient,
@@ -8,7 +10,6 @@ import {
   standings,
 } from './sources/league/index.js'
 import { checkLineups, createPuckPedia } from './sources/lineups/index.js'
-import { addsUp } from './live/addsUp.js'
 import { PACE } from './pace.js'
 import { USER_AGENT } from './product.js'
 

@@ -21,6 +21,7 @@ export function createSourceFaults(source, log) {
     /** Drops a fault whose subject is no longer read, and so can never recover. */
     forget: (subject) => open.delete(subject),
     reasonFor: (subject) => open.get(subject) ?? null,
+    reasons: () => Object.fromEntries(open),
     isFailing: () => open.size > 0,
     latest: () => ({ ...latest }),
   }
@@ -35,6 +36,14 @@ export function createFaults(log) {
       if (!sources.has(source)) sources.set(source, createSourceFaults(source, log))
       return sources.get(source)
     },
+
+    /** Why each subject is failing, by source. A source with no fault is left out. */
+    reasons: () =>
+      Object.fromEntries(
+        [...sources]
+          .filter(([, one]) => one.isFailing())
+          .map(([name, one]) => [name, one.reasons()]),
+      ),
 
     summary: () =>
       Object.fromEntries(

@@ -1,26 +1,75 @@
 import { createApi } from './api/index.js'
-import { createShelf } from './replies/replyCache.js'
+import { createPublisher } from './cards/publisher.js'
+import { readStatus } from './cards/status.js'
+import { createFaults } from './faults.js'
+import { createJobs } from './jobs/index.js'
+import { createSlate } from './live/slate.js'
 import { PACE } from './pace.js'
-import { createReader } from './reader.js'
 import { followRedis } from './relay/edge.js'
 import { mirrorToRedis } from './relay/mirror.js'
+import { createReplyCache } from './replies/replyCache.js'
+import { createSeason } from './season/index.js'
+import { createLineups } from './season/lineups.js'
+import { openStore } from './store/index.js'
 
 export { checkAllSources } from './checkSources.js'
 export { paceFor } from './pace.js'
 export { NAME } from './product.js'
 export { readSettings } from './settings.js'
 
+/** The half of the server that reads the league, and keeps the replies up to date. */
+function openReader({ settings, source, database, pace, log, outageHint }) {
+  const faults = createFaults(log)
+  const store = openStore(database, { log, faults })
+  const slate = createSlate({ store, pace })
+  const season = createSeason({ store, pace })
+  const lineups = createLineups(store)
+  const status = () =>
+    readStatus({ settings, source, slate, faults, pace, lineupHealth: jobs.lineupHealth() })
+  const { replies, events, take } = createReplyCache()
+  const publisher = createPublisher({
+    slate,
+    season,
+    lineups,
+    storedGame: store.game,
+    status,
+    faults,
+    pace,
+    onChange: take,
+  })
+  const jobs = createJobs({
+    settings,
+    store,
+    slate,
+    season,
+    lineups,
+    publisher,
+    faults,
+    pace,
+    log,
+    outageHint,
+  })
+  publisher.publishAll()
+
+  return {
+    replies,
+    events,
+    start: jobs.start,
+    close() {
+      jobs.close()
+      store.close()
+    },
+  }
+}
+
 function readLeague(options) {
   const { settings, log } = options
-  const reader = createReader(options)
-  const shelf = createShelf(reader)
+  const reader = openReader(options)
   let mirror
   return {
-    shelf,
-    events: reader.events,
+    ...reader,
     start() {
-      if (settings.redisUrl)
-        mirror = mirrorToRedis({ ...reader, url: settings.redisUrl, shelf, log })
+      if (settings.redisUrl) mirror = mirrorToRedis({ ...reader, url: settings.redisUrl, log })
       reader.start()
     },
     close() {

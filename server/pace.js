@@ -35,7 +35,8 @@ export const PACE = {
   lastLiveRetry: 20 * SECOND,
   lastRetry: 2 * MINUTE,
 
-  seasonRefresh: SECOND,
+  // Each snapshot of the season is held for the longest delay, so a cold start makes few.
+  seasonRefresh: 5 * SECOND,
   // Pushing every step of a power play's clock would be half of a phone's bytes.
   powerPlayClock: 5.5 * SECOND,
 

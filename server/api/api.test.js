@@ -6,8 +6,8 @@ import { expect, test } from 'vitest'
 
 import { scriptedLeague, simulatedLeague } from '../../stand-in/index.js'
 import { PACE } from '../pace.js'
+import { REPLIES } from '../replies/index.js'
 import { PLAYS, bostonAtToronto, scratchFolder, serve } from '../testing/stories.js'
-import { REPLIES } from './schemas.js'
 
 test('every route of a busy night answers in its documented shape', async () => {
   // At the tests' brisk pace, sixteen games would leave little time to read the season.
@@ -33,7 +33,7 @@ test('every route of a busy night answers in its documented shape', async () => 
     ]),
   ]
   for (const [kind, path] of paths) {
-    expect([path, REPLIES[kind].safeParse(await stack.get(`/${path}`)).error]).toEqual([
+    expect([path, REPLIES[kind].schema.safeParse(await stack.get(`/${path}`)).error]).toEqual([
       path,
       undefined,
     ])

@@ -28,7 +28,7 @@ const describeInput = ([{ instancePath, message }]) =>
   new Error(`${instancePath.slice(1)} ${message}.`)
 
 /** The half of the server that fans talk to: REST, Socket.IO and the web app. */
-export async function createApi({ shelf, events, settings, webDir, log }) {
+export async function createApi({ replies, events, settings, webDir, log }) {
   function onError(error, request, reply) {
     if (error.statusCode < 500) return refuse(reply, error.statusCode, error.message)
     log.error(error)
@@ -56,7 +56,7 @@ export async function createApi({ shelf, events, settings, webDir, log }) {
     openapi: { info: { title: NAME, version: VERSION, description: DESCRIPTION } },
     transform: jsonSchemaTransform,
   })
-  await app.register(routes, { shelf })
+  await app.register(routes, { replies })
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
   if (webDir) await app.register(web, { webDir })
 

@@ -1,5 +1,7 @@
 import { Server } from 'socket.io'
 
+import { repeatAtEachDelay, typedDelay } from '../delay/steps.js'
+
 export const SOCKET_LIMITS = { rooms: 64, messageBytes: 1024, messages: 300, perMs: 10_000 }
 
 const ROOM = /^(games|leaders|game:\d{1,12})$/
@@ -28,16 +30,27 @@ function limitMessageRate(connection) {
   })
 }
 
+/** Each delay has its own copy of every room. */
+const roomAt = (delay, room) => `${room}@${delay}`
+
+function readDelay(socket, next) {
+  const { data, error } = typedDelay.safeParse(socket.handshake.query.delay)
+  socket.data.delay = data
+  next(error && new Error(`delay ${error.issues[0].message}.`))
+}
+
 function serve(socket) {
+  const { delay } = socket.data
   socket.on('join', (room, acknowledge) => {
+    const isIn = typeof room === 'string' && socket.rooms.has(roomAt(delay, room))
     // Every socket is also in a room of its own.
-    const refusal = refusalFor(room, socket.rooms.has(room) ? 0 : socket.rooms.size - 1)
-    if (!refusal) socket.join(room)
+    const refusal = refusalFor(room, isIn ? 0 : socket.rooms.size - 1)
+    if (!refusal) socket.join(roomAt(delay, room))
     answer(acknowledge, refusal)
   })
   socket.on('leave', (room, acknowledge) => {
     const refusal = refusalFor(room, 0)
-    if (!refusal) socket.leave(room)
+    if (!refusal) socket.leave(roomAt(delay, room))
     answer(acknowledge, refusal)
   })
 }
@@ -51,7 +64,7 @@ function trackUpgrades(httpServer) {
   return upgraded
 }
 
-/** Lets clients join rooms, and sends each push of `events` to its room. */
+/** Lets clients join rooms, and sends each push of `events` to its room, once for each delay. */
 export function attachSockets(httpServer, { events, allowRequest }) {
   const io = new Server(httpServer, {
     serveClient: false,
@@ -61,9 +74,17 @@ export function attachSockets(httpServer, { events, allowRequest }) {
   })
   const upgraded = trackUpgrades(httpServer)
   io.engine.on('connection', limitMessageRate)
-  io.on('connection', serve)
+  io.use(readDelay).on('connection', serve)
+
+  function send(pushes, delay) {
+    for (const { room, event, payload } of pushes) {
+      const name = roomAt(delay, room)
+      // Socket.IO would serialise the payload for an empty room too.
+      if (io.sockets.adapter.rooms.has(name)) io.to(name).emit(event, payload)
+    }
+  }
   events.on('change', ({ pushes }) => {
-    for (const { room, event, payload } of pushes) io.to(room).emit(event, payload)
+    if (pushes.length > 0) repeatAtEachDelay((delay) => send(pushes, delay))
   })
 
   return {

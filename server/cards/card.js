@@ -18,14 +18,14 @@ function chipsFor(skaters, players) {
 }
 
 /** All that a fan sees of one game, worked out afresh from its header and plays. */
-export function composeCard(source, { view, lineups }) {
+export function composeCard(source, { season, lineups }) {
   const { header, badges = NO_BADGES, arePlaysDelayed = false, confirmedAt } = source
   const isStarted = hasStarted(header)
   const record = (isStarted && source.record) || NO_RECORD
-  const lineup = composeLineup(header, record, { lineups, view })
+  const lineup = composeLineup(header, record, { lineups, season })
   const isRosterPending = header.state === 'scheduled' || source.isAwaitingFirstPlays
-  const players = isRosterPending ? expectedPlayers(header, lineup, view) : record.players
-  const rows = composeRows(header, { ...record, players }, { lineup, histories: view.histories })
+  const players = isRosterPending ? expectedPlayers(header, lineup, season) : record.players
+  const rows = composeRows(header, { ...record, players }, { lineup, histories: season.histories })
   const { seasonId, homeName, awayName, unknownState, isClockRunning, situation, ...shown } = header
 
   const game = {
@@ -36,8 +36,8 @@ export function composeCard(source, { view, lineups }) {
     prediction: predictNextGoal(header, rows.shots),
     hottest: chipsFor(rows.skaters, players),
     arePlaysDelayed,
-    isCounted: view.ledger.games.has(header.id),
+    isCounted: season.ledger.games.has(header.id),
     lastUpdated: new Date(confirmedAt).toISOString(),
   }
-  return { game, rows, lineup }
+  return { header, game, rows, lineup }
 }

@@ -1,14 +1,12 @@
 import { fullName, lineupAsPlayed } from '#rules'
 
-export const lineupKey = (gameId, teamId) => `${gameId}:${teamId}`
-
 /** Both teams' LineupEntry rows, away first. A team without a lineup has none. */
-export function composeLineup(header, { players, plays }, { lineups, view }) {
+export function composeLineup(header, { players, plays }, { lineups, season }) {
   return [header.awayId, header.homeId].flatMap((teamId) => {
-    const released = lineups.get(lineupKey(header.id, teamId))
+    const released = lineups.get(header.id, teamId)
     if (!released) return []
     const dressed = players.filter((player) => player.teamId === teamId)
-    const playerOf = (id) => dressed.find((player) => player.id === id) ?? view.players.get(id)
+    const playerOf = (id) => dressed.find((player) => player.id === id) ?? season.players.get(id)
 
     return lineupAsPlayed(released.entries, { dressed, plays })
       .filter((entry) => playerOf(entry.playerId))
@@ -24,10 +22,10 @@ export function composeLineup(header, { players, plays }, { lineups, view }) {
 }
 
 /** Who is expected to play: each team's lineup, or else its roster. */
-export function expectedPlayers(header, lineup, view) {
+export function expectedPlayers(header, lineup, season) {
   return [header.awayId, header.homeId].flatMap((teamId) => {
     const listed = lineup.filter((entry) => entry.teamId === teamId)
-    if (listed.length === 0) return view.rosterOf(teamId)
-    return listed.map((entry) => ({ ...view.players.get(entry.playerId), teamId }))
+    if (listed.length === 0) return season.rosterOf(teamId)
+    return listed.map((entry) => ({ ...season.players.get(entry.playerId), teamId }))
   })
 }

@@ -1,9 +1,9 @@
 import { goalStreak, seasonSslg, seasonTotals } from '#rules'
 
 /** Totals are the regular season's, with the playoffs' beside them. SSLG and streaks run on. */
-export function composeStats(player, view) {
-  const history = view.histories.soFar(player)
-  const gamesOf = (type) => view.ledger.logOf(player.id).filter(({ game }) => game.type === type)
+export function composeStats(player, season) {
+  const history = season.histories.soFar(player)
+  const gamesOf = (type) => season.ledger.logOf(player.id).filter(({ game }) => game.type === type)
   const statsOf = (games) => ({
     playerId: player.id,
     ...seasonTotals(games),
@@ -19,8 +19,8 @@ export function composeStats(player, view) {
 }
 
 /** Newest first, and only as far back as no game of his can be missing. */
-export function composeLog(player, view) {
-  return view.histories.soFar(player).log.map(({ game, teamId, ...figures }) => {
+export function composeLog(player, season) {
+  return season.histories.soFar(player).log.map(({ game, teamId, ...figures }) => {
     const isHome = teamId === game.homeId
     const { sog, goals, assists, saves, shotsAgainst, goalsAgainst } = figures
     return {

@@ -1,24 +1,24 @@
 import { descending, fullName, goalStreak, inTurn, seasonTotals, topGoalStreaks } from '#rules'
 
 /** Each team's goal streaks going into the game, and its goalies with the likely starter first. */
-export function composePreview(header, lineup, view) {
+export function composePreview(header, lineup, season) {
   const teams = [header.awayId, header.homeId].map((teamId) => {
     const entries = new Map(
       lineup.filter((entry) => entry.teamId === teamId).map((entry) => [entry.playerId, entry]),
     )
-    const squad = [...view.players.values()].filter(
+    const squad = [...season.players.values()].filter(
       (player) => entries.has(player.id) || (player.isRostered && player.teamId === teamId),
     )
     const identify = (player) => ({ playerId: player.id, name: fullName(player) })
 
     const streaks = squad.map((player) => ({
       ...identify(player),
-      goalStreak: goalStreak(view.histories.before(header, player)),
+      goalStreak: goalStreak(season.histories.before(header, player)),
     }))
     const goalies = squad
       .filter((player) => player.position === 'G')
       .map((player) => {
-        const { log, isComplete } = view.histories.soFar(player)
+        const { log, isComplete } = season.histories.soFar(player)
         const { gp, svPct } = seasonTotals(log.filter(({ game }) => game.type === 'regular'))
         return {
           ...identify(player),

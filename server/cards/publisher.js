@@ -1,78 +1,100 @@
-import { EventEmitter } from 'node:events'
+import { isDeepStrictEqual } from 'node:util'
 
-import { composeCard } from './card.js'
+import { createRevisions } from './revisions.js'
+import { composeSlateCards } from './slateCards.js'
+
+/** The slate as plain data, which is all that the season is told of it. */
+function outlineOf(slate) {
+  const readDates = slate.dates().filter(slate.day)
+  const toEntry = ({ header, record, isAwaitingLastPlays }) => [
+    header.id,
+    { header, players: record?.players ?? [], isAwaitingLastPlays },
+  ]
+  return {
+    today: slate.today(),
+    dates: slate.dates(),
+    days: new Map(readDates.map((date) => [date, slate.headersOn(date)])),
+    nextDate: slate.nextDate(),
+    games: new Map(slate.trackers().map(toEntry)),
+  }
+}
 
 /**
- * Turns each change into what fans see. It emits `change` with the keys of the replies that are
- * out of date, whether the whole season's are, and the pushes to send.
+ * Where tonight and the season meet. Each change is kept, composed into cards and numbered, and
+ * `onChange(snapshot, pushes)` gets the result. A snapshot is all that replies are made from. It
+ * never changes, so an older one gives the replies of its own moment.
  */
-export function createPublisher({ slate, season, board, lineups }) {
-  const events = new EventEmitter()
+export function createPublisher({
+  slate,
+  season,
+  lineups,
+  storedGame,
+  status,
+  faults,
+  pace,
+  onChange,
+}) {
+  const number = createRevisions(pace)
+  let snapshot = { cards: new Map(), archive: { storedGame, lineups } }
 
-  const keysOf = ({ header: { id, date } }) => [
-    `game/${id}`,
-    `lineup/${id}`,
-    `preview/${id}`,
-    `day/${date}`,
-  ]
-  const playerKeysOf = ({ record }) =>
-    record.players.flatMap(({ id }) => [`stats/${id}`, `log/${id}`])
-
-  function post(trackers, { keys = [], isSeasonChanged = false } = {}) {
-    const cards = trackers.map((tracker) => composeCard(tracker, { view: season.view(), lineups }))
-    const pushes = board.post(cards, slate.tracker)
-    const stale = [...keys, ...trackers.flatMap(keysOf), 'day/today', 'leaders']
-    events.emit('change', { keys: stale, isSeasonChanged, pushes })
+  function announce(changes, pushes) {
+    snapshot = { ...snapshot, ...changes, status: status() }
+    onChange(snapshot, pushes)
   }
 
-  function postSeason(keys = []) {
-    season.refresh()
-    const days = slate.dates().map((date) => `day/${date}`)
-    post(slate.trackers(), { keys: [...keys, ...days], isSeasonChanged: true })
+  function keep(tracker, recordBefore) {
+    const hasEndChanged = tracker.settleEnd(Date.now())
+    const { record, readAt, endedAt } = tracker
+    if (!hasEndChanged && record === recordBefore) return
+    season.keep({ record, readAt, endedAt })
+    // A game goes into its players' figures in the same step that shows it as final. And a
+    // call-up, or a man traded today, must be known as such by the time his row can be tapped.
+    const isNewcomer = ({ id, teamId }) => season.current().players.get(id)?.teamId !== teamId
+    if (hasEndChanged || endedAt !== null || record.players.some(isNewcomer)) season.touch()
   }
 
-  /** Stores what is new, and returns the trackers whose players' figures have changed. */
-  function keepReadings(trackers, isNewReading) {
-    return trackers.filter((tracker) => {
-      const hasEndChanged = tracker.settleEnd(Date.now())
-      if (!hasEndChanged && !isNewReading) return false
-      const { record, readAt, endedAt } = tracker
-      season.keep({ record, readAt, endedAt })
-      return hasEndChanged || endedAt !== null
+  function publishCards(trackers) {
+    const composed = composeSlateCards(trackers, {
+      slate,
+      season: season.current(),
+      lineups,
+      shown: snapshot.cards,
+      faults: faults.of('cards'),
     })
+    const { pushes, ...numbered } = number(composed, slate.tracker)
+    announce({ ...numbered, season: season.current() }, pushes)
   }
 
-  // A game goes into its players' figures in the same step that shows it as final.
-  function settle(trackers, { isNewReading, isViewStale, keys }) {
-    const counted = keepReadings(trackers, isNewReading)
-    if (counted.length > 0 || isViewStale) postSeason(counted.flatMap(playerKeysOf))
-    else post(trackers, { keys })
+  function publishAll() {
+    season.refresh(outlineOf(slate))
+    publishCards(slate.trackers())
+  }
+
+  function publish(trackers) {
+    if (season.isRefreshDue(Date.now())) publishAll()
+    else publishCards(trackers)
   }
 
   return {
-    events,
+    publishAll,
 
     dayRead(date, { hasChanged }) {
-      const isViewStale = slate.turnOver(Date.now()) || hasChanged
-      settle(slate.trackersOn(date), { isViewStale, keys: [`day/${date}`] })
+      if (slate.turnOver(Date.now()) || hasChanged) season.touch()
+      for (const tracker of slate.trackersOn(date)) keep(tracker, tracker.record)
+      publish(slate.trackersOn(date))
     },
 
     changeGame(tracker, change) {
       if (slate.tracker(tracker.header.id) !== tracker) return
-      const before = tracker.record
+      const recordBefore = tracker.record
       change()
-      const isNewReading = tracker.record !== before
-      // A call-up, or a man traded today, must be known as such by the time his row can be tapped.
-      const isNewcomer = ({ id, teamId }) => season.view().players.get(id)?.teamId !== teamId
-      const isViewStale = isNewReading && tracker.record.players.some(isNewcomer)
-      settle([tracker], { isNewReading, isViewStale })
+      keep(tracker, recordBefore)
+      publish([tracker])
     },
 
     tick(now) {
-      if (slate.turnOver(now) || season.isRefreshDue(now)) postSeason()
-      events.emit('change', { keys: ['health', 'meta'], isSeasonChanged: false, pushes: [] })
+      if (slate.turnOver(now) || season.isRefreshDue(now)) publishAll()
+      else if (!isDeepStrictEqual(status(), snapshot.status)) announce({}, [])
     },
-
-    postSeason,
   }
 }

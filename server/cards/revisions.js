@@ -20,65 +20,91 @@ function isClockAlone(before, { clock, ppSecondsLeft, prediction = before.predic
   return isSameVerdict && isEmpty(others)
 }
 
-/** Numbers each change to the slate's cards and to Leaders, and makes the pushes for it. */
-export function createBoard(pace) {
-  const cards = new Map()
-  let leaders = { revision: nextRevision(0), leaders: [] }
+/** The game's clock while it runs, and since when this reading of it has been held. */
+function clockReading({ state, isClockRunning, period, periodType, clock }, earlier) {
+  if (state !== 'live' || !isClockRunning) return null
+  const isSame = earlier?.period === period && earlier.clock === clock
+  return isSame ? earlier : { period, periodType, clock, heldSince: new Date().toISOString() }
+}
 
-  function add({ game, rows, lineup }) {
-    const revision = nextRevision(0)
-    const lineupUpdatedAt = lineup.length > 0 ? new Date(revision).toISOString() : null
-    const numbered = { ...game, lineupUpdatedAt, revision, rowsRevision: revision }
-    cards.set(game.id, {
-      game: numbered,
-      rows,
-      lineup,
-      unpushed: {},
-      pushedRevision: revision,
-      clockPushedAt: 0,
-    })
-    return []
+function numberFirst(card, revision) {
+  const lineupUpdatedAt = card.lineup.length > 0 ? new Date(revision).toISOString() : null
+  return {
+    ...card,
+    game: { ...card.game, lineupUpdatedAt, revision, rowsRevision: revision },
+    // It may come from the store, so its age is unknown.
+    clockReading: null,
+    pushed: { revision, clockAt: 0, owed: {} },
+  }
+}
+
+function pushesFor(game, { previousRevision, patch, rowChanges }) {
+  const changes = { id: game.id, revision: game.revision, ...patch }
+  return [
+    {
+      room: `game:${game.id}`,
+      event: 'game:update',
+      payload: { previousRevision, game, ...(rowChanges ?? NO_ROW_CHANGES) },
+    },
+    { room: 'games', event: 'games:update', payload: { previousRevision, changes } },
+  ]
+}
+
+/** A change of the clock alone is numbered, but its push is owed until there is news. */
+function numberNext(before, composed, pace) {
+  const rowChanges = diffCardRows(before.rows, composed.rows)
+  const { lastUpdated, ...changes } = diffFields(before.game, composed.game)
+  const revision = nextRevision(before.game.revision)
+  if (rowChanges) changes.rowsRevision = revision
+  if (!isEmpty(diffFields(before, { lineup: composed.lineup })))
+    changes.lineupUpdatedAt = new Date(revision).toISOString()
+
+  const game = { ...before.game, ...composed.game, ...changes }
+  const { pushed } = before
+  const owed = { ...pushed.owed, ...changes }
+  const isNews = !isClockAlone(before.game, changes)
+  const isPowerPlay = game.state === 'live' && game.ppTeamId !== null
+  const isClockDue =
+    isPowerPlay && !isEmpty(owed) && Date.now() - pushed.clockAt >= pace.powerPlayClock
+  if (isClockDue || !isEmpty(changes)) game.revision = revision
+  const card = {
+    ...composed,
+    game,
+    // Snapshots are held for the longest delay, so they share what has not changed.
+    rows: rowChanges ? composed.rows : before.rows,
+    clockReading: clockReading(composed.header, before.clockReading),
+  }
+  if (!isNews && !isClockDue) return { card: { ...card, pushed: { ...pushed, owed } }, pushes: [] }
+
+  // News shows that a card is fresh. For the clock's small steps, the poll says so soon enough.
+  const patch = isNews ? { ...owed, lastUpdated: game.lastUpdated } : owed
+  const clockAt = isNews ? pushed.clockAt : Date.now()
+  return {
+    card: { ...card, pushed: { revision, clockAt, owed: {} } },
+    pushes: pushesFor(game, { previousRevision: pushed.revision, patch, rowChanges }),
+  }
+}
+
+/** Numbers each change to the slate's cards and to Leaders, and makes the pushes for it. */
+export function createRevisions(pace) {
+  const cards = new Map()
+  const first = nextRevision(0)
+  let leaders = { revision: first, leaders: [] }
+  // The revision at which each game left the slate, which it must never fall below.
+  let floors = new Map()
+
+  function drop({ game }) {
+    floors = new Map(floors).set(game.id, nextRevision(game.revision))
+    cards.delete(game.id)
   }
 
-  function update(card, { game, rows, lineup }) {
-    const rowChanges = diffCardRows(card.rows, rows)
-    const { lastUpdated, ...changes } = diffFields(card.game, game)
-    const revision = nextRevision(card.game.revision)
-    if (rowChanges) changes.rowsRevision = revision
-    if (!isEmpty(diffFields(card, { lineup })))
-      changes.lineupUpdatedAt = new Date(revision).toISOString()
-
-    const isNews = !isClockAlone(card.game, changes)
-    const unpushed = { ...card.unpushed, ...changes }
-    const isPowerPlay = game.state === 'live' && game.ppTeamId !== null
-    const isClockDue =
-      isPowerPlay && !isEmpty(unpushed) && Date.now() - card.clockPushedAt >= pace.powerPlayClock
-    const after = { ...card.game, ...game, ...changes }
-    if (isNews || isClockDue || !isEmpty(changes)) after.revision = revision
-    Object.assign(card, { game: after, rows, lineup, unpushed })
-    if (!isNews && !isClockDue) return []
-
-    const previousRevision = card.pushedRevision
-    Object.assign(
-      card,
-      { unpushed: {}, pushedRevision: revision },
-      !isNews && { clockPushedAt: Date.now() },
-    )
-    // News shows that a card is fresh. For the clock's small steps, the poll says so soon enough.
-    const patch = {
-      id: game.id,
-      revision,
-      ...unpushed,
-      ...(isNews && { lastUpdated: game.lastUpdated }),
-    }
-    return [
-      {
-        room: `game:${game.id}`,
-        event: 'game:update',
-        payload: { previousRevision, game: after, ...(rowChanges ?? NO_ROW_CHANGES) },
-      },
-      { room: 'games', event: 'games:update', payload: { previousRevision, changes: patch } },
-    ]
+  function take(composed) {
+    const { id } = composed.game
+    const { card, pushes } = cards.has(id)
+      ? numberNext(cards.get(id), composed, pace)
+      : { card: numberFirst(composed, nextRevision(floors.get(id) ?? first)), pushes: [] }
+    cards.set(id, card)
+    return pushes
   }
 
   function updateLeaders() {
@@ -92,18 +118,10 @@ export function createBoard(pace) {
     return [{ room: 'leaders', event: 'leaders:update', payload }]
   }
 
-  return {
-    card: (gameId) => cards.get(gameId),
-    leaders: () => leaders,
-
-    /** Takes freshly composed cards, drops those no longer on the slate, and returns the pushes. */
-    post(composed, isOnSlate) {
-      for (const gameId of cards.keys()) if (!isOnSlate(gameId)) cards.delete(gameId)
-      const pushes = composed.flatMap((card) => {
-        const before = cards.get(card.game.id)
-        return before ? update(before, card) : add(card)
-      })
-      return [...pushes, ...updateLeaders()]
-    },
+  /** Takes freshly composed cards, and drops those no longer on the slate. */
+  return function number(composed, isOnSlate) {
+    for (const [gameId, card] of cards) if (!isOnSlate(gameId)) drop(card)
+    const pushes = [...composed.flatMap(take), ...updateLeaders()]
+    return { cards: new Map(cards), leaders, revisions: { first, floors }, pushes }
   }
 }

@@ -1,8 +1,6 @@
-import { ascending, descending, inTurn } from '#rules'
+import { addsUp, ascending, descending, estimateEnd, inTurn, isRecheckDue } from '#rules'
 
 import { playByPlay } from '../sources/league/index.js'
-import { addsUp } from '../live/addsUp.js'
-import { estimateEnd, isRecheckDue } from '../season/rechecks.js'
 import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 
@@ -15,7 +13,8 @@ export function readFinishedGames(context) {
   const chores = createChores('season', context, { isLive: false, atOnce: 6 })
   let planned = { view: null, games: new Map() }
 
-  function plan({ unread, ledger, today }, now) {
+  function plan({ unread, today }, now) {
+    const ledger = season.ledger()
     const tonight = new Set(slate.headersOn(today).flatMap((game) => [game.homeId, game.awayId]))
     const tonightsTeamsFirst = inTurn(
       descending((game) => tonight.has(game.homeId) || tonight.has(game.awayId)),
@@ -41,7 +40,7 @@ export function readFinishedGames(context) {
   }
 
   function readMore(now) {
-    const view = season.view()
+    const view = season.current()
     if (view !== planned.view)
       planned = { view, games: new Map(plan(view, now).map((game) => [game.id, game])) }
     for (const listing of planned.games.values()) {

@@ -1,12 +1,11 @@
 import { ascending, isDecided } from '#rules'
 
-import { lineupKey } from '../cards/lineup.js'
 import { createPuckPedia, watchLineups } from '../sources/lineups/index.js'
 import { USER_AGENT } from '../product.js'
 import { sidesOf } from '../season/teams.js'
 
 /** Each club's current or next game, with the players whom its lineup may name. */
-function fixturesOf(slate, view) {
+function fixturesOf(slate, season) {
   const unfinished = slate
     .trackers()
     .filter(({ header }) => header.date >= slate.today())
@@ -16,9 +15,9 @@ function fixturesOf(slate, view) {
   const fixtures = new Map()
   for (const { header, record } of unfinished) {
     for (const { id: teamId, abbrev } of sidesOf(header)) {
-      if (fixtures.has(teamId) || !view.clubs.includes(abbrev)) continue
+      if (fixtures.has(teamId) || !season.clubs.includes(abbrev)) continue
       const dressed = record?.players.filter((player) => player.teamId === teamId) ?? []
-      const known = new Map([...view.rosterOf(teamId), ...dressed].map((one) => [one.id, one]))
+      const known = new Map([...season.rosterOf(teamId), ...dressed].map((one) => [one.id, one]))
       const { id: gameId, startTime, state } = header
       const players = [...known.values()]
       fixtures.set(teamId, { gameId, teamId, abbrev, startTime, state, players })
@@ -32,11 +31,11 @@ export function readLineups(url, { slate, season, lineups, publisher, log, pace 
     source: createPuckPedia({ url, userAgent: USER_AGENT }),
     log,
     pace,
-    fixtures: () => fixturesOf(slate, season.view()),
+    fixtures: () => fixturesOf(slate, season.current()),
     onLineup({ gameId, teamId, ...lineup }) {
       const tracker = slate.tracker(gameId)
       if (!tracker || tracker.header.state === 'final') return
-      publisher.changeGame(tracker, () => lineups.set(lineupKey(gameId, teamId), lineup))
+      publisher.changeGame(tracker, () => lineups.set(gameId, teamId, lineup))
     },
   })
 }

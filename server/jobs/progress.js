@@ -5,7 +5,7 @@ export function reportProgress({ season, log }) {
   let reported = null
 
   return () => {
-    const { gamesRead, gamesToRead } = season.view().progress
+    const { gamesRead, gamesToRead } = season.current().progress
     if (gamesToRead === null) return
     const total = gamesRead + gamesToRead
     const step = gamesToRead === 0 ? 'done' : Math.floor((gamesRead * 100) / total / STEP_PERCENT)

@@ -10,7 +10,7 @@ export function readRosters(context) {
   const chores = createChores('rosters', context, { isLive: false, atOnce: 4 })
 
   return (now) => {
-    const { clubs, rosterSeasonId: seasonId } = season.view()
+    const { clubs, rosterSeasonId: seasonId } = season.current()
     chores.retain((abbrev) => clubs.includes(abbrev))
     for (const abbrev of clubs.toSorted(ascending(chores.failuresOf))) {
       const kept = season.rosters.get(abbrev)

@@ -77,7 +77,7 @@ export function readSchedule(context) {
       thisWeek.attempt('this week', read(date, PRIORITY.essential, keepSpan))
     }
 
-    const view = season.view()
+    const view = season.current()
     if (view.span === null) return
     if (!view.span.hasOpened) findLastSeason()
     if (view !== planned.view || now - planned.at >= pace.setback) {

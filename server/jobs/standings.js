@@ -8,7 +8,7 @@ export function readStandings(context) {
   const chores = createChores('standings', context, { isLive: false })
 
   return (now) => {
-    const { today, span } = season.view()
+    const { today, span } = season.current()
     const date = span && span.regularEnd < today ? span.regularEnd : today
     const latest = season.standings.get('latest')
     if (latest?.date === date && now - latest.readAt < pace.schedule) return

@@ -1,8 +1,5 @@
 // When to read one game's plays. The header tells us that there is something new to find.
-import { hasStarted, isInProgress } from '#rules'
-
-import { isRecheckDue } from '../season/rechecks.js'
-import { addsUp } from './addsUp.js'
+import { addsUp, hasStarted, isInProgress, isRecheckDue } from '#rules'
 
 const signatureOf = ({ state, period, homeScore, awayScore, homeSog, awaySog }) =>
   [state, period, homeScore, awayScore, homeSog, awaySog].join()

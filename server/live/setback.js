@@ -1,7 +1,5 @@
 // The feed sometimes serves an old or half-empty reply between good ones. A real setback persists.
-import { elapsedTime, hasStarted } from '#rules'
-
-import { addsUp } from './addsUp.js'
+import { addsUp, elapsedTime, hasStarted } from '#rules'
 
 // Officials put a few seconds back on the clock at a whistle, and more to the moment of a goal.
 const WHISTLE_SECONDS = 5

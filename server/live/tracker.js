@@ -1,7 +1,12 @@
-import { EMPTY_BADGE_MEMORY, badgesFor, hasStarted, observeSituation } from '#rules'
+import {
+  EMPTY_BADGE_MEMORY,
+  addsUp,
+  badgesFor,
+  estimateEnd,
+  hasStarted,
+  observeSituation,
+} from '#rules'
 
-import { estimateEnd } from '../season/rechecks.js'
-import { addsUp } from './addsUp.js'
 import { createChase } from './chase.js'
 import { createSetbackGuard, isEarlier, isPoorer } from './setback.js'
 

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events'
 
+import { createHeldReplies } from '../delay/heldReplies.js'
 import { ReadyReply } from '../replies/readyReply.js'
 import { found, notYet } from '../replies/answers.js'
 import { CHANGES, REPLIES, connectRedis } from './channel.js'
@@ -11,7 +12,8 @@ const READER_SILENT_MS = 6 * 60_000
 /** An edge's side: holds the reader's replies in memory, and goes on serving them without it. */
 export function followRedis({ url, log }) {
   const events = new EventEmitter()
-  const held = new Map()
+  const held = createHeldReplies()
+  const stamps = new Map()
   let heardAt = null
   let isSubscribed = false
 
@@ -19,8 +21,9 @@ export function followRedis({ url, log }) {
   function take(entries) {
     for (const [key, entry] of entries) {
       const { stamp, status, json } = JSON.parse(entry)
-      if (held.get(key)?.stamp >= stamp) continue
-      held.set(key, { stamp, reply: json === null ? undefined : new ReadyReply(status, json) })
+      if (stamps.get(key) >= stamp) continue
+      stamps.set(key, stamp)
+      held.set(key, json === null ? undefined : new ReadyReply(status, json))
     }
   }
 
@@ -44,7 +47,7 @@ export function followRedis({ url, log }) {
   })
 
   function health() {
-    const reader = JSON.parse(held.get('health')?.reply.json ?? '{}')
+    const reader = JSON.parse(held.get('health')?.json ?? '{}')
     const isSilent = heardAt === null || Date.now() - heardAt > READER_SILENT_MS
     const lastError = redis.isReady
       ? (isSilent && 'the reader is silent') || null
@@ -60,11 +63,11 @@ export function followRedis({ url, log }) {
 
   return {
     events,
-    shelf: {
-      get(key) {
+    replies: {
+      get(key, delay) {
         if (key === 'health') return ReadyReply.of(health())
         const isAlwaysAnswered = !key.includes('/') || key.endsWith('/missing')
-        return held.get(key)?.reply ?? (isAlwaysAnswered ? NOT_YET : undefined)
+        return held.get(key, delay) ?? (isAlwaysAnswered ? NOT_YET : undefined)
       },
     },
     close: () => redis.destroy(),

@@ -4,7 +4,7 @@ const SWEEP_EVERY_MS = 100
 const SWEEP_SLICE_MS = 15
 
 /** The reader's side: copies its replies to Redis, and publishes each push behind them. */
-export function mirrorToRedis({ url, shelf, catalog, events, log }) {
+export function mirrorToRedis({ url, replies: source, events, log }) {
   // The ETag of each reply that Redis holds, or null if it holds one that we did not write.
   let written = null
   let unswept = new Set()
@@ -20,12 +20,12 @@ export function mirrorToRedis({ url, shelf, catalog, events, log }) {
   })
 
   function sweepEverything() {
-    unswept = new Set([...unswept, ...catalog.keys(), ...(written?.keys() ?? [])])
+    unswept = new Set([...unswept, ...source.keys(), ...(written?.keys() ?? [])])
   }
 
   /** The entry to write for `key`, if Redis needs one. An id that has gone is written as null. */
   function entryFor(key) {
-    const reply = shelf.get(key)
+    const reply = source.get(key)
     const etag = reply?.etag ?? 'gone'
     // A reader that is still starting up must not replace a good reply with "not yet".
     if (written.get(key) === etag || (reply?.status === 503 && written.get(key) === null)) return []

@@ -1,101 +1,124 @@
-import { bySlateOrder, hasStarted } from '#rules'
+import { z } from 'zod'
 
-import { composeCard } from '../cards/card.js'
+import { bySlateOrder } from '#rules'
+
+import { composeArchivedCard } from '../cards/archivedCard.js'
 import { composePreview } from '../cards/preview.js'
 import { addDays, datesBetween } from '../gameDay.js'
 import { LINEUP_CREDIT } from '../sources/lineups/index.js'
+import { typedDate } from '../typedDate.js'
 import { found, notFound, notYet } from './answers.js'
+import {
+  ClockReply,
+  DayReply,
+  GameReply,
+  LeadersReply,
+  LineupReply,
+  PreviewReply,
+} from './schemas/games.js'
+import { UNREAD_SCHEDULE, aboutGame, haveFaultsChanged } from './subjects.js'
 
-/** The replies about days and games. */
-export function gameEntries({ slate, season, board, store, lineups, faults }) {
-  const { view } = season
+const DAYS_AHEAD = 5
 
-  /** A game off the slate changes only when it is read again, so that time is its revision. */
-  function archivedCard(listing) {
-    const stored = view().ledger.games.has(listing.id) ? store.game(listing.id) : undefined
-    const header = stored ? { ...stored.record.header, state: 'final' } : listing
-    const revision = stored?.readAt ?? season.calendar.day(listing.date).readAt
-    const source = {
-      header: { ...header, series: listing.series },
-      record: stored?.record,
-      confirmedAt: revision,
-      arePlaysDelayed: hasStarted(header) && !stored,
-    }
-    const card = composeCard(source, { view: view(), lineups })
-    const lineupUpdatedAt = card.lineup[0]?.updatedAt ?? null
-    return { ...card, game: { ...card.game, lineupUpdatedAt, revision, rowsRevision: revision } }
+function seasonDates({ span, today, nearby, lastScheduledDate }) {
+  if (span === null) return nearby.dates
+  const first = [span.start, nearby.dates[0]].sort()[0]
+  return datesBetween(first, [lastScheduledDate, addDays(today, DAYS_AHEAD)].sort()[1])
+}
+
+function gamesOn(snapshot, date) {
+  const { nearby, span, today, listings } = snapshot.season
+  if (nearby.dates.includes(date)) {
+    return nearby.days.get(date)?.flatMap(({ id }) => snapshot.cards.get(id)?.game ?? [])
   }
+  const isBetweenSeasons = date > span?.lastDate && date < today
+  const listed = listings.on(date) ?? (isBetweenSeasons ? [] : undefined)
+  return listed?.map((listing) => composeArchivedCard(listing, snapshot).game)
+}
 
-  function seasonDates() {
-    const { span, today } = view()
-    if (span === null) return slate.dates()
-    const first = [span.start, slate.dates()[0]].sort()[0]
-    return datesBetween(first, [season.calendar.currentSpan().end, addDays(today, 5)].sort()[1])
+function buildDay(snapshot, asked) {
+  const { season, status, leaders } = snapshot
+  const { today } = season
+  const date = asked === 'today' ? today : asked
+  const games = gamesOn(snapshot, date)
+  if (!games) {
+    if (!seasonDates(season).includes(date)) return undefined
+    const reason = status.failing.scores?.[date] ?? 'it has not been read yet'
+    return notYet(`The league's schedule for ${date} is not known: ${reason}.`)
   }
+  const nextGameDate = season.listings.nextGameDate(date)
+  const leadersRevision = season.nearby.dates.includes(date) ? leaders.revision : null
+  return found({ date, today, nextGameDate, leadersRevision, games: games.sort(bySlateOrder) })
+}
 
-  function gamesOn(date) {
-    if (slate.dates().includes(date)) {
-      return slate.day(date) && slate.headersOn(date).map(({ id }) => board.card(id).game)
-    }
-    const isBetweenSeasons = date > view().span?.lastDate && date < slate.today()
-    const listings = view().listings.on(date) ?? (isBetweenSeasons ? [] : undefined)
-    return listings?.map((listing) => archivedCard(listing).game)
-  }
+function buildGame({ game, rows }, { cards }) {
+  if (!game.arePlaysDelayed || cards.has(game.id)) return found({ game, ...rows })
+  return game.type === 'preseason'
+    ? notFound('A preseason game is kept only until the day after it.')
+    : notYet('That game has not been read yet.')
+}
 
-  function day(asked) {
-    const today = slate.today()
-    const date = asked === 'today' ? today : asked
-    const games = gamesOn(date)
-    if (!games) {
-      if (!seasonDates().includes(date)) return undefined
-      const reason = faults.of('scores').reasonFor(date) ?? 'it has not been read yet'
-      return notYet(`The league's schedule for ${date} is not known: ${reason}.`)
-    }
-    const nextGameDate = view().listings.nextGameDate(date)
-    const leadersRevision = slate.dates().includes(date) ? board.leaders().revision : null
-    return found({ date, today, nextGameDate, leadersRevision, games: games.sort(bySlateOrder) })
-  }
-
-  const aboutGame = (answer) => ({
-    ids: () => [...view().listings.byId.keys()],
-    build(gameId) {
-      const listing = slate.tracker(gameId)?.header ?? view().listings.byId.get(gameId)
-      return listing && answer(board.card(gameId) ?? archivedCard(listing), listing)
+export const GAME_REPLIES = {
+  day: {
+    route: '/games',
+    summary: "A day's games, or today's",
+    schema: DayReply,
+    query: { date: z.preprocess((date) => date || undefined, typedDate.optional()) },
+    idOf: ({ query }) => query.date ?? 'today',
+    ids: ({ season }) => ['today', ...seasonDates(season)],
+    build: buildDay,
+    missing({ season }) {
+      if (season.span === null) return UNREAD_SCHEDULE
+      const dates = seasonDates(season)
+      return notFound(`That date is outside ${dates[0]} to ${dates.at(-1)}.`)
     },
-    missing: () =>
-      view().unread === null
-        ? notYet("The season's schedule has not been read yet.")
-        : notFound('No game of this season has that id.'),
-  })
+    outdatedBy: (change) =>
+      (change.cards.length > 0 || haveFaultsChanged(change)) && [
+        'today',
+        ...change.after.season.nearby.dates,
+      ],
+  },
 
-  return {
-    day: {
-      ids: () => ['today', ...seasonDates()],
-      build: day,
-      missing: () =>
-        view().span === null
-          ? notYet("The season's schedule has not been read yet.")
-          : notFound(`That date is outside ${seasonDates()[0]} to ${seasonDates().at(-1)}.`),
-    },
+  game: {
+    route: '/games/:id',
+    summary: "A game's players, shots and goals",
+    schema: GameReply,
+    ...aboutGame(buildGame),
+  },
 
-    game: aboutGame(({ game, rows }) => {
-      if (!game.arePlaysDelayed || slate.tracker(game.id)) return found({ game, ...rows })
-      return game.type === 'preseason'
-        ? notFound('A preseason game is kept only until the day after it.')
-        : notYet('That game has not been read yet.')
-    }),
-
-    lineup: aboutGame(({ lineup }) =>
+  lineup: {
+    route: '/games/:id/lineup',
+    summary: "A game's lines, pairs and goalies",
+    schema: LineupReply,
+    ...aboutGame(({ lineup }) =>
       lineup.length === 0
         ? notFound('Lineup not yet released.')
         : found({ entries: lineup, credit: LINEUP_CREDIT }),
     ),
+  },
 
-    preview: aboutGame(({ lineup }, header) => found(composePreview(header, lineup, view()))),
+  preview: {
+    route: '/games/:id/preview',
+    summary: "A game's goal streaks and goalies",
+    schema: PreviewReply,
+    ...aboutGame(({ header, lineup }, { season }) => found(composePreview(header, lineup, season))),
+  },
 
-    leaders: () =>
-      slate.day(slate.today())
-        ? found(board.leaders())
+  clock: {
+    route: '/games/:id/clock',
+    summary: "A game's running clock and nothing else, for measuring a delay",
+    schema: ClockReply,
+    ...aboutGame(({ clockReading = null }) => found({ reading: clockReading })),
+  },
+
+  leaders: {
+    route: '/leaders',
+    summary: 'Shooters across the games in progress',
+    schema: LeadersReply,
+    build: ({ season, leaders }) =>
+      season.nearby.days.has(season.today)
+        ? found(leaders)
         : notYet("The league's scores have not been read yet."),
-  }
+    outdatedBy: ({ before, after }) => before.leaders !== after.leaders,
+  },
 }

@@ -1,25 +1,42 @@
-import { gameEntries } from './games.js'
-import { playerEntries } from './players.js'
-import { statusEntries } from './status.js'
+import { GAME_REPLIES } from './games.js'
+import { PLAYER_REPLIES } from './players.js'
+import { STATUS_REPLIES } from './status.js'
+import { TEAM_REPLIES } from './teams.js'
 
 /**
- * Every reply that the server can give, by key: `standings`, or a kind and an id as in
- * `game/2023020001`. `<kind>/missing` is the answer for an id that has none.
+ * Every reply that the server can give, by kind. Routes, OpenAPI, the cache, the delay and the
+ * edges all work from this table.
+ *
+ * - `route`, `summary`, `schema`, and `query` for any parameters of its own.
+ * - `build(snapshot, id)` gives `{ status, body }`, or undefined for an unknown id.
+ * - A kind with one reply for each id lists them with `ids(snapshot)`, and answers for any other
+ *   with `missing(snapshot)`. The id is the route's `:id`, unless `idOf(request)` finds it.
+ * - `outdatedBy({ before, after, cards })` gives the ids that a change outdates, or a boolean for
+ *   a kind without ids. `cards` are those that changed. A new season outdates everything anyway.
+ * - `trim(reply, query)` cuts a ready-made reply down to what one request asked for.
  */
-export function createCatalog(context) {
-  const entries = { ...statusEntries(context), ...playerEntries(context), ...gameEntries(context) }
+export const REPLIES = { ...STATUS_REPLIES, ...TEAM_REPLIES, ...PLAYER_REPLIES, ...GAME_REPLIES }
 
-  return {
-    /** `{ status, body }`, or undefined for an unknown id. */
-    build(key) {
-      const [kind, id] = key.split('/')
-      if (id === undefined) return entries[kind]()
-      return id === 'missing' ? entries[kind].missing() : entries[kind].build(id)
-    },
+export const MISSING = 'missing'
 
-    keys: () =>
-      Object.entries(entries).flatMap(([kind, { ids }]) =>
-        ids ? ['missing', ...ids()].map((id) => `${kind}/${id}`) : kind,
-      ),
-  }
+/** `standings`, or a kind and an id as in `game/2023020001`. */
+export const keyOf = (kind, id) => (id === undefined ? kind : `${kind}/${id}`)
+
+export function buildReply(snapshot, key) {
+  const [kind, id] = key.split('/')
+  return id === MISSING ? REPLIES[kind].missing(snapshot) : REPLIES[kind].build(snapshot, id)
+}
+
+export const allKeys = (snapshot) =>
+  Object.entries(REPLIES).flatMap(([kind, { ids }]) =>
+    ids ? [MISSING, ...ids(snapshot)].map((id) => keyOf(kind, id)) : kind,
+  )
+
+export function outdatedKeys(before, after) {
+  const cards = [...after.cards.values()].filter((card) => card !== before.cards.get(card.game.id))
+  return Object.entries(REPLIES).flatMap(([kind, { ids, outdatedBy }]) => {
+    const outdated = outdatedBy?.({ before, after, cards })
+    if (!outdated) return []
+    return ids ? [...new Set(outdated)].map((id) => keyOf(kind, id)) : kind
+  })
 }

@@ -1,61 +1,70 @@
+import { z } from 'zod'
+
 import { ascending, foldName, fullName } from '#rules'
 
 import { composeLog, composeStats } from '../cards/playerFigures.js'
-import { found, notFound, notYet } from './answers.js'
+import { found } from './answers.js'
+import { ReadyReply } from './readyReply.js'
+import { LogReply, PlayersReply, StatsReply } from './schemas/players.js'
+import { UNREAD_ROSTERS, aboutPlayer, areRostersKnown, haveFaultsChanged } from './subjects.js'
 
-const UNREAD_ROSTERS = "The league's rosters have not been read yet."
+const MOST_LOG_ENTRIES = 1000
+const LIMIT_RULE = `must be a whole number from 1 to ${MOST_LOG_ENTRIES}`
 
-/** The replies about players, teams and the standings. */
-export function playerEntries({ season, faults }) {
-  const { view } = season
+const typedLimit = z.coerce
+  .number(LIMIT_RULE)
+  .int(LIMIT_RULE)
+  .min(1, LIMIT_RULE)
+  .max(MOST_LOG_ENTRIES, LIMIT_RULE)
+  .default(5)
 
-  function areRostersKnown() {
-    const isTried = (abbrev) => season.rosters.get(abbrev) || faults.of('rosters').reasonFor(abbrev)
-    const isLeagueKnown = view().table !== undefined || faults.of('standings').isFailing()
-    const isOutage = faults.of('rosters').isFailing() && view().players.size > 0
-    return isOutage || (isLeagueKnown && view().clubs.length > 0 && view().clubs.every(isTried))
+const shortenedLogs = new WeakMap()
+
+/** Nearly everyone asks for the same limit, so the last one asked for is kept. */
+function shortenLog(whole, { limit }) {
+  if (whole.status !== 200) return whole
+  if (shortenedLogs.get(whole)?.limit !== limit) {
+    const log = JSON.parse(whole.json).log.slice(0, limit)
+    shortenedLogs.set(whole, { limit, reply: ReadyReply.of(found({ log })) })
   }
+  return shortenedLogs.get(whole).reply
+}
 
-  const aboutPlayer = (compose) => ({
-    ids: () => [...view().players.keys()],
-    build(playerId) {
-      const player = view().players.get(playerId)
-      return player && found(compose(player, view()))
-    },
-    missing: () =>
-      areRostersKnown() ? notFound('No player has that id.') : notYet(UNREAD_ROSTERS),
-  })
+function buildPlayers(snapshot) {
+  const { season } = snapshot
+  if (!areRostersKnown(snapshot) || season.players.size === 0) return UNREAD_ROSTERS
+  const rows = [...season.players.values()]
+    .map((player) => ({ player, key: foldName(`${player.lastName} ${player.firstName}`) }))
+    .sort(ascending(({ key }) => key))
+    .map(({ player }) => {
+      const { id, teamId, lastName, position, number } = player
+      return { id, teamId, name: fullName(player), lastName, position, number }
+    })
+  return found({ players: rows })
+}
 
-  function players() {
-    if (!areRostersKnown() || view().players.size === 0) return notYet(UNREAD_ROSTERS)
-    const rows = [...view().players.values()]
-      .map((player) => ({ player, key: foldName(`${player.lastName} ${player.firstName}`) }))
-      .sort(ascending(({ key }) => key))
-      .map(({ player }) => {
-        const { id, teamId, lastName, position, number } = player
-        return { id, teamId, name: fullName(player), lastName, position, number }
-      })
-    return found({ players: rows })
-  }
+export const PLAYER_REPLIES = {
+  players: {
+    route: '/players',
+    summary: 'Every player of the season',
+    schema: PlayersReply,
+    build: buildPlayers,
+    outdatedBy: haveFaultsChanged,
+  },
 
-  function standings() {
-    const { table, teams } = view()
-    if (!table) return notYet("The league's standings have not been read yet.")
-    const toRow = ({ club, standing }) => ({ teamId: teams.get(club.abbrev).id, ...standing })
-    return found({ standings: table.map(toRow) })
-  }
+  stats: {
+    route: '/players/:id/stats',
+    summary: "A player's season figures",
+    schema: StatsReply,
+    ...aboutPlayer((player, { season }) => composeStats(player, season)),
+  },
 
-  function teams() {
-    const isKnown = view().table !== undefined || faults.of('standings').isFailing()
-    if (!isKnown || view().teams.size === 0) return notYet('The teams have not been read yet.')
-    return found({ teams: [...view().teams.values()] })
-  }
-
-  return {
-    players,
-    standings,
-    teams,
-    stats: aboutPlayer(composeStats),
-    log: aboutPlayer((player, seen) => ({ log: composeLog(player, seen) })),
-  }
+  log: {
+    route: '/players/:id/log',
+    summary: "A player's finished games, newest first",
+    schema: LogReply,
+    query: { limit: typedLimit },
+    ...aboutPlayer((player, { season }) => ({ log: composeLog(player, season) })),
+    trim: shortenLog,
+  },
 }

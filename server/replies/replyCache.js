@@ -1,30 +1,62 @@
+import { EventEmitter } from 'node:events'
+
 import { LRUCache } from 'lru-cache'
 
+import { LONGEST_DELAY } from '#rules'
+
+import { isKnown } from '../delay/heldReplies.js'
+import { createMoments } from '../delay/moments.js'
+import { allKeys, buildReply, outdatedKeys } from './index.js'
 import { ReadyReply } from './readyReply.js'
 
 const MOST_CHARACTERS = 24_000_000
 
-/** The reader's replies, each made when first asked for and kept until it is out of date. */
-export function createShelf({ catalog, events }) {
-  const ready = new LRUCache({
+/**
+ * The reader's replies, now or at a delay. Each is made when first asked for, and is then shared by
+ * all the delays that pass through it. `events` emits `change` with the keys that are out of date,
+ * whether the whole season's are, and the pushes to send.
+ */
+export function createReplyCache() {
+  const events = new EventEmitter()
+  const moments = createMoments()
+  const made = new LRUCache({
     maxSize: MOST_CHARACTERS,
-    sizeCalculation: (reply) => reply.json.length,
+    sizeCalculation: (kept) => kept.reduce((size, { reply }) => size + reply.json.length, 0),
   })
 
-  events.on('change', ({ keys, isSeasonChanged }) => {
-    if (isSeasonChanged) ready.clear()
-    for (const key of keys) ready.delete(key)
-  })
+  function keep(key, version, reply) {
+    const oldest = moments.versionOf(key, moments.at(LONGEST_DELAY))
+    const reachable = made.get(key)?.filter((kept) => kept.version >= oldest) ?? []
+    made.set(key, [...reachable, { version, reply }])
+  }
+
+  function replyAt(moment, key) {
+    const version = moments.versionOf(key, moment)
+    const kept = made.get(key)?.findLast((one) => one.version === version)
+    if (kept) return kept.reply
+    const answer = buildReply(moment.snapshot, key)
+    const reply = answer && ReadyReply.of(answer)
+    if (isKnown(reply)) keep(key, version, reply)
+    return reply
+  }
+
+  function get(key, delay = 0) {
+    const reply = replyAt(moments.at(delay), key)
+    if (isKnown(reply) || delay === 0 || !isKnown(get(key))) return reply
+    const firstKnown = moments.since(delay).find((moment) => isKnown(replyAt(moment, key)))
+    return replyAt(firstKnown, key)
+  }
 
   return {
-    get(key) {
-      const kept = ready.get(key)
-      if (kept) return kept
-      const answer = catalog.build(key)
-      const reply = answer && ReadyReply.of(answer)
-      // "Not yet" can stop being true without any change to the figures.
-      if (reply && reply.status !== 503) ready.set(key, reply)
-      return reply
+    events,
+    replies: { get, keys: () => allKeys(moments.at(0).snapshot) },
+
+    take(snapshot, pushes) {
+      const last = moments.at(0)
+      const keys = last ? outdatedKeys(last.snapshot, snapshot) : []
+      const change = { keys, isSeasonChanged: snapshot.season !== last?.snapshot.season, pushes }
+      moments.add(snapshot, change)
+      events.emit('change', change)
     },
   }
 }

@@ -1,34 +1,34 @@
 import { found } from './answers.js'
+import { HealthReply, MetaReply } from './schemas/status.js'
 
-/** The replies about the server itself. */
-export function statusEntries({ slate, season, faults, settings, source, pace, lineupHealth }) {
-  function leagueProblem() {
-    const reason = faults.of('scores').reasonFor(slate.today())
-    const unreadFor = Date.now() - (slate.day(slate.today())?.readAt ?? 0)
-    const isLasting = reason !== null && unreadFor > pace.lastLiveRetry
-    return isLasting ? `The league's feed cannot be read: ${reason}.` : null
-  }
-
-  return {
-    meta: () =>
+export const STATUS_REPLIES = {
+  meta: {
+    route: '/meta',
+    summary: "The latest app version, the season and today's date",
+    schema: MetaReply,
+    build: ({ season: { season, today, progress }, status }) =>
       found({
-        latestVersion: settings.latestVersion,
-        storeUrls: { ios: settings.appStoreUrl, android: settings.playStoreUrl },
-        season: season.view().season,
-        today: slate.today(),
-        source,
-        progress: season.view().progress,
-        leagueProblem: leagueProblem(),
+        latestVersion: status.latestVersion,
+        storeUrls: status.storeUrls,
+        season,
+        today,
+        source: status.source,
+        progress,
+        leagueProblem: status.leagueProblem,
       }),
+    outdatedBy: ({ before, after }) => before.status.leagueProblem !== after.status.leagueProblem,
+  },
 
-    health() {
-      const sources = faults.summary()
-      const isOk = Object.values(sources).every((one) => one.isOk)
-      return found({
-        status: isOk ? 'ok' : 'degraded',
-        ...season.view().progress,
-        sources: { ...sources, lineups: lineupHealth() },
-      })
-    },
-  }
+  health: {
+    route: '/health',
+    summary: "The season's progress and each source's health",
+    schema: HealthReply,
+    build: ({ season, status: { sources, lineupHealth } }) =>
+      found({
+        status: Object.values(sources).every((one) => one.isOk) ? 'ok' : 'degraded',
+        ...season.progress,
+        sources: { ...sources, lineups: lineupHealth },
+      }),
+    outdatedBy: () => true,
+  },
 }

@@ -47,5 +47,12 @@ export function createLedger(store, seasonId) {
     /** Newest first. */
     logOf: (playerId) => logs.get(playerId) ?? [],
     put,
+
+    /** The ledger as it stands, safe from later games. Logs are replaced and never edited. */
+    frozen() {
+      const logsNow = new Map(logs)
+      const logOf = (playerId) => logsNow.get(playerId) ?? []
+      return { seasonId, games: new Map(games), players: new Map(players), logOf }
+    },
   }
 }

@@ -2,11 +2,9 @@
  * Every player once, by id. Later sources win: his last game, then the rosters, then a game that he
  * has dressed for today. Of two rosters that list him, the team of his last game wins.
  */
-export function listPlayers({ ledger, rosters, teams, trackers, today }) {
+export function listPlayers({ ledger, rosters, teams, nearby: { games, today } }) {
   const dressedFor = (test) =>
-    trackers
-      .filter(({ header }) => test(header.date))
-      .flatMap(({ record }) => record?.players ?? [])
+    [...games.values()].filter(({ header }) => test(header.date)).flatMap(({ players }) => players)
   const rostered = rosters
     .filter(({ abbrev }) => teams.has(abbrev))
     .sort((a, b) => a.readAt - b.readAt)

@@ -1,8 +1,9 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
+import { addsUp } from '#rules'
+
 import { scriptedLeague } from '../../../stand-in/index.js'
-import { addsUp } from '../../live/addsUp.js'
 import { playByPlay } from './playByPlay.js'
 import { readSituationCode } from './situation.js'
 

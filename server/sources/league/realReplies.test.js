@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest'
 
-import { addsUp } from '../../live/addsUp.js'
+import { addsUp } from '#rules'
+
 import { hasRecordings, readRecording, recordingsIn } from '../../testing/recordings.js'
 import { playByPlay, roster, schedule, score, standings } from './index.js'
 

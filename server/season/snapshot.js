@@ -11,14 +11,22 @@ export function seasonIdOf(span, listings) {
   return listings.all.find((game) => counts(game) && game.date >= span.start)?.seasonId ?? null
 }
 
-/** One consistent picture of the season, made afresh whenever something under it has changed. */
-export function viewSeason({ span, listings, ledger, slate, table, rosters }) {
-  const today = slate.today()
+/** The season at one moment. It never changes: a new one is made when something under it has. */
+export function snapshotSeason({
+  span,
+  lastScheduledDate,
+  listings,
+  ledger,
+  nearby,
+  table,
+  rosters,
+}) {
+  const { today } = nearby
   const ownGames = listings.all.filter((game) => counts(game) && game.seasonId === ledger.seasonId)
   const yesterday = addDays(today, -1)
   const isOver = (game) => (game.date < yesterday ? hasStarted(game) : game.state === 'final')
   const finished = ownGames.filter(
-    (game) => isOver(game) && !slate.tracker(game.id)?.isAwaitingLastPlays,
+    (game) => isOver(game) && !nearby.games.get(game.id)?.isAwaitingLastPlays,
   )
   const isScheduleKnown =
     span !== null &&
@@ -30,7 +38,7 @@ export function viewSeason({ span, listings, ledger, slate, table, rosters }) {
   const rosterSeasonId = nearestGame?.seasonId ?? null
   const hasGamesLeft = ownGames.some((game) => game.date >= today)
   const teams = listTeams(listings.all, table ?? [])
-  const players = listPlayers({ ledger, rosters, teams, trackers: slate.trackers(), today })
+  const players = listPlayers({ ledger, rosters, teams, nearby })
   const rostered = [...players.values()].filter((player) => player.isRostered)
   const rosterLists = new Map(
     [...teams.values()].map(({ id }) => [id, rostered.filter((player) => player.teamId === id)]),
@@ -38,6 +46,8 @@ export function viewSeason({ span, listings, ledger, slate, table, rosters }) {
 
   return {
     today,
+    lastScheduledDate,
+    nearby,
     span,
     listings,
     ledger,
@@ -50,6 +60,7 @@ export function viewSeason({ span, listings, ledger, slate, table, rosters }) {
     rosterSeasonId,
     clubs: listClubs(rosterSeasonId, { listings, table: span?.isLastSeason ? [] : table, today }),
 
+    clubsWithRoster: new Set(rosters.map(({ abbrev }) => abbrev)),
     rosterOf: (teamId) => rosterLists.get(teamId) ?? [],
 
     season: span && {

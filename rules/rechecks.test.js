@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest'
 
-import { PACE } from '../pace.js'
 import { isRecheckDue } from './rechecks.js'
 
 const HALF_HOUR = 30 * 60_000
+const PACE = { firstRecheck: HALF_HOUR, daily: 48 * HALF_HOUR }
 
 test('a finished game is read again after half an hour, then daily for a week, then never', () => {
   const game = { endedAt: 0, readAt: 0 }

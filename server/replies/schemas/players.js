@@ -1,0 +1,51 @@
+import { z } from 'zod'
+
+import { count, date, id, row, svPct } from './fields.js'
+
+const Player = row({
+  id,
+  teamId: id,
+  name: z.string(),
+  lastName: z.string(),
+  position: z.enum(['C', 'LW', 'RW', 'D', 'G']),
+  number: count.nullable(),
+})
+
+const SeasonStats = row({
+  playerId: id,
+  gp: count,
+  goals: count,
+  assists: count,
+  points: count,
+  sog: count,
+  ppGoals: count,
+  goalStreak: count.nullable(),
+  sslg: count.nullable(),
+  saves: count,
+  shotsAgainst: count,
+  svPct,
+  isComplete: z.boolean(),
+})
+
+const GameLogEntry = row({
+  playerId: id,
+  gameId: id,
+  date,
+  teamId: id,
+  opponentId: id,
+  opponentAbbrev: z.string(),
+  isHome: z.boolean(),
+  isPlayoff: z.boolean(),
+  sog: count,
+  goals: count,
+  assists: count,
+  saves: count.optional(),
+  shotsAgainst: count.optional(),
+  goalsAgainst: count.optional(),
+})
+
+export const PlayersReply = row({ players: z.array(Player) })
+
+export const StatsReply = row({ stats: SeasonStats, playoffs: SeasonStats.nullable() })
+
+export const LogReply = row({ log: z.array(GameLogEntry) })
