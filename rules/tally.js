@@ -15,9 +15,11 @@ function groupByPlayer(plays, idsOf) {
 
 /**
  * What each dressed player's game comes to. It is counted afresh from the plays as they stand,
- * because the league edits them. A goalie who has faced nothing has not played.
+ * because the league edits them. A goalie who has faced nothing has not played, as far as plays
+ * can tell. `misses` feed `attempts` alone, which is null when they are.
  */
-export function tallyGame({ players, plays }) {
+export function tallyGame({ players, plays, misses }) {
+  const missedBy = groupByPlayer(misses ?? [], (miss) => [miss.playerId])
   const takenBy = groupByPlayer(plays, (play) => [play.playerId])
   const assistedBy = groupByPlayer(plays, (play) => play.assistIds)
   const facedBy = groupByPlayer(plays, (play) => [play.goalieId])
@@ -26,10 +28,13 @@ export function tallyGame({ players, plays }) {
     const taken = takenBy(player.id)
     const faced = facedBy(player.id)
     const assists = assistedBy(player.id).length
+    const sog = count(taken, (play) => play.isShot)
+    const isSkater = player.position !== 'G' && player.position !== null
     return {
       player,
-      hasPlayed: player.position !== 'G' || faced.length + taken.length + assists > 0,
-      sog: count(taken, (play) => play.isShot),
+      hasPlayed: isSkater || faced.length + taken.length + assists > 0,
+      sog,
+      attempts: misses ? sog + missedBy(player.id).length : null,
       goals: count(taken, (play) => play.isGoal),
       ppGoals: count(taken, (play) => play.isGoal && play.strength === 'pp'),
       assists,

@@ -1,4 +1,5 @@
 import { openDatabase } from './database.js'
+import { fromStored, toStored } from './gameFormats.js'
 
 const GAME_COLUMNS = 'id, read_at AS readAt, ended_at AS endedAt, record'
 
@@ -48,7 +49,7 @@ export function openStore(file, { log, faults }) {
 
   function toGame({ id, record: json, ...times }) {
     const record = revive(json, `game ${id}`)
-    return record && { ...times, record }
+    return record && { ...times, record: fromStored(record) }
   }
 
   return {
@@ -70,7 +71,7 @@ export function openStore(file, { log, faults }) {
       const { id, seasonId } = record.header
       unsavedGames.set(id, game)
       write(id, () => {
-        sql.saveGame.run(id, seasonId, readAt, endedAt, JSON.stringify(record))
+        sql.saveGame.run(id, seasonId, readAt, endedAt, JSON.stringify(toStored(record)))
         unsavedGames.delete(id)
       })
     },

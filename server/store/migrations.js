@@ -1,6 +1,6 @@
 /**
  * A database's version is how many of these it has had. Append to the list and never edit an
- * entry. Changing the shape of the stored JSON needs a migration too.
+ * entry. A stored game's own shape has a format instead: see gameFormats.js.
  */
 export const MIGRATIONS = [
   `CREATE TABLE games (

@@ -1,4 +1,4 @@
-import { periodDescriptor, periodSeconds, toClockTime } from './clock.js'
+import { PERIOD_SECONDS, periodDescriptor, periodSeconds, toClockTime, toSeconds } from './clock.js'
 
 const TYPE_CODES = {
   faceoff: 502,
@@ -17,6 +17,17 @@ const TYPE_CODES = {
   takeaway: 525,
 }
 
+const BLUE_LINE_X = 25
+
+const homeDefendsRight = (period) => period % 2 === 1
+
+/** The feed's place for one that is given as if `side` attacked the net at x = 89. */
+export function feedPlace({ x, y }, side, period) {
+  const direction = homeDefendsRight(period) === (side === 'home') ? -1 : 1
+  const zoneCode = Math.abs(x) <= BLUE_LINE_X ? 'N' : x > 0 ? 'O' : 'D'
+  return { xCoord: x * direction, yCoord: y * direction, zoneCode }
+}
+
 export function feedPlay(gameType, play) {
   const { eventId, sortOrder, type, period, elapsed, situationCode, details } = play
   return {
@@ -25,13 +36,16 @@ export function feedPlay(gameType, play) {
     timeInPeriod: toClockTime(elapsed),
     timeRemaining: toClockTime(periodSeconds(period, gameType) - elapsed),
     situationCode,
-    homeTeamDefendingSide: period % 2 === 1 ? 'right' : 'left',
+    homeTeamDefendingSide: homeDefendsRight(period) ? 'right' : 'left',
     typeCode: TYPE_CODES[type],
     typeDescKey: type,
     sortOrder,
     details,
   }
 }
+
+export const gameSecond = (play) =>
+  (play.periodDescriptor.number - 1) * PERIOD_SECONDS + toSeconds(play.timeInPeriod)
 
 export const isShootout = (play) => play.periodDescriptor.periodType === 'SO'
 

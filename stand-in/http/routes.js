@@ -51,6 +51,10 @@ export const ROUTES = [
     answer: (league, { id }) => findGame(league, id)?.playByPlay(),
     settled: (league, { id }) => findGame(league, id)?.settled,
   },
+  {
+    url: `${LEAGUE_PREFIX}/gamecenter/:id/boxscore`,
+    answer: (league, { id }) => findGame(league, id) && league.boxScore(findGame(league, id)),
+  },
   { url: '/robots.txt', answer: () => '# Simulated\nUser-agent: *\nAllow: /\n' },
   { url: '/starting-goalies', answer: startingGoalies },
   { url: '/:code', answer: depthChart },

@@ -28,6 +28,16 @@ function readGame(file) {
   return JSON.parse(UTF_8.decode(/\.gz$/i.test(file) ? gunzipSync(bytes) : bytes))
 }
 
+/** A game's `boxscore/<id>.json` or `.json.gz`, from beside the play-by-play folder, if it is there. */
+export function readBoxScore(folder, gameId) {
+  const file = ['.', '..']
+    .flatMap((parent) =>
+      ['json', 'json.gz'].map((end) => join(folder, parent, 'boxscore', `${gameId}.${end}`)),
+    )
+    .find(existsSync)
+  return file && readGame(file)
+}
+
 function checkPlaceInSeason({ season, gameDate, startTimeUTC }) {
   if (!/^\d{8}$/.test(season)) throw new Error(`its season is ${season}, not one like 20232024`)
   for (const date of [gameDate, String(startTimeUTC).split('T')[0]]) {

@@ -1,9 +1,10 @@
 import { addDays, daysBetween, feedTime, gameDay, isDate } from '../dates.js'
 import { GAME_TYPES } from '../feed/clock.js'
+import { isFinished } from '../feed/playByPlay.js'
 import { seasonBetween } from '../seasons.js'
 import { beforeItBegan, settledGame } from '../timed/games.js'
 import { startNight } from '../timed/night.js'
-import { readArchive } from './archive.js'
+import { readArchive, readBoxScore } from './archive.js'
 import { rostersOn, teamsIn } from './clubs.js'
 import { guessLineups } from './lineups.js'
 
@@ -73,6 +74,10 @@ export async function recordedLeague({ folder, date, speed = 1, now = Date.now, 
     seasons: [seasonOf(recordings, shift)],
     roster: rostersOn(recordings, date),
     lineup: (abbrev) => lineups.get(abbrev),
+    boxScore(game) {
+      const recorded = isFinished(game.summary()) ? readBoxScore(folder, game.id) : undefined
+      return recorded && moved(recorded)
+    },
   }
 
   const slate = thatNight.map((game) => ({

@@ -1,4 +1,5 @@
 import { addDays, easternTime } from '../dates.js'
+import { boxScoreOf } from '../feed/boxScore.js'
 import {
   clock,
   periodDescriptor,
@@ -20,6 +21,8 @@ import {
 import { summarize } from '../feed/summary.js'
 import { headerTotals, toPlays } from './sheet.js'
 
+const USUAL_ICE_SECONDS = 15 * 60
+
 /** A game that moves only when it is told to. Teams are named by abbreviation. */
 export class ScriptedGame {
   #fixture
@@ -34,6 +37,7 @@ export class ScriptedGame {
   #ice = evenIce()
   #penaltySeconds
   #events = []
+  #iceTimes = new Map()
   #lastEventId = 100
 
   constructor(fixture, { squads, today }) {
@@ -43,6 +47,7 @@ export class ScriptedGame {
     const [away, home] = SIDES.map((side) => squads.lineup(fixture[side].abbrev))
     this.#dressed = { away: Object.values(away), home: Object.values(home) }
     this.#inNet = { away: away.G1, home: home.G1 }
+    for (const goalie of [away.G1, home.G1]) this.iceTime(goalie, '60:00')
 
     this.id = String(fixture.id)
     this.type = fixture.gameType
@@ -111,6 +116,29 @@ export class ScriptedGame {
     return this.#record('goal', player, options)
   }
 
+  miss(player, options) {
+    return this.#record('missed', player, options)
+  }
+
+  /** A shot of `shooter`'s that is blocked. */
+  block(shooter, options) {
+    return this.#record('blocked', shooter, options)
+  }
+
+  hit(player, options) {
+    return this.#record('hit', player, options)
+  }
+
+  /** Only the call: `powerPlay` sets who is on the ice. */
+  penalty(player, options) {
+    return this.#record('penalty', player, { team: options?.servedBy?.team, ...options })
+  }
+
+  iceTime(player, time) {
+    this.#iceTimes.set(player, toSeconds(time))
+    return this
+  }
+
   amend(play, { at, ...changes }) {
     Object.assign(play, changes, at && { period: at[0], secondsLeft: toSeconds(at[1]) })
     return this
@@ -150,7 +178,7 @@ export class ScriptedGame {
     const side = this.#sideOf(team)
     const isBackup = (player) => player.position === 'G' && player !== this.#inNet[side]
     this.#inNet[side] = goalie ?? this.#dressed[side].find(isBackup)
-    return this
+    return this.iceTime(this.#inNet[side], '20:00')
   }
 
   dress(player, team = player.team) {
@@ -168,6 +196,14 @@ export class ScriptedGame {
   playByPlay() {
     const game = { ...unplayedGame(this.#fixture), ...this.#status }
     return { ...game, ...(hasBegun(game) && this.#progress(game)), ...this.#overrides }
+  }
+
+  boxScore() {
+    const dressed = Object.values(this.#dressed).flat()
+    return boxScoreOf(this.playByPlay(), ({ playerId, positionCode }) => {
+      const player = dressed.find(({ id }) => Number(id) === playerId)
+      return this.#iceTimes.get(player) ?? (positionCode === 'G' ? 0 : USUAL_ICE_SECONDS)
+    })
   }
 
   summary() {

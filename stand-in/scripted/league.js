@@ -120,6 +120,10 @@ class ScriptedLeague {
     return this.#lineups.get(team)
   }
 
+  boxScore(game) {
+    return game.boxScore()
+  }
+
   roster(team) {
     const season = seasonOn(this.seasons, this.today).id
     return this.#squads.of(team.abbrev).map((player) => rosterSpot(player, team, season))

@@ -1,5 +1,5 @@
 import { periodSeconds } from '../feed/clock.js'
-import { feedPlay, isShootout, tally } from '../feed/plays.js'
+import { feedPlace, feedPlay, isShootout, tally } from '../feed/plays.js'
 import { SIDES } from '../feed/situation.js'
 
 const PLAY_TYPES = {
@@ -7,17 +7,30 @@ const PLAY_TYPES = {
   goal: 'goal',
   blocked: 'blocked-shot',
   missed: 'missed-shot',
+  penalty: 'penalty',
+  hit: 'hit',
+}
+
+const PENALTIES = {
+  minor: { typeCode: 'MIN', duration: 2, descKey: 'tripping' },
+  doubleMinor: { typeCode: 'MIN', duration: 4, descKey: 'high-sticking-double-minor' },
+  bench: { typeCode: 'BEN', duration: 2, descKey: 'too-many-men-on-the-ice' },
+  major: { typeCode: 'MAJ', duration: 5, descKey: 'fighting' },
+  misconduct: { typeCode: 'MIS', duration: 10, descKey: 'misconduct' },
+  gameMisconduct: { typeCode: 'GAM', duration: 10, descKey: 'game-misconduct' },
+  match: { typeCode: 'MAT', duration: 15, descKey: 'match-penalty' },
+  penaltyShot: { typeCode: 'PS', duration: 0, descKey: 'ps-hooking-on-breakaway' },
+  placeholder: { typeCode: 'MIN', duration: 2, descKey: 'minor' },
 }
 
 const idOf = (player) => (player ? Number(player.id) : undefined)
 
-function details(event, teams) {
-  const { kind, player, assists = [], ownGoal, shotType } = event
+function attemptDetails(event) {
+  const { kind, player, assists = [], ownGoal, shotType, x = 65, y = 0 } = event
   const common = {
-    zoneCode: 'O',
+    ...(x !== null && feedPlace({ x, y }, event.side, event.period)),
     shotType: ownGoal ? undefined : (shotType ?? undefined),
     goalieInNetId: kind === 'blocked' ? undefined : idOf(event.goalie),
-    eventOwnerTeamId: teams[event.side].id,
   }
   if (kind !== 'goal') return { ...common, shootingPlayerId: idOf(player) }
   return {
@@ -26,6 +39,13 @@ function details(event, teams) {
     assist1PlayerId: idOf(assists[0]),
     assist2PlayerId: idOf(assists[1]),
   }
+}
+
+function details(event) {
+  const { kind, player, type = 'minor', servedBy } = event
+  if (kind === 'hit') return { hittingPlayerId: idOf(player) }
+  if (kind !== 'penalty') return attemptDetails(event)
+  return { ...PENALTIES[type], committedByPlayerId: idOf(player), servedByPlayerId: idOf(servedBy) }
 }
 
 const byGameTime = (a, b) => a.period - b.period || b.secondsLeft - a.secondsLeft
@@ -38,7 +58,7 @@ export function toPlays(events, { teams, gameType }) {
       sortOrder: (index + 1) * 10,
       type: PLAY_TYPES[event.kind],
       elapsed: periodSeconds(event.period, gameType) - event.secondsLeft,
-      details: details(event, teams),
+      details: { ...details(event), eventOwnerTeamId: teams[event.side].id },
     }),
   )
   plays.forEach((play, index) => {

@@ -2,11 +2,14 @@ import { depthChart } from '../clubs/lineup.js'
 import { Squads } from '../clubs/squads.js'
 import { TEAMS } from '../clubs/teams.js'
 import { addDays, gameDay } from '../dates.js'
+import { boxScoreOf } from '../feed/boxScore.js'
 import { rosterSpot, unplayedGame } from '../feed/playByPlay.js'
+import { gameSecond, isShootout } from '../feed/plays.js'
 import { createRandom } from '../random.js'
 import { seasonBetween } from '../seasons.js'
 import { settledGame } from '../timed/games.js'
 import { startNight } from '../timed/night.js'
+import { drawIceTime } from './bench.js'
 import { drawFixtures } from './fixtures.js'
 import { SCENES, stage } from './scenes.js'
 import { simulateGame } from './simulation.js'
@@ -81,6 +84,19 @@ export function simulatedLeague(options = {}) {
     return { ...chart, starter: 'Confirmed' }
   }
 
+  function boxScore(game) {
+    const reply = game.playByPlay()
+    const played = reply.plays.filter((play) => !isShootout(play))
+    const players = [reply.awayTeam, reply.homeTeam].flatMap(({ abbrev }) => squads.of(abbrev))
+    const draws = createRandom(reply.id)
+    return boxScoreOf(reply, ({ playerId, positionCode }) => {
+      const { slot } = players.find(({ id }) => Number(id) === playerId)
+      if (positionCode !== 'G') return drawIceTime(slot, draws)
+      const wasInNet = played.some(({ details }) => details?.goalieInNetId === playerId)
+      return wasInNet ? gameSecond(played.at(-1)) : 0
+    })
+  }
+
   return {
     ...night,
     today,
@@ -89,5 +105,6 @@ export function simulatedLeague(options = {}) {
     games: [...otherDays, ...night.tonight, ...(options.games ? [] : calledOff.map(postponedGame))],
     roster: (team) => squads.of(team.abbrev).map((player) => rosterSpot(player, team, season.id)),
     lineup,
+    boxScore,
   }
 }

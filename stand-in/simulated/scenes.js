@@ -35,7 +35,8 @@ const fullPowerPlayIn =
   ({ plays }) => {
     const inPeriod = plays.filter((play) => periodOf(play) === period)
     const penalty = inPeriod.find((play) => play.typeDescKey === 'penalty')
-    if (penalty?.situationCode !== FIVE_ON_FIVE || elapsed(penalty) > 600) return undefined
+    if (penalty?.details.duration !== 2) return undefined
+    if (penalty.situationCode !== FIVE_ON_FIVE || elapsed(penalty) > 600) return undefined
     const during = inPeriod.filter(
       (play) => elapsed(play) > elapsed(penalty) && elapsed(play) <= elapsed(penalty) + 120,
     )
@@ -50,6 +51,9 @@ function earlySeventhShot({ plays }) {
   return seventh && periodOf(seventh) === 2 && elapsed(seventh) < 600 && seventh
 }
 
+const earlyEjection = ({ plays }) =>
+  plays.find((play) => periodOf(play) === 1 && play.details?.typeCode === 'GAM')
+
 const secondIntermission = ({ plays }) => plays.findLast((play) => periodOf(play) === 2)
 
 const endsIn = (periodType) => (game) =>
@@ -62,7 +66,7 @@ export const SCENES = [
   { cue: hatTrick, at: 4 * MINUTE },
   { cue: fullPowerPlayIn(2), at: 0 },
   { cue: lateEmptyNet, at: 1.5 * MINUTE },
-  { cue: secondIntermission, at: -4 * MINUTE },
+  { cue: (game) => earlyEjection(game) && secondIntermission(game), at: -4 * MINUTE },
   { cue: earlySeventhShot, at: -MINUTE, lineChangeAt: 5 * MINUTE },
   { cue: fullPowerPlayIn(1), at: 2.5 * MINUTE },
   { cue: lateEmptyNet, at: 20 * MINUTE },

@@ -1,7 +1,15 @@
 import { REGULATION_PERIODS } from '../feed/clock.js'
+import { feedPlace } from '../feed/plays.js'
 import { FIVE_ON_FIVE, hasPowerPlay, otherSide, SIDES, toSituationCode } from '../feed/situation.js'
 import { createRandom } from '../random.js'
-import { concede, EMPTY_BOX, penalise, serve, skatersAllowed } from '../timed/penaltyBox.js'
+import {
+  concede,
+  EMPTY_BOX,
+  menSitting,
+  penalise,
+  serve,
+  skatersAllowed,
+} from '../timed/penaltyBox.js'
 import { createBench } from './bench.js'
 import { asGoal, Scoresheet } from './scoresheet.js'
 import { playShootout } from './shootout.js'
@@ -15,6 +23,14 @@ const SHARE_OF_PLAY_WITH_EXTRA_MAN = 0.85
 const PULLS_GOALIE_AT_SECONDS_LEFT = 170
 const SHOT_TYPES = ['wrist', 'wrist', 'wrist', 'snap', 'slap', 'backhand', 'tip-in']
 const OFFENCES = ['tripping', 'hooking', 'slashing', 'holding', 'interference', 'high-sticking']
+/** Each call with its share of all calls. The man named sits, unless he is ejected. */
+const CALLS = [
+  { share: 92, typeCode: 'MIN', duration: 2 },
+  { share: 2, typeCode: 'MIN', duration: 4, descKey: 'high-sticking-double-minor' },
+  { share: 4, typeCode: 'BEN', duration: 2, descKey: 'too-many-men-on-the-ice' },
+  { share: 2, typeCode: 'MAJ', duration: 5, descKey: 'boarding' },
+]
+const GAME_MISCONDUCT = { typeCode: 'GAM', duration: 10, descKey: 'game-misconduct' }
 const STOPPAGES = ['goalie-stopped-after-sog', 'icing', 'offside', 'puck-in-netting', 'puck-frozen']
 
 class Simulation {
@@ -26,7 +42,8 @@ class Simulation {
   constructor(fixture, lineups, seed) {
     this.#random = createRandom(seed)
     this.#sheet = new Scoresheet(fixture)
-    const bench = (side) => createBench(fixture[side], lineups[side], this.#random)
+    const bench = (side) =>
+      createBench(fixture[side], lineups[side], this.#random, () => menSitting(this.#box, side))
     this.#benches = { away: bench('away'), home: bench('home') }
   }
 
@@ -113,9 +130,11 @@ class Simulation {
 
   #attempt(side) {
     const defending = otherSide(side)
+    const shootingPlayerId = this.#benches[side].puckCarrier()
     return {
+      ...feedPlace(this.#benches[side].placeOf(shootingPlayerId), side, this.#sheet.period),
       shotType: this.#random.pick(SHOT_TYPES),
-      shootingPlayerId: this.#benches[side].puckCarrier(),
+      shootingPlayerId,
       goalieInNetId: this.#ice[defending].emptyNet ? undefined : this.#benches[defending].goalieId,
     }
   }
@@ -149,14 +168,21 @@ class Simulation {
   /** Referees put their whistles away late on, so no penalty ever runs into overtime. */
   #callPenalty(side) {
     if (this.#isOvertime || this.#isClosingMinutes) return
+    const bench = this.#benches[side]
+    const { share, ...call } = this.#random.weighted(CALLS, (each) => each.share)
+    const committedByPlayerId = call.typeCode === 'BEN' ? undefined : bench.anyone()
+    const isEjected = call.typeCode === 'MAJ'
+    if (isEjected) bench.eject(committedByPlayerId)
+    const servedByPlayerId = call.typeCode === 'MIN' ? undefined : bench.anyone()
     this.#noteBy(side, 'penalty', {
-      typeCode: 'MIN',
       descKey: this.#random.pick(OFFENCES),
-      duration: 2,
-      committedByPlayerId: this.#benches[side].anyone(),
-      drawnByPlayerId: this.#benches[otherSide(side)].anyone(),
+      ...call,
+      committedByPlayerId,
+      servedByPlayerId,
+      drawnByPlayerId: committedByPlayerId && this.#benches[otherSide(side)].anyone(),
     })
-    this.#box = penalise(this.#box, side, 2)
+    if (isEjected) this.#noteBy(side, 'penalty', { ...GAME_MISCONDUCT, committedByPlayerId })
+    this.#box = penalise(this.#box, side, call.duration, servedByPlayerId ?? committedByPlayerId)
     this.#faceoff()
   }
 
@@ -173,10 +199,9 @@ class Simulation {
   }
 
   #noteBy(side, type, details) {
+    const anywhere = { x: this.#random.int(-85, 85), y: this.#random.int(-38, 38) }
     this.#note(type, {
-      xCoord: this.#random.int(-95, 95),
-      yCoord: this.#random.int(-40, 40),
-      zoneCode: this.#random.pick(['O', 'N', 'D']),
+      ...feedPlace(anywhere, side, this.#sheet.period),
       ...details,
       eventOwnerTeamId: this.#benches[side].teamId,
     })

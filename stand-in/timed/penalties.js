@@ -1,5 +1,4 @@
-import { PERIOD_SECONDS, toSeconds } from '../feed/clock.js'
-import { isGoal } from '../feed/plays.js'
+import { gameSecond, isGoal } from '../feed/plays.js'
 import { fromSituationCode, hasPowerPlay, isPenaltyShot, otherSide } from '../feed/situation.js'
 import { concede, EMPTY_BOX, penalise, serve } from './penaltyBox.js'
 
@@ -7,9 +6,6 @@ import { concede, EMPTY_BOX, penalise, serve } from './penaltyBox.js'
 const SHORT_HANDED_TYPES = ['MIN', 'BEN', 'MAJ', 'MAT']
 const MAJOR_MINUTES = 5
 const MINOR_MINUTES = 2
-
-const gameSecond = (play) =>
-  (play.periodDescriptor.number - 1) * PERIOD_SECONDS + toSeconds(play.timeInPeriod)
 
 const costsAMan = (play) =>
   play.typeDescKey === 'penalty' && SHORT_HANDED_TYPES.includes(play.details.typeCode)

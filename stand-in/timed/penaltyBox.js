@@ -5,7 +5,7 @@ const FULL_STRENGTH = 5
 /** A third penalty waits its turn, since a team never has fewer than three skaters. */
 const SERVED_AT_ONCE = 2
 
-/** Each side's penalties that leave it a man short, oldest first, as `{ left, minor }`. */
+/** Each side's penalties that leave it a man short, oldest first, as `{ left, minor, playerId }`. */
 export const EMPTY_BOX = { away: [], home: [] }
 
 const running = (penalties) => penalties.slice(0, SERVED_AT_ONCE)
@@ -26,9 +26,9 @@ export const serve = (box, seconds) => ({
   home: serveSide(box.home, seconds),
 })
 
-export const penalise = (box, side, minutes) => ({
+export const penalise = (box, side, minutes, playerId) => ({
   ...box,
-  [side]: [...box[side], { left: minutes * 60, minor: minutes < 5 }],
+  [side]: [...box[side], { left: minutes * 60, minor: minutes < 5, playerId }],
 })
 
 /** A power-play goal ends the minor nearest its end, or half of a double minor, but no major. */
@@ -38,6 +38,8 @@ export function concede(box, side) {
   const shorten = (each) => (each.left > MINOR_SECONDS ? [{ ...each, left: MINOR_SECONDS }] : [])
   return { ...box, [side]: box[side].flatMap((each) => (each === ended ? shorten(each) : [each])) }
 }
+
+export const menSitting = (box, side) => box[side].map(({ playerId }) => playerId)
 
 export const skatersAllowed = (box, side) => FULL_STRENGTH - running(box[side]).length
 

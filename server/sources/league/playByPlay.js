@@ -1,21 +1,40 @@
 import { z } from 'zod'
 
+import { readAttempts } from './attempts.js'
+import { createCast } from './events.js'
 import { readHeader } from './header.js'
-import { readPlays } from './plays.js'
-import { date, id, parse, person, toPlayer } from './shapes.js'
+import { readPenalties } from './penalties.js'
+import { date, dispensable, id, parse, person, rowsOf, toPlayer } from './shapes.js'
 
 // Plays trail the header by a shot or two, never by this many.
 const MOST_TRAILING_SHOTS = 5
 const LISTED_FIELDS = ['seasonId', 'type', 'date', 'startTime']
 
-const shape = z.object({
-  gameDate: date,
-  rosterSpots: z.array(person.extend({ playerId: id, teamId: id })),
-  // Only shots and goals are read further: four plays in five are neither.
-  plays: z.array(z.custom((play) => typeof play?.typeDescKey === 'string', 'no typeDescKey')),
+const rosterSpot = person.extend({
+  playerId: id,
+  teamId: id,
+  positionCode: dispensable(person.shape.positionCode),
 })
 
-/** A game's record: `{ header, players, plays }`, with the plays being its shots and goals. */
+const shape = z.object({
+  gameDate: date,
+  rosterSpots: rowsOf(rosterSpot),
+  // Only attempts and penalties are read further: most plays are neither.
+  plays: rowsOf(z.custom((play) => typeof play?.typeDescKey === 'string', 'no typeDescKey')),
+})
+
+/** A man whose position is odd keeps his figures. It is null, unless a play has him in net. */
+function readPlayers({ rosterSpots, plays }) {
+  const isInNet = (playerId) =>
+    plays.some((play) => play.details?.goalieInNetId === Number(playerId))
+  return [...new Map(rosterSpots.map((spot) => [spot.playerId, spot])).values()].map((spot) => {
+    const player = toPlayer(spot.playerId, spot)
+    const position = player.position ?? (isInNet(player.id) ? 'G' : null)
+    return { ...player, position, teamId: spot.teamId }
+  })
+}
+
+/** A game's record: `{ header, players, plays, misses, penalties }`. `plays` are shots and goals. */
 export const playByPlay = {
   path: ({ gameId }) => `gamecenter/${gameId}/play-by-play`,
 
@@ -30,18 +49,20 @@ export const playByPlay = {
     if (listing) for (const field of LISTED_FIELDS) header[field] = listing[field]
     if (gameId && header.id !== gameId) throw new Error('the reply is for another game')
 
-    const spots = new Map(game.rosterSpots.map((spot) => [spot.playerId, spot]))
-    const players = [...spots.values()].map((spot) => ({
-      ...toPlayer(spot.playerId, spot),
-      teamId: spot.teamId,
-    }))
-    const plays = readPlays(game.plays, { header, players, earlierPlays: earlier?.plays ?? [] })
+    const players = readPlayers(game)
+    if (players.filter(({ position }) => position === null).length > players.length / 2) {
+      throw new Error('positionCode is missing from most roster spots')
+    }
+    const cast = createCast(header, players)
+    const penalties = readPenalties(game.plays, { header, cast })
+    const earlierPlays = earlier?.plays ?? []
+    const { plays, misses } = readAttempts(game.plays, { header, cast, penalties, earlierPlays })
     if (plays.length > 0 && players.length === 0) throw new Error('rosterSpots is empty')
 
     const teamShots = header.homeSog + header.awaySog
     if (teamShots - plays.length > Math.max(MOST_TRAILING_SHOTS, teamShots / 2)) {
       throw new Error('most of the shots in the header are missing from the plays')
     }
-    return { header, players, plays }
+    return { header, players, plays, misses, penalties }
   },
 }

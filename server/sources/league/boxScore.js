@@ -1,0 +1,27 @@
+import { z } from 'zod'
+
+import { clockSeconds } from '#rules'
+
+import { id, parse, rowsOf } from './shapes.js'
+
+// A goalie can play over 100 minutes of a playoff game.
+const lines = rowsOf(z.object({ playerId: id, toi: z.string().regex(/^\d{1,3}:\d\d$/) }))
+const team = z.object({ forwards: lines, defense: lines, goalies: lines })
+
+const shape = z.object({
+  id,
+  gameState: z.enum(['OVER', 'FINAL', 'OFF']),
+  playerByGameStats: z.object({ awayTeam: team, homeTeam: team }),
+})
+
+/** A finished game's ice time, as player id to seconds. */
+export const boxScore = {
+  path: ({ gameId }) => `gamecenter/${gameId}/boxscore`,
+
+  read(reply, { gameId }) {
+    const game = parse(shape, reply)
+    if (game.id !== gameId) throw new Error('the reply is for another game')
+    const players = Object.values(game.playerByGameStats).flatMap(Object.values).flat()
+    return Object.fromEntries(players.map(({ playerId, toi }) => [playerId, clockSeconds(toi)]))
+  },
+}
