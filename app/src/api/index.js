@@ -1,4 +1,5 @@
 export { findBackend } from './address'
 export { createClient, createSocket } from './client'
+export { useClockReading } from './clockReading'
 export { createSync } from './sync'
 export { SyncContext, useFailure, useResource, useWatch } from './useResource'

@@ -5,6 +5,8 @@ import { createReader } from './reader'
 export function createPoller({ store, client }) {
   const readers = new Map()
   const watchers = new Map()
+  // What has stopped being watched since anything last started: the screen under a sheet.
+  const covered = new Set()
   let isRunning = false
   let timer = null
 
@@ -35,12 +37,14 @@ export function createPoller({ store, client }) {
     const reader = readerOf(kind, id)
     // While it was out of its room, it heard no pushes.
     if (!watchers.has(reader) && (reader.room || reader.hasFailed())) reader.expire()
+    covered.clear()
     watchers.set(reader, (watchers.get(reader) ?? 0) + 1)
     readWhatIsDue()
     return () => {
       const count = watchers.get(reader) - 1
       if (count > 0) watchers.set(reader, count)
       else watchers.delete(reader)
+      covered.add(reader)
     }
   }
 
@@ -54,6 +58,9 @@ export function createPoller({ store, client }) {
     readWhatIsDue,
     refreshWhere,
     refresh: (kind, id) => refreshWhere((reader) => reader === readers.get(resourceKey(kind, id))),
+    readCovered() {
+      for (const reader of covered) if (reader.dueAt() === 0) reader.read()
+    },
     rooms: () => [...watchers.keys()].map((reader) => reader.room).filter(Boolean),
     resume() {
       isRunning = true

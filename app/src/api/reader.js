@@ -3,6 +3,7 @@ import {
   requestLagged,
   requestSucceeded,
   resourceKey,
+  selectDelay,
   selectIsSocketUp,
   selectServerNow,
 } from '../redux'
@@ -43,15 +44,18 @@ export function createReader({ kind, id, store, client, onSettled }) {
   }
 
   async function fetchAndStore() {
+    const delay = selectDelay(store.getState())
     let serverTime
     async function get(path) {
-      const { data, headers } = await client.get(path)
+      const { data, headers } = await client.get(path, { params: { delay: delay || null } })
       // After a 304, iOS may hand back its cached reply with the old date.
       if (headers.date !== lastDates.get(path)) serverTime = Date.parse(headers.date)
       lastDates.set(path, headers.date)
       return data
     }
-    store.dispatch(await resource.read(get, id))
+    const received = await resource.read(get, id)
+    // What was on its way when the fan changed his delay is of the wrong moment.
+    if (delay === selectDelay(store.getState())) store.dispatch(received)
     failures = 0
     wasUnanswered = false
     store.dispatch(requestSucceeded({ key, now: Date.now(), serverTime }))

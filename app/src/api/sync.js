@@ -1,8 +1,11 @@
 import {
   clockTicked,
+  delayChanged,
   networkLost,
   resourceKey,
   retryRequested,
+  selectCopiesDelay,
+  selectDelay,
   selectIsOffline,
   selectStripDates,
 } from '../redux'
@@ -11,6 +14,8 @@ import { listenForPushes } from './pushes'
 
 /** How often cards are checked for staleness when no reply comes. */
 const TICK_MS = 5000
+/** A fan steps to his delay in several taps, and only the last is worth reading everything for. */
+const SETTLE_MS = 250
 
 /**
  * Keeps the store in step with the server, and does nothing while the app is in the background.
@@ -23,6 +28,7 @@ export function createSync({ store, client, socket, appState, network, onPause }
   let strip = { dates: [], releases: [] }
   let wasOffline = false
   let link = {}
+  let settling = null
 
   function watch(kind, id) {
     const release = poller.watch(kind, id)
@@ -45,7 +51,28 @@ export function createSync({ store, client, socket, appState, network, onPause }
     if (ticker !== null && !socket.connected) socket.disconnect().connect()
   }
 
+  // Offline, the copies are all that there is to show, so they stay until they can be replaced.
+  function dropCopiesOfOtherDelay() {
+    const state = store.getState()
+    if (selectCopiesDelay(state) === selectDelay(state) || selectIsOffline(state)) return
+    store.dispatch(delayChanged(selectDelay(state)))
+  }
+
+  function followDelay() {
+    const delay = selectDelay(store.getState())
+    if (delay === socket.io.opts.query.delay) return
+    socket.io.opts.query = { delay }
+    if (ticker === null && settling === null) return
+    halt()
+    settling = setTimeout(() => {
+      resume()
+      poller.readCovered()
+    }, SETTLE_MS)
+  }
+
   function onStoreChange() {
+    followDelay()
+    dropCopiesOfOtherDelay()
     const state = store.getState()
     const isBackOnline = wasOffline && !selectIsOffline(state)
     wasOffline = selectIsOffline(state)
@@ -67,11 +94,16 @@ export function createSync({ store, client, socket, appState, network, onPause }
     poller.resume()
   }
 
-  function pause() {
+  function halt() {
     clearInterval(ticker)
-    ticker = null
+    clearTimeout(settling)
+    ticker = settling = null
     poller.pause()
     socket.disconnect()
+  }
+
+  function pause() {
+    halt()
     onPause?.()
   }
 
@@ -89,6 +121,8 @@ export function createSync({ store, client, socket, appState, network, onPause }
 
   /** Runs until the returned function is called. */
   function start() {
+    socket.io.opts.query = { delay: selectDelay(store.getState()) }
+    dropCopiesOfOtherDelay()
     const releases = [watch('meta'), watch('teams'), store.subscribe(onStoreChange)]
     const listeners = [
       appState.addEventListener('change', onAppState),
@@ -107,5 +141,7 @@ export function createSync({ store, client, socket, appState, network, onPause }
     poller.refreshWhere((reader) => reader.hasFailed())
   }
 
-  return { start, watch, retry }
+  const readUndelayed = async (path) => (await client.get(path)).data
+
+  return { start, watch, retry, readUndelayed }
 }

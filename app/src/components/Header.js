@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native'
+import { useNavigation, useRoute } from '@react-navigation/native'
 import { Platform, StyleSheet, View } from 'react-native'
 import { Appbar, Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { t } from '../i18n'
 import { selectSimulation } from '../redux'
 import { colors, COLUMN_WIDTH, spacing } from '../theme'
+import { DelayChip } from './DelayChip'
 import { ThumbIconButton } from './ThumbButton'
 import { useIsNarrow } from './useIsNarrow'
 
@@ -17,6 +18,7 @@ function Action(props) {
 
 export function Header({ title, action, isTab, isSheet, isModal }) {
   const navigation = useNavigation()
+  const route = useRoute()
   const simulation = useSelector(selectSimulation)
   const isNarrow = useIsNarrow()
   // `pop` returns to the screen if it is open already, rather than stacking a second one.
@@ -58,6 +60,9 @@ export function Header({ title, action, isTab, isSheet, isModal }) {
             )}
           </View>
           {action}
+          {route.name !== 'Delay' && (
+            <DelayChip isStacked={isNarrow || !isTab} onPress={open('Delay')} />
+          )}
           <Action icon="help-circle-outline" label={t('header.guide')} onPress={open('Guide')} />
           <Action icon="cog" label={t('header.settings')} onPress={open('Settings')} />
         </Appbar.Header>

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack'
 import { Platform } from 'react-native'
 import { t } from '../i18n'
 import {
+  DelayScreen,
   GuideScreen,
   LineupScreen,
   PlayerDetailScreen,
@@ -43,6 +44,7 @@ export function Navigation() {
         <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Delay" component={DelayScreen} />
         <Stack.Screen name="Lineup" component={LineupScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />

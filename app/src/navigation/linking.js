@@ -16,6 +16,7 @@ export const linking = {
       PlayerDetail: 'app/players/:playerId',
       Guide: 'app/guide',
       Settings: 'app/settings',
+      Delay: 'app/delay',
       Lineup: 'app/games/:gameId/lineup',
       Preview: 'app/games/:gameId/preview',
       Summary: 'app/games/:gameId/summary',

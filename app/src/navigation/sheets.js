@@ -1,2 +1,2 @@
-/** The screens that slide up over a game. */
-export const SHEETS = ['Lineup', 'Preview', 'Summary', 'Share']
+/** The screens that slide up over another. */
+export const SHEETS = ['Delay', 'Lineup', 'Preview', 'Summary', 'Share']

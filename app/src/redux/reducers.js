@@ -1,4 +1,4 @@
-import { combineReducers } from '@reduxjs/toolkit'
+import { combineReducers, isAnyOf } from '@reduxjs/toolkit'
 import { PLAIN_REPLIES } from '../api/plainReplies'
 import cards from './copies/CardsSlice'
 import connection from './copies/ConnectionSlice'
@@ -8,22 +8,24 @@ import leaders from './copies/LeadersSlice'
 import meta from './copies/MetaSlice'
 import { createReplyReducer } from './copies/RepliesSlice'
 import { recentFields, SAVED_FIELDS } from './copies/shapes'
-import { sourceChanged } from './copies/sharedActions'
+import { delayChanged, sourceChanged } from './copies/sharedActions'
 import messages from './MessagesSlice'
 import { follows } from './own/FollowsSlice'
 import { pictures } from './own/PicturesSlice'
 import { preferences } from './own/PreferencesSlice'
 
-const forOneSource = (reducer) => (state, action) =>
-  reducer(sourceChanged.match(action) ? undefined : state, action)
+const emptiedBy = (isVoiding) => (reducer) => (state, action) =>
+  reducer(isVoiding(action) ? undefined : state, action)
+const forOneSource = emptiedBy(sourceChanged.match)
+const forOneDelay = emptiedBy(isAnyOf(sourceChanged, delayChanged))
 
 const COPIES = {
   connection,
   meta,
-  games: forOneSource(games),
+  games: forOneDelay(games),
   gamesTab: forOneSource(gamesTab),
-  cards: forOneSource(cards),
-  leaders: forOneSource(leaders),
+  cards: forOneDelay(cards),
+  leaders: forOneDelay(leaders),
 }
 
 const OWN_RECORDS = [follows, pictures, preferences]
@@ -37,7 +39,7 @@ export function createReducers({ saveCopy, saveOwn }) {
     saveCopy({
       name,
       fields: recentFields(shape),
-      reducer: forOneSource(createReplyReducer(name, limit)),
+      reducer: forOneDelay(createReplyReducer(name, limit)),
     }),
   )
   return {

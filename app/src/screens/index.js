@@ -1,3 +1,4 @@
+export { default as DelayScreen } from './DelayScreen'
 export { default as GamesScreen } from './GamesScreen'
 export { default as GuideScreen } from './GuideScreen'
 export { default as LeadersScreen } from './LeadersScreen'

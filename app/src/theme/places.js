@@ -87,6 +87,10 @@ export const places = {
   updateBannerBackground: 'primaryContainer',
   updateBannerText: 'onPrimaryContainer',
 
+  // Match my TV
+  stopwatchFill: 'primary',
+  stopwatchInk: 'onPrimary',
+
   // The share card
   shareCardBackground: 'surface',
   shareCardBand: 'surfaceVariant',

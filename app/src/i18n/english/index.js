@@ -1,4 +1,5 @@
 import common from './common'
+import delay from './delay'
 import games from './games'
 import guide from './guide'
 import lists from './lists'
@@ -9,6 +10,7 @@ import sheets from './sheets'
 
 export default {
   ...common,
+  ...delay,
   ...games,
   ...guide,
   ...lists,

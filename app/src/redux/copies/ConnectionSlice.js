@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { leadersPushed } from './LeadersSlice'
 import { NO_RECENT, putRecent } from './recent'
+import { delayChanged } from './sharedActions'
 
 /** More than the cache holds replies. */
 const RECEIPT_LIMIT = 200
@@ -12,6 +13,8 @@ const connectionSlice = createSlice({
     isSocketUp: false,
     /** The server's clock less the phone's, in ms. */
     clockOffset: 0,
+    /** The delay at which the copies were read. */
+    copiesDelay: 0,
     /** The phone's time at the last tick, and at the last good reply. */
     tickedAt: 0,
     refreshedAt: null,
@@ -59,9 +62,13 @@ const connectionSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(leadersPushed, (state) =>
-      putRecent(state.receipts, 'leaders', state.tickedAt, RECEIPT_LIMIT),
-    ),
+    builder
+      .addCase(delayChanged, (state, { payload: delay }) => {
+        state.copiesDelay = delay
+      })
+      .addCase(leadersPushed, (state) =>
+        putRecent(state.receipts, 'leaders', state.tickedAt, RECEIPT_LIMIT),
+      ),
 })
 
 export default connectionSlice.reducer
@@ -81,6 +88,8 @@ export const resourceKey = (kind, id) => (id === undefined ? kind : `${kind}:${i
 export const selectHasTimedOut = (state) => state.connection.timedOut.length > 0
 export const selectIsOffline = (state) => state.connection.isOffline
 export const selectIsSocketUp = (state) => state.connection.isSocketUp
+export const selectClockOffset = (state) => state.connection.clockOffset
+export const selectCopiesDelay = (state) => state.connection.copiesDelay
 export const selectRefreshedAt = (state) => state.connection.refreshedAt
 
 /** The server's time in ms, a few seconds behind at most. A phone's own clock may be wrong. */

@@ -34,6 +34,7 @@ const card = z.object({
 export const SAVED_FIELDS = {
   connection: {
     clockOffset: z.number(),
+    copiesDelay: z.optional(z.number()),
     refreshedAt: z.nullable(z.number()),
     receipts: z.object(recentFields(z.number())),
   },

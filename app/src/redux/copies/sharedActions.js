@@ -12,3 +12,6 @@ export const cardPushed = createAction('server/cardPushed')
 
 /** The backend has switched between live, demo and replay data, so everything held is void. */
 export const sourceChanged = createAction('server/sourceChanged')
+
+/** The copies held are of another delay than this one, and so of another moment. */
+export const delayChanged = createAction('server/delayChanged')

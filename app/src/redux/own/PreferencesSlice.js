@@ -1,8 +1,10 @@
+import { roundDelay } from '@hockey/rules'
 import * as z from 'zod/mini'
 import { createOwnRecords } from './ownRecords'
 
 /** What the fan can set: the `shape` of each value, and its `initial` one. */
 const PREFERENCES = {
+  delay: { shape: z.number().check(z.refine((delay) => delay === roundDelay(delay))), initial: 0 },
   favouriteTeamId: { shape: z.nullable(z.string()), initial: null },
   isTapOn: { shape: z.boolean(), initial: true },
   keepsScreenOn: { shape: z.boolean(), initial: false },
@@ -24,3 +26,6 @@ export function selectPreference(state, name) {
   const chosen = preferences.selectById(state, name)
   return chosen ? chosen.value : PREFERENCES[name].initial
 }
+
+/** How many seconds everything waits, to match the fan's TV. */
+export const selectDelay = (state) => selectPreference(state, 'delay')
