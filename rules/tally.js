@@ -13,12 +13,19 @@ function groupByPlayer(plays, idsOf) {
   return (id) => groups.get(id) ?? []
 }
 
+/** What a rink shows of some shots and misses: `{ x, y, kind }` for each whose place is known. */
+export const placesOf = ({ shots, misses }) =>
+  [
+    ...misses.map(({ x, y }) => ({ x, y, kind: 'miss' })),
+    ...shots.map(({ x, y, isGoal }) => ({ x, y, kind: isGoal ? 'goal' : 'shot' })),
+  ].filter(({ x }) => x !== null)
+
 /**
  * What each dressed player's game comes to. It is counted afresh from the plays as they stand,
- * because the league edits them. A goalie who has faced nothing has not played, as far as plays
- * can tell. `misses` feed `attempts` alone, which is null when they are.
+ * because the league edits them. A goalie who has faced nothing has not played, unless the box
+ * score's `iceTime` says so. `misses` are null for a game that was stored without them.
  */
-export function tallyGame({ players, plays, misses }) {
+export function tallyGame({ players, plays, misses }, iceTime = {}) {
   const missedBy = groupByPlayer(misses ?? [], (miss) => [miss.playerId])
   const takenBy = groupByPlayer(plays, (play) => [play.playerId])
   const assistedBy = groupByPlayer(plays, (play) => play.assistIds)
@@ -29,12 +36,18 @@ export function tallyGame({ players, plays, misses }) {
     const faced = facedBy(player.id)
     const assists = assistedBy(player.id).length
     const sog = count(taken, (play) => play.isShot)
+    const missed = missedBy(player.id)
+    const toiSeconds = iceTime[player.id] ?? null
     const isSkater = player.position !== 'G' && player.position !== null
     return {
       player,
-      hasPlayed: isSkater || faced.length + taken.length + assists > 0,
+      hasPlayed: isSkater || faced.length + taken.length + assists > 0 || toiSeconds > 0,
+      toiSeconds,
       sog,
-      attempts: misses ? sog + missedBy(player.id).length : null,
+      attempts: misses ? sog + missed.length : null,
+      places: misses
+        ? placesOf({ shots: taken.filter((play) => play.isShot), misses: missed })
+        : null,
       goals: count(taken, (play) => play.isGoal),
       ppGoals: count(taken, (play) => play.isGoal && play.strength === 'pp'),
       assists,

@@ -17,6 +17,7 @@ const CARD_LISTS = {
   goalies: { key: playerKey, order: () => byNet },
   shots: { key: eventKey, order: () => byGameTime },
   goals: { key: eventKey, order: () => byGameTime },
+  misses: { key: eventKey, order: () => byGameTime },
 }
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b)
@@ -39,7 +40,7 @@ function applyRows(rows, { changed, removed }, key) {
   return [...rows.filter((row) => !replaced.has(key(row))), ...changed]
 }
 
-/** A card's four lists, each in its standing order. */
+/** A card's lists, each in its standing order. */
 export function orderCardRows(game, rows) {
   return forEachList((name, { order }) => [...rows[name]].sort(order(game)))
 }
@@ -58,7 +59,7 @@ export function diffCardRows(before, after) {
 export const NO_ROWS = forEachList(() => [])
 export const NO_ROW_CHANGES = { ...NO_ROWS, removed: NO_ROWS }
 
-/** A card's four lists after a `game:update`. */
+/** A card's lists after a `game:update`. */
 export function applyCardRows(rows, update) {
   const applied = forEachList((name, { key }) =>
     applyRows(rows[name], { changed: update[name], removed: update.removed[name] }, key),

@@ -57,4 +57,11 @@ export const aDay = (games, fields) => ({
   ...fields,
 })
 
-export const aCard = (game, skaters = []) => ({ game, skaters, goalies: [], shots: [], goals: [] })
+export const aCard = (game, skaters = []) => ({
+  game,
+  skaters,
+  goalies: [],
+  shots: [],
+  goals: [],
+  misses: [],
+})

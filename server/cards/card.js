@@ -1,13 +1,12 @@
-import { NO_BADGES, chipNames, hasStarted, hottestOf, predictNextGoal } from '#rules'
+import { NO_BADGES, chipNames, hasStarted, hottestOf, lastGoalOf, predictNextGoal } from '#rules'
 
 import { composeLineup, expectedPlayers } from './lineup.js'
 import { composeRows } from './rows.js'
 
 const CHIPS = 3
-const NO_RECORD = { players: [], plays: [] }
+const NO_RECORD = { players: [], plays: [], misses: [], penalties: [] }
 
-function chipsFor(skaters, players) {
-  const names = chipNames(players)
+function chipsFor(skaters, names) {
   return hottestOf(skaters, CHIPS).map(({ playerId, teamId, sog, heat }) => ({
     playerId,
     teamId,
@@ -17,6 +16,34 @@ function chipsFor(skaters, players) {
   }))
 }
 
+function composeLastGoal({ header, scoring }, { plays }, names) {
+  const goal = lastGoalOf(
+    header,
+    plays.filter((play) => play.isGoal),
+    scoring,
+  )
+  if (!goal) return null
+  const { teamId, playerId, assistIds, strength, period, periodSeconds, seenAt } = goal
+  return {
+    teamId,
+    playerId,
+    name: names.get(playerId) ?? null,
+    assists: assistIds.map((id) => ({ playerId: id, name: names.get(id) })),
+    strength,
+    period,
+    periodSeconds,
+    seenAt: seenAt === null ? null : new Date(seenAt).toISOString(),
+  }
+}
+
+/** A man whose position this game's reply lacks has the one that he is known by. */
+const withPositions = (players, season) =>
+  players.map((player) =>
+    player.position
+      ? player
+      : { ...player, position: season.players.get(player.id)?.position ?? null },
+  )
+
 /** All that a fan sees of one game, worked out afresh from its header and plays. */
 export function composeCard(source, { season, lineups }) {
   const { header, badges = NO_BADGES, arePlaysDelayed = false, confirmedAt } = source
@@ -24,8 +51,16 @@ export function composeCard(source, { season, lineups }) {
   const record = (isStarted && source.record) || NO_RECORD
   const lineup = composeLineup(header, record, { lineups, season })
   const isRosterPending = header.state === 'scheduled' || source.isAwaitingFirstPlays
-  const players = isRosterPending ? expectedPlayers(header, lineup, season) : record.players
-  const rows = composeRows(header, { ...record, players }, { lineup, histories: season.histories })
+  const players = isRosterPending
+    ? expectedPlayers(header, lineup, season)
+    : withPositions(record.players, season)
+  const names = chipNames(players)
+  const appearances = season.ledger.games.get(header.id)?.playerIds ?? []
+  const rows = composeRows(
+    header,
+    { ...record, players },
+    { lineup, appearances, histories: season.histories },
+  )
   const { seasonId, homeName, awayName, unknownState, isClockRunning, situation, ...shown } = header
 
   const game = {
@@ -34,7 +69,8 @@ export function composeCard(source, { season, lineups }) {
     awayRecord: isStarted ? null : header.awayRecord,
     ...badges,
     prediction: predictNextGoal(header, rows.shots),
-    hottest: chipsFor(rows.skaters, players),
+    hottest: chipsFor(rows.skaters, names),
+    lastGoal: composeLastGoal(source, record, names),
     arePlaysDelayed,
     isCounted: season.ledger.games.has(header.id),
     lastUpdated: new Date(confirmedAt).toISOString(),

@@ -22,7 +22,7 @@ export function composeStats(player, season) {
 export function composeLog(player, season) {
   return season.histories.soFar(player).log.map(({ game, teamId, ...figures }) => {
     const isHome = teamId === game.homeId
-    const { sog, goals, assists, saves, shotsAgainst, goalsAgainst } = figures
+    const { sog, goals, assists, attempts, toiSeconds, saves, shotsAgainst, goalsAgainst } = figures
     return {
       playerId: player.id,
       gameId: game.id,
@@ -35,7 +35,20 @@ export function composeLog(player, season) {
       sog,
       goals,
       assists,
+      attempts,
+      toiSeconds,
       ...(player.position === 'G' && { saves, shotsAgainst, goalsAgainst }),
     }
   })
+}
+
+/** Where he shot from in the finished games whose places are known, playoffs included. */
+export function composePlaces(player, season) {
+  const log = season.ledger.logOf(player.id)
+  const placed = log.filter(({ places }) => places !== null)
+  return {
+    places: placed.flatMap(({ places }) => places),
+    games: placed.length,
+    isComplete: season.histories.soFar(player).isComplete && placed.length === log.length,
+  }
 }

@@ -5,6 +5,7 @@ import {
   heatLevel,
   knownFormAverage,
   orderCardRows,
+  playerStatuses,
   rowNames,
   savePercentage,
   seasonSslg,
@@ -12,12 +13,15 @@ import {
   tallyGame,
 } from '#rules'
 
+const UNKNOWN_SLOT = '?'
+
 function toSkaterLine(tally, history, isStarted) {
   const formAverage = knownFormAverage(history)
   return {
     sog: tally.sog,
     goals: tally.goals,
     assists: tally.assists,
+    attempts: tally.attempts,
     heat: isStarted ? heatLevel(tally.sog, formAverage) : 'none',
     sslg: sslgAfter(seasonSslg(history), tally),
     formAverage,
@@ -32,7 +36,7 @@ const toGoalieLine = ({ shotsAgainst, saves, goalsAgainst }) => ({
   tier: goalieTier(saves, shotsAgainst),
 })
 
-const toEvent = ({ id, playerId, teamId, period, periodSeconds, strength }, gameId) => ({
+const toEvent = ({ id, playerId, teamId, period, periodSeconds, strength, x, y }, gameId) => ({
   id,
   gameId,
   playerId,
@@ -40,10 +44,15 @@ const toEvent = ({ id, playerId, teamId, period, periodSeconds, strength }, game
   period,
   periodSeconds,
   strength,
+  x,
+  y,
 })
 
-/** The four lists of an open card. */
-export function composeRows(header, { players, plays }, { lineup, histories }) {
+/** The lists of an open card. */
+export function composeRows(header, record, { appearances, lineup, histories }) {
+  const { players, plays, misses, penalties } = record
+  const goals = plays.filter((play) => play.isGoal)
+  const statuses = playerStatuses(header, penalties ?? [], goals)
   const slots = new Map(lineup.map(({ playerId, slot }) => [playerId, slot]))
   const names = new Map(players.map((player) => [player.id, fullName(player)]))
   const shortNames = rowNames(players)
@@ -53,30 +62,31 @@ export function composeRows(header, { players, plays }, { lineup, histories }) {
     teamId: player.teamId,
     name: names.get(player.id),
     shortName: shortNames.get(player.id),
-    slot: slots.get(player.id) ?? player.position,
+    slot: slots.get(player.id) ?? player.position ?? UNKNOWN_SLOT,
   })
-  const tallies = tallyGame({ players, plays })
+  const tallies = tallyGame(record)
+  const hasPlayed = (tally) => tally.hasPlayed || appearances.includes(tally.player.id)
 
   return orderCardRows(header, {
     skaters: tallies
-      .filter(({ player }) => player.position !== 'G')
+      .filter((tally) => tally.player.position !== 'G' && hasPlayed(tally))
       .map((tally) => ({
         ...identify(tally.player),
+        status: statuses.get(tally.player.id) ?? null,
         ...toSkaterLine(tally, histories.before(header, tally.player), hasStarted(header)),
       })),
     goalies: tallies
-      .filter(({ player, hasPlayed }) => player.position === 'G' && hasPlayed)
+      .filter((tally) => tally.player.position === 'G' && hasPlayed(tally))
       .map((tally) => ({ ...identify(tally.player), ...toGoalieLine(tally) })),
     shots: plays
       .filter((play) => play.isShot)
       .map((play) => ({ ...toEvent(play, header.id), isGoal: play.isGoal })),
-    goals: plays
-      .filter((play) => play.isGoal)
-      .map((play) => ({
-        ...toEvent(play, header.id),
-        name: names.get(play.playerId) ?? null,
-        isShot: play.isShot,
-        assists: play.assistIds.map((playerId) => ({ playerId, name: names.get(playerId) })),
-      })),
+    misses: misses ?? [],
+    goals: goals.map((play) => ({
+      ...toEvent(play, header.id),
+      name: names.get(play.playerId) ?? null,
+      isShot: play.isShot,
+      assists: play.assistIds.map((playerId) => ({ playerId, name: names.get(playerId) })),
+    })),
   })
 }

@@ -1,6 +1,7 @@
 import { setMaxListeners } from 'node:events'
 
 import { createLeagueClient } from '../sources/league/index.js'
+import { readBoxScores } from './boxScores.js'
 import { readFinishedGames } from './finishedGames.js'
 import { readLineups } from './lineups.js'
 import { readLivePlays } from './livePlays.js'
@@ -17,6 +18,7 @@ const JOBS = [
   readStandings,
   readRosters,
   readFinishedGames,
+  readBoxScores,
   reportProgress,
 ]
 

@@ -4,6 +4,7 @@ import {
   badgesFor,
   estimateEnd,
   hasStarted,
+  noteScoring,
   observeSituation,
 } from '#rules'
 
@@ -15,6 +16,7 @@ const FAILURES_WORTH_SHOWING = 2
 
 /** One game of the slate: its latest believable header and plays. */
 export class Tracker {
+  scoring = null
   #headerGuard
   #playsGuard
   #badgeMemory = EMPTY_BADGE_MEMORY
@@ -35,6 +37,7 @@ export class Tracker {
 
   offerHeader(header, confirmedAt) {
     if (!this.#headerGuard.admits(isEarlier(header, this.header), confirmedAt)) return
+    this.scoring = noteScoring(this.scoring, this.header, header, Date.now())
     this.header = header
     this.confirmedAt = confirmedAt
     this.#wasSeenUnfinished ||= header.state !== 'final'

@@ -2,10 +2,10 @@ import { z } from 'zod'
 
 import { ascending, foldName, fullName } from '#rules'
 
-import { composeLog, composeStats } from '../cards/playerFigures.js'
+import { composeLog, composePlaces, composeStats } from '../cards/playerFigures.js'
 import { found } from './answers.js'
 import { ReadyReply } from './readyReply.js'
-import { LogReply, PlayersReply, StatsReply } from './schemas/players.js'
+import { LogReply, PlacesReply, PlayersReply, StatsReply } from './schemas/players.js'
 import { UNREAD_ROSTERS, aboutPlayer, areRostersKnown, haveFaultsChanged } from './subjects.js'
 
 const MOST_LOG_ENTRIES = 1000
@@ -66,5 +66,12 @@ export const PLAYER_REPLIES = {
     query: { limit: typedLimit },
     ...aboutPlayer((player, { season }) => ({ log: composeLog(player, season) })),
     trim: shortenLog,
+  },
+
+  places: {
+    route: '/players/:id/shots',
+    summary: 'Where a player has shot from this season',
+    schema: PlacesReply,
+    ...aboutPlayer((player, { season }) => composePlaces(player, season)),
   },
 }

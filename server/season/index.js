@@ -40,6 +40,11 @@ export function createSeason({ store, pace }) {
     })
   }
 
+  // A cold start brings hundreds of readings, so they share a refresh.
+  function refreshSoon() {
+    refreshDueAt = Math.min(refreshDueAt, refreshedAt + pace.seasonRefresh)
+  }
+
   return {
     calendar,
     rosters,
@@ -55,9 +60,12 @@ export function createSeason({ store, pace }) {
     keep(game) {
       ledger.put(game)
       store.saveGame(game)
-      // A cold start brings hundreds of these, so they share a refresh.
-      if (game.endedAt !== null)
-        refreshDueAt = Math.min(refreshDueAt, refreshedAt + pace.seasonRefresh)
+      if (game.endedAt !== null) refreshSoon()
+    },
+
+    keepBoxScore(gameId, boxScore) {
+      ledger.putBoxScore(gameId, boxScore)
+      refreshSoon()
     },
   }
 }

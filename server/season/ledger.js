@@ -8,6 +8,7 @@ export function createLedger(store, seasonId) {
   const games = new Map()
   const logs = new Map()
   const players = new Map()
+  const boxScores = store.snapshots(`box score ${seasonId}`)
 
   function remove(gameId) {
     for (const playerId of games.get(gameId)?.playerIds ?? []) {
@@ -22,7 +23,7 @@ export function createLedger(store, seasonId) {
     const older = log.findIndex((entry) => entry.game.order < game.order)
     const place = older === -1 ? log.length : older
     logs.set(player.id, log.toSpliced(place, 0, { game, teamId: player.teamId, ...figures }))
-    if (place === 0) players.set(player.id, player)
+    if (place === 0 && player.position !== null) players.set(player.id, player)
   }
 
   /** Adds a stored game, or replaces the earlier reading of it. */
@@ -30,9 +31,18 @@ export function createLedger(store, seasonId) {
     const { header } = record
     remove(header.id)
     if (endedAt === null || header.seasonId !== seasonId || header.type === 'preseason') return
-    const lines = tallyGame(record).filter((line) => line.hasPlayed)
+    const boxScore = boxScores.get(header.id)
+    const lines = tallyGame(record, boxScore?.iceTime).filter((line) => line.hasPlayed)
     const playerIds = lines.map((line) => line.player.id)
-    const game = { ...header, order: playOrder(header), readAt, endedAt, playerIds }
+    const game = {
+      ...header,
+      order: playOrder(header),
+      readAt,
+      endedAt,
+      playerIds,
+      isOutdated: Boolean(record.isOutdated),
+      boxScoreReadAt: boxScore?.readAt ?? null,
+    }
     games.set(header.id, game)
     for (const line of lines) addAppearance(game, line)
   }
@@ -47,6 +57,13 @@ export function createLedger(store, seasonId) {
     /** Newest first. */
     logOf: (playerId) => logs.get(playerId) ?? [],
     put,
+
+    /** Stores a game's `{ iceTime, readAt }`, and counts the game again with it. */
+    putBoxScore(gameId, { iceTime, readAt }) {
+      // A later reply that lacks a man takes nothing from him.
+      boxScores.set(gameId, { iceTime: { ...boxScores.get(gameId)?.iceTime, ...iceTime }, readAt })
+      put(store.game(gameId))
+    },
 
     /** The ledger as it stands, safe from later games. Logs are replaced and never edited. */
     frozen() {

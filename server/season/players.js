@@ -19,5 +19,6 @@ export function listPlayers({ ledger, rosters, teams, nearby: { games, today } }
     ...rostered.filter(({ id, teamId }) => ledger.players.get(id)?.teamId === teamId),
     ...dressedFor((date) => date >= today).map((player) => ({ ...player, isRostered: true })),
   ]
-  return new Map(everyone.map((player) => [player.id, player]))
+  const described = everyone.filter((player) => player.position !== null)
+  return new Map(described.map((player) => [player.id, player]))
 }

@@ -2,6 +2,8 @@ import { z } from 'zod'
 
 import { count, date, heat, id, named, row, svPct, time } from './fields.js'
 
+const strength = z.enum(['ev', 'pp', 'sh', 'en'])
+
 const Prediction = row({
   gameId: id,
   teamId: id.nullable(),
@@ -9,6 +11,17 @@ const Prediction = row({
   confidence: z.enum(['none', 'weak', 'moderate', 'strong']),
   homeWeighted: z.number(),
   awayWeighted: z.number(),
+})
+
+const LastGoal = row({
+  teamId: id,
+  playerId: id.nullable(),
+  name: z.string().nullable(),
+  assists: z.array(row(named)),
+  strength: strength.nullable(),
+  period: count.nullable(),
+  periodSeconds: count.nullable(),
+  seenAt: time.nullable(),
 })
 
 const Game = row({
@@ -38,6 +51,7 @@ const Game = row({
   series: row({ round: count, gameNumber: count, homeWins: count, awayWins: count }).nullable(),
   prediction: Prediction,
   hottest: z.array(row({ ...named, teamId: id, sog: count, heat })),
+  lastGoal: LastGoal.nullable(),
   arePlaysDelayed: z.boolean(),
   isCounted: z.boolean(),
   lineupUpdatedAt: time.nullable(),
@@ -53,6 +67,8 @@ export const SkaterGameLine = row({
   sog: count,
   goals: count,
   assists: count,
+  attempts: count.nullable(),
+  status: z.enum(['inBox', 'ejected']).nullable(),
   heat,
   sslg: count.nullable(),
   formAverage: z.number().nullable(),
@@ -67,15 +83,19 @@ const GoalieGameLine = row({
   tier: z.enum(['elite', 'solid', 'shaky', 'struggling']).nullable(),
 })
 
-const event = {
+const attempt = {
   id,
-  gameId: id,
   playerId: id.nullable(),
   teamId: id,
   period: count,
   periodSeconds: count,
-  strength: z.enum(['ev', 'pp', 'sh', 'en']),
+  x: z.number().nullable(),
+  y: z.number().nullable(),
 }
+
+const MissEvent = row({ ...attempt, kind: z.enum(['missed', 'blocked']) })
+
+const event = { ...attempt, gameId: id, strength }
 
 const ShotEvent = row({ ...event, isGoal: z.boolean() })
 
@@ -116,6 +136,7 @@ export const GameReply = row({
   goalies: z.array(GoalieGameLine),
   shots: z.array(ShotEvent),
   goals: z.array(GoalEvent),
+  misses: z.array(MissEvent),
 })
 
 export const LineupReply = row({ entries: z.array(LineupEntry), credit: z.string() })

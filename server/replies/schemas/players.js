@@ -39,6 +39,8 @@ const GameLogEntry = row({
   sog: count,
   goals: count,
   assists: count,
+  attempts: count.nullable(),
+  toiSeconds: count.nullable(),
   saves: count.optional(),
   shotsAgainst: count.optional(),
   goalsAgainst: count.optional(),
@@ -49,3 +51,9 @@ export const PlayersReply = row({ players: z.array(Player) })
 export const StatsReply = row({ stats: SeasonStats, playoffs: SeasonStats.nullable() })
 
 export const LogReply = row({ log: z.array(GameLogEntry) })
+
+export const PlacesReply = row({
+  places: z.array(row({ x: z.number(), y: z.number(), kind: z.enum(['goal', 'shot', 'miss']) })),
+  games: count,
+  isComplete: z.boolean(),
+})

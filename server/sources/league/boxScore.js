@@ -17,6 +17,8 @@ const shape = z.object({
 /** A finished game's ice time, as player id to seconds. */
 export const boxScore = {
   path: ({ gameId }) => `gamecenter/${gameId}/boxscore`,
+  // A game without one has no ice time, which is no fault.
+  ifMissing: {},
 
   read(reply, { gameId }) {
     const game = parse(shape, reply)

@@ -34,6 +34,7 @@ export function createLeagueClient({ url, rate, timeoutMs, signal }) {
       onSent?.()
       const { status, headers, text } = await download(`${url}/${endpoint.path(args)}`, limits)
       if (status === 429) queue.backOff(pauseFor(headers))
+      if (status === 404 && endpoint.ifMissing) return endpoint.ifMissing
       if (status !== 200) throw new Error(`the league answered ${status}`)
       return endpoint.read(parseJson(text), args)
     },

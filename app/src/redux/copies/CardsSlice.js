@@ -11,7 +11,7 @@ function cardAfter(held, update) {
   return { ...applyCardRows(held, update), revision, rowsRevision, lastUpdated }
 }
 
-/** Each game's `skaters`, `goalies`, `shots` and `goals`. The Game itself is in GamesSlice. */
+/** Each game's `skaters`, `goalies`, `shots`, `goals` and `misses`. The Game is in GamesSlice. */
 const cardsSlice = createSlice({
   name: 'cards',
   initialState: NO_RECENT,

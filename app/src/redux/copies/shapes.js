@@ -28,6 +28,7 @@ const card = z.object({
   goalies: z.array(playerRow),
   shots: z.array(anyRow),
   goals: z.array(anyRow),
+  misses: z.array(anyRow),
 })
 
 /** Only the fields listed here are saved. */
