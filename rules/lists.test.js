@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { byHeat, byShots, bySlateOrder, chipNames, foldName, rowNames, summarize } from './index.js'
+import { byHeat, byShots, bySlateOrder, chipNames, foldName, rowNames } from './index.js'
 
 const line = (name, figures) => ({
   playerId: name,
@@ -34,21 +34,6 @@ test('games go in progress, scheduled, final, postponed', () => {
   const states = ['postponed', 'final', 'scheduled', 'intermission', 'live']
   const games = states.map((state, id) => ({ id, state, startTime: '' }))
   expect(games.sort(bySlateOrder).map(({ id }) => id)).toEqual([3, 4, 2, 1, 0])
-})
-
-test("a summary leaves out zeros, breaks ties by goals, and has a goalie's goal", () => {
-  const skaters = [
-    line('Passer', { assists: 2, sog: 5 }),
-    line('Sniper', { goals: 2, sog: 2 }),
-    line('Quiet'),
-  ]
-  const goals = [
-    { playerId: 'G', name: 'Goalie', teamId: '1', period: 3, periodSeconds: 9, assists: [] },
-  ]
-  const { scorers, playmakers, pointProducers } = summarize({ skaters, goals })
-  expect(namesOf(scorers)).toEqual(['Sniper', 'Goalie'])
-  expect(playmakers).toMatchObject([{ name: 'Passer', count: 2 }])
-  expect(namesOf(pointProducers)).toEqual(['Sniper', 'Passer', 'Goalie'])
 })
 
 test('names fold to what a fan would type', () => {

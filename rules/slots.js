@@ -1,13 +1,16 @@
 /**
- * A team's lineup as the game bears it out: a listed player who did not dress is gone, and the
- * goalie who faces the first shot is G1, whatever was projected.
+ * A team's lineup as the game bears it out: a listed player who did not dress is gone, one who
+ * dressed unlisted has his natural position, and the goalie who faces the first shot is G1.
  */
 export function lineupAsPlayed(entries, { dressed, plays }) {
   if (dressed.length === 0) return entries
   const dressedIds = new Set(dressed.map((player) => player.id))
-  const listed = entries.filter((entry) => dressedIds.has(entry.playerId))
+  const unlisted = dressed
+    .filter(({ id }) => !entries.some((entry) => entry.playerId === id))
+    .map(({ id, position }) => ({ playerId: id, slot: position, isProbableStarter: false }))
+  const playing = [...entries.filter((entry) => dressedIds.has(entry.playerId)), ...unlisted]
   const starterId = plays.find((play) => dressedIds.has(play.goalieId))?.goalieId
-  if (starterId === undefined) return listed
+  if (starterId === undefined) return playing
 
   const goalies = dressed
     .filter((player) => player.position === 'G')
@@ -17,5 +20,5 @@ export function lineupAsPlayed(entries, { dressed, plays }) {
       isProbableStarter: id === starterId,
     }))
     .sort((a, b) => b.isProbableStarter - a.isProbableStarter)
-  return [...listed.filter((entry) => !entry.slot.startsWith('G')), ...goalies]
+  return [...playing.filter((entry) => !entry.slot.startsWith('G')), ...goalies]
 }

@@ -28,6 +28,9 @@ export const formatDay = (date) =>
 export const formatLongDay = (date) =>
   calendarDay(date).toLocaleString({ weekday: 'long', month: 'long', day: 'numeric' })
 
+/** "Nov 5": the day on which a moment falls where the phone is. */
+export const formatLocalDay = (moment) => formatDay(localTime(moment).toISODate())
+
 /** "7:30 PM" or "19:30", as the phone prefers. */
 export const formatTime = (moment) => localTime(moment).toLocaleString(timeFormat)
 

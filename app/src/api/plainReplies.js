@@ -5,8 +5,10 @@ import {
   selectIsSeasonLoading,
   selectPlayer,
   selectPlayerSeason,
+  selectReply,
   selectStripGames,
   selectTeam,
+  selectTeams,
 } from '../redux'
 import { anyRow, namedRow, playerRow } from '../redux/copies/shapes'
 import { HOUR_MS, LIVE_MS, MINUTE_MS, QUIET_MS } from './pace'
@@ -21,6 +23,11 @@ const teamIdsOf = (game) => [game.awayId, game.homeId]
 function unknownTeamIds(state) {
   const teamIds = selectStripGames(state).flatMap(teamIdsOf)
   return teamIds.filter((teamId) => !selectTeam(state, teamId)).join()
+}
+
+function hasUnplacedTeam(state) {
+  const { standings = [] } = selectReply(state, 'standings') ?? {}
+  return standings.some(({ teamId }) => !selectTeam(state, teamId)?.conference)
 }
 
 function finishedGamesOf(state, playerId) {
@@ -47,8 +54,12 @@ export const PLAIN_REPLIES = {
   teams: {
     read: async (get) => (await get('/teams')).teams,
     shape: z.array(namedRow),
-    interval: (state) => (selectIsSeasonLoading(state) ? MINUTE_MS : HOUR_MS),
-    stamp: unknownTeamIds,
+    interval(state) {
+      // Conferences and divisions come with the standings, which the server may still lack.
+      if (!selectTeams(state).some((team) => team.conference)) return LIVE_MS
+      return selectIsSeasonLoading(state) ? MINUTE_MS : HOUR_MS
+    },
+    stamp: (state) => `${unknownTeamIds(state)} ${hasUnplacedTeam(state)}`,
   },
   players: {
     read: async (get) => (await get('/players')).players,
@@ -83,6 +94,11 @@ export const PLAIN_REPLIES = {
     shape: z.object({ entries: z.array(playerRow) }),
     interval: () => QUIET_MS,
     stamp: lineupTime,
+  },
+  lineupSource: {
+    read: async (get) => (await get('/meta')).lineups,
+    shape: z.object({ isOn: z.boolean(), unreadable: z.array(z.string()) }),
+    interval: () => LIVE_MS,
   },
   preview: {
     hasId: true,

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { dotted, gameInBrief, gameStatus } from '../i18n/phrases'
+import { dotted, gameDay, gameInBrief, gameStatus } from '../i18n/phrases'
 import { spacing, tabular } from '../theme'
-import { formatDay } from '../time'
 import { Remark } from './Section'
 
 /** Says which game a sheet is about. */
@@ -13,7 +12,7 @@ export function GameHeading({ game }) {
       <Text variant="headlineSmall" style={tabular}>
         {gameInBrief(game)}
       </Text>
-      <Remark>{dotted(formatDay(game.date), gameStatus(game))}</Remark>
+      <Remark>{dotted(gameDay(game), gameStatus(game))}</Remark>
     </View>
   )
 }

@@ -12,6 +12,16 @@ import { useIsNarrow } from './useIsNarrow'
 // The bar has a fixed height, as the platforms' own have.
 const MAX_FONT_SCALE = 1.3
 
+const DOUBLE_TAP_MS = 400
+let wentBackAt = -Infinity
+
+/** The second half of a double tap would land on the Back of the screen below. */
+function goBackOnce(navigation) {
+  if (performance.now() - wentBackAt < DOUBLE_TAP_MS) return
+  wentBackAt = performance.now()
+  navigation.goBack()
+}
+
 function Action(props) {
   return <ThumbIconButton {...props} iconColor={colors.topBarInk} />
 }
@@ -36,7 +46,7 @@ export function Header({ title, action, isTab, isSheet, isModal }) {
             <Action
               icon={isSheet ? 'close' : 'arrow-left'}
               label={t(isSheet ? 'header.close' : 'header.back')}
-              onPress={() => navigation.goBack()}
+              onPress={() => goBackOnce(navigation)}
             />
           )}
           <View style={[styles.titles, isTab && styles.tabTitles]}>

@@ -15,16 +15,29 @@ export function PlayerName({ name, detail, testID }) {
   )
 }
 
-/** A player in a plain list: his name, an optional `detail` under it and `figure` beside it. */
+/**
+ * A player in a plain list: his name, an optional `detail` under it and `figure` beside it.
+ * Without a `playerId` there is nobody to open.
+ */
 export function PlayerItem({ playerId, teamId, name, detail, figure }) {
-  return (
-    <PlayerLink playerId={playerId} label={spoken(name, detail, figure)} style={styles.item}>
+  const label = spoken(name, detail, figure)
+  const content = (
+    <>
       <TeamEdge teamId={teamId} />
       <View style={styles.names}>
         <PlayerName name={name} detail={detail} />
       </View>
       {figure && <Text style={styles.figure}>{figure}</Text>}
+    </>
+  )
+  return playerId ? (
+    <PlayerLink playerId={playerId} label={label} style={styles.item}>
+      {content}
     </PlayerLink>
+  ) : (
+    <View accessible role="group" aria-label={label} style={styles.item}>
+      {content}
+    </View>
   )
 }
 

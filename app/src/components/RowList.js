@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { RowCell } from './RowCell'
 
 // By default the list holds on to its top row, and is dragged along when that row changes rank.
 const NO_ANCHOR = { disabled: true }
@@ -14,6 +15,7 @@ export function RowList(props) {
   return (
     <FlashList
       maintainVisibleContentPosition={NO_ANCHOR}
+      CellRendererComponent={RowCell}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={SPARE_CELLS}
       {...props}

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { Linking, StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { installedVersion, storePageOf } from '../device'
+import { installedVersion, reloadApp, storePageOf } from '../device'
 import { t } from '../i18n'
 import { selectMeta } from '../redux'
 import { colors, COLUMN_WIDTH, spacing, TOUCH_TARGET } from '../theme'
@@ -21,13 +21,15 @@ export function UpdateBanner() {
 
   const storePage = storePageOf(meta.storeUrls)
   const openStore = () => Linking.openURL(storePage).catch(() => setFailed(true))
+  const storeHint = hasFailed ? 'storeFailed' : 'openStore'
+  const hintWithoutStore = reloadApp ? 'reload' : 'noStore'
 
   return (
     <View style={styles.banner} testID="update-banner">
       <View style={styles.column}>
         <TouchableRipple
-          role={storePage ? 'link' : undefined}
-          onPress={storePage ? openStore : undefined}
+          role={storePage ? 'link' : reloadApp && 'button'}
+          onPress={storePage ? openStore : reloadApp}
           style={styles.message}
         >
           <>
@@ -36,11 +38,9 @@ export function UpdateBanner() {
               <Text variant="labelLarge" style={styles.text}>
                 {t('update.available', { version: meta.latestVersion })}
               </Text>
-              {storePage && (
-                <Text variant="bodySmall" style={styles.text}>
-                  {t(hasFailed ? 'update.storeFailed' : 'update.openStore')}
-                </Text>
-              )}
+              <Text variant="bodySmall" style={styles.text}>
+                {t(`update.${storePage ? storeHint : hintWithoutStore}`)}
+              </Text>
             </View>
           </>
         </TouchableRipple>

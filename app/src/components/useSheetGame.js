@@ -1,14 +1,16 @@
 import { useSelector } from 'react-redux'
-import { useResource, useWatch } from '../api'
+import { useFailure, useResource, useWatch } from '../api'
 import { selectGame } from '../redux'
 
 const useGame = (gameId) => useSelector((state) => selectGame(state, gameId))
 
-/** A sheet's game. One from outside the date strip is read for the purpose. */
-export function useSheetGame(gameId) {
+/** A reply about a game, with the Game as `data.game`. One off the date strip is read for it. */
+export function useSheetReply(kind, gameId) {
   const game = useGame(gameId)
   useWatch('card', game ? undefined : gameId)
-  return game
+  const gameRequest = useFailure('card', gameId)
+  const reply = useResource(kind, gameId)
+  return game ? { ...reply, data: reply.data && { ...reply.data, game } } : gameRequest
 }
 
 /** The `card` resource, kept live, with its Game as `data.game`. */

@@ -4,3 +4,6 @@ export function storePageOf({ ios, android }) {
   if (/iPhone|iPad/.test(navigator.userAgent)) return ios ?? null
   return ios ?? android ?? null
 }
+
+/** The server that names a new version serves it too. */
+export const reloadApp = () => window.location.reload()

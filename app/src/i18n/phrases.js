@@ -1,6 +1,6 @@
 // Wording that depends on a game or a player, shared by every screen.
 import { formatSavePercentage, hasStarted, REGULATION_PERIODS } from '@hockey/rules'
-import { formatTime } from '../time'
+import { formatDay, formatLocalDay, formatTime } from '../time'
 import { t } from '.'
 
 /** "2nd", "OT", "3OT" or "SO". */
@@ -27,6 +27,10 @@ export function gameStatus(game) {
       return game.isStartTimeTbd ? t('clock.undecided') : formatTime(game.startTime)
   }
 }
+
+/** "Nov 5", in the phone's zone as its start time is, which may not be the league's day. */
+export const gameDay = (game) =>
+  game.isStartTimeTbd ? formatDay(game.date) : formatLocalDay(game.startTime)
 
 /** A slot as it is spoken: "RW2" is "right wing line 2". */
 export function slotInWords(slot) {

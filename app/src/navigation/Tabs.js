@@ -1,5 +1,6 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Platform, useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, UpdateBanner } from '../components'
 import { t } from '../i18n'
 import { GamesScreen, LeadersScreen, PlayersScreen, StandingsScreen } from '../screens'
@@ -26,9 +27,10 @@ const SCREEN_OPTIONS = {
   tabBarHideOnKeyboard: true,
   tabBarLabelPosition: 'below-icon',
   tabBarAllowFontScaling: false,
-  // At the default height, the web cuts the labels' descenders.
-  tabBarStyle: Platform.select({ web: { height: 56 } }),
 }
+
+// At the default height, the web cuts the labels' descenders.
+const WEB_HEIGHT = 56
 
 const renderTabBar = (props) => (
   <>
@@ -39,13 +41,15 @@ const renderTabBar = (props) => (
 
 export function Tabs() {
   const { fontScale } = useWindowDimensions()
+  const { bottom } = useSafeAreaInsets()
+  const tabBarStyle = Platform.select({ web: { height: WEB_HEIGHT + bottom } })
   const tabBarLabelStyle = {
     fontSize: LABEL_SIZE * Math.min(fontScale, MAX_LABEL_SCALE),
     fontFamily: theme.fonts.labelSmall.fontFamily,
   }
   return (
     <Tab.Navigator
-      screenOptions={{ ...SCREEN_OPTIONS, tabBarLabelStyle }}
+      screenOptions={{ ...SCREEN_OPTIONS, tabBarStyle, tabBarLabelStyle }}
       tabBar={renderTabBar}
       screenLayout={guardedLayout}
     >

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
-import { useResource } from '../api'
 import {
   GameHeading,
+  GameWarning,
   LineupCredit,
   Loaded,
   PlayerItem,
@@ -10,17 +10,18 @@ import {
   Section,
   Sections,
   Subheading,
-  useSheetGame,
+  useSheetReply,
 } from '../components'
 import { t } from '../i18n'
 import { savePercentageOrDash } from '../i18n/phrases'
 import { selectTeam } from '../redux'
 
-function Streaks({ teamId, streaks }) {
+function Streaks({ teamId, streaks, areStreaksKnown }) {
   return (
     <>
       <Subheading>{t('preview.streaks')}</Subheading>
-      {streaks.length === 0 && <Remark>{t('preview.noStreaks')}</Remark>}
+      {!areStreaksKnown && <Remark>{t('preview.streaksLoading')}</Remark>}
+      {areStreaksKnown && streaks.length === 0 && <Remark>{t('preview.noStreaks')}</Remark>}
       {streaks.map(({ playerId, name, goalStreak }) => (
         <PlayerItem
           key={playerId}
@@ -54,7 +55,7 @@ function Goalies({ teamId, goalies }) {
   )
 }
 
-function TeamPreview({ teamId, streaks, goalies }) {
+function TeamPreview({ teamId, streaks, areStreaksKnown, goalies }) {
   const team = useSelector((state) => selectTeam(state, teamId))
   return (
     <Section
@@ -62,7 +63,7 @@ function TeamPreview({ teamId, streaks, goalies }) {
       teamId={teamId}
       testID={`preview-${teamId}`}
     >
-      <Streaks teamId={teamId} streaks={streaks} />
+      <Streaks teamId={teamId} streaks={streaks} areStreaksKnown={areStreaksKnown} />
       <Goalies teamId={teamId} goalies={goalies} />
     </Section>
   )
@@ -70,12 +71,12 @@ function TeamPreview({ teamId, streaks, goalies }) {
 
 export default function PreviewScreen({ route }) {
   const { gameId } = route.params
-  const game = useSheetGame(gameId)
-  const preview = useResource('preview', gameId)
+  const preview = useSheetReply('preview', gameId)
   return (
     <Screen title={t('preview.title')}>
+      <GameWarning gameId={gameId} />
       <Loaded resource={preview}>
-        {({ teams }) => (
+        {({ game, teams }) => (
           <Sections>
             <GameHeading game={game} />
             {teams.map((team, side) => (

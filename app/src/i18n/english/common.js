@@ -25,7 +25,7 @@ export default {
     },
     behind: {
       brief: 'Shots behind',
-      full: 'The league’s plays are behind, so shots and goals may be missing here.',
+      full: 'The league’s plays are behind, so shots may be missing.',
     },
     oldRows: {
       brief: 'Rows from {{time}}',
@@ -51,6 +51,8 @@ export default {
   update: {
     available: 'Version {{version}} is available',
     openStore: 'Tap to update',
+    reload: 'Tap to reload',
+    noStore: 'Get it where you got this app',
     storeFailed: 'Couldn’t open the store',
     dismiss: 'Dismiss',
   },

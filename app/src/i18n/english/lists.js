@@ -25,6 +25,8 @@ export default {
     title: 'Standings',
     view: { conference: 'Conference', division: 'Division' },
     conference: { E: 'Eastern Conference', W: 'Western Conference' },
+    updatedAt: 'Updated {{time}}',
+    old: 'These standings are from {{time}}, and may be behind.',
     otherTeams: 'Other teams',
     team: 'Team',
     column: { gp: 'GP', w: 'W', l: 'L', otl: 'OTL', pts: 'PTS', streak: 'STRK', goalDiff: 'DIFF' },

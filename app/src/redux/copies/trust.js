@@ -18,6 +18,9 @@ const selectFiguresNow = (state) => selectServerNow(state) - selectDelay(state) 
 export const selectAreRowsBehind = (state, gameId) =>
   selectGame(state, gameId)?.rowsRevision > selectCard(state, gameId)?.rowsRevision
 
+export const selectAreRowsCatchingUp = (state, gameId) =>
+  selectAreRowsBehind(state, gameId) && !selectIsHeldUp(state, resourceKey('card', gameId))
+
 /**
  * `{ kind, since, minutes }`, or null when a game's figures are current. `kind` is one of
  * `doubtAbout`'s or, for a caller that `showsRows` of the held card, `oldRows`. Rows that are
@@ -28,9 +31,7 @@ export function selectGameWarning(state, gameId, { showsRows = false } = {}) {
   if (!game) return null
   const now = selectFiguresNow(state)
   const hasOldRows =
-    showsRows &&
-    selectAreRowsBehind(state, gameId) &&
-    selectIsHeldUp(state, resourceKey('card', gameId))
+    showsRows && selectAreRowsBehind(state, gameId) && !selectAreRowsCatchingUp(state, gameId)
   const kind = hasOldRows ? 'oldRows' : doubtAbout(game, now)
   if (!kind) return null
   const since = (hasOldRows ? selectCard(state, gameId) : game).lastUpdated

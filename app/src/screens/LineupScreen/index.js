@@ -2,35 +2,44 @@ import { useResource } from '../../api'
 import {
   EmptyState,
   GameHeading,
+  GameWarning,
   LineupCredit,
   Loaded,
   Screen,
   Sections,
-  useSheetGame,
+  useSheetReply,
 } from '../../components'
 import { t } from '../../i18n'
+import { abbrevOf } from '../../i18n/phrases'
 import { TeamLineup } from './TeamLineup'
 
+/** Why a team has no lineup, as a key of `lineup.missing`. Only `notReleased` promises one. */
+function whyMissing(game, teamId, source) {
+  if (game.state === 'postponed' || game.state === 'final') return game.state
+  if (source?.isOn === false) return 'off'
+  return source?.unreadable.includes(abbrevOf(game, teamId)) ? 'unreadable' : 'notReleased'
+}
+
 function Lineups({ game, entries }) {
-  const teamIds = game ? [game.awayId, game.homeId] : entries.map((entry) => entry.teamId)
+  const { data: source } = useResource('lineupSource')
+  const teams = [game.awayId, game.homeId].map((teamId) => ({
+    teamId,
+    entries: entries.filter((entry) => entry.teamId === teamId),
+    reason: whyMissing(game, teamId, source),
+  }))
+  const [{ reason }, home] = teams
   return (
     <Sections>
       <GameHeading game={game} />
       <LineupCredit />
-      {entries.length === 0 ? (
+      {entries.length === 0 && reason === home.reason ? (
         <EmptyState
           icon="clipboard-text-clock-outline"
-          title={t('lineup.notReleased')}
-          body={t('lineup.notReleasedHint')}
+          title={t(`lineup.missing.${reason}.title`)}
+          body={t(`lineup.missing.${reason}.hint`)}
         />
       ) : (
-        [...new Set(teamIds)].map((teamId) => (
-          <TeamLineup
-            key={teamId}
-            teamId={teamId}
-            entries={entries.filter((entry) => entry.teamId === teamId)}
-          />
-        ))
+        teams.map((team, side) => <TeamLineup key={side} game={game} {...team} />)
       )}
     </Sections>
   )
@@ -38,13 +47,10 @@ function Lineups({ game, entries }) {
 
 export default function LineupScreen({ route }) {
   const { gameId } = route.params
-  const game = useSheetGame(gameId)
-  const lineup = useResource('lineup', gameId)
   return (
     <Screen title={t('lineup.title')}>
-      <Loaded resource={lineup}>
-        {({ entries }) => <Lineups game={game} entries={entries} />}
-      </Loaded>
+      <GameWarning gameId={gameId} />
+      <Loaded resource={useSheetReply('lineup', gameId)}>{(data) => <Lineups {...data} />}</Loaded>
     </Screen>
   )
 }

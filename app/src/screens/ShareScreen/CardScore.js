@@ -1,9 +1,8 @@
 import { hasStarted } from '@hockey/rules'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../i18n'
-import { gameStatus } from '../../i18n/phrases'
+import { gameDay, gameStatus } from '../../i18n/phrases'
 import { colors } from '../../theme'
-import { formatDay } from '../../time'
 import { scaled } from './cardScale'
 import { PictureText } from './PictureText'
 
@@ -42,7 +41,7 @@ export function CardScore({ game, teamColors }) {
           {gameStatus(game)}
         </PictureText>
         <PictureText size={11} color={colors.mutedText}>
-          {formatDay(game.date)}
+          {gameDay(game)}
         </PictureText>
       </View>
       <Side game={game} side="home" color={teamColors.home} />

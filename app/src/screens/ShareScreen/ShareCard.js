@@ -1,9 +1,10 @@
 import { byHeat } from '@hockey/rules'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { useMatchupColors } from '../../components'
+import { useGameWarning, useMatchupColors } from '../../components'
 import { t } from '../../i18n'
-import { selectSimulation } from '../../redux'
+import { warningInFull } from '../../i18n/warnings'
+import { selectIsKnownShotless, selectSimulation } from '../../redux'
 import { colors } from '../../theme'
 import { CardHeadings, CardRow } from './CardRow'
 import { CARD_SIZE, scaled } from './cardScale'
@@ -22,6 +23,8 @@ const featured = (skaters) =>
 export function ShareCard({ game, skaters, ref }) {
   const simulation = useSelector(selectSimulation)
   const teamColors = useMatchupColors(game)
+  const warning = useGameWarning(game.id, { showsRows: true })
+  const isShotless = useSelector((state) => selectIsKnownShotless(state, game.id))
   const lines = featured(skaters)
 
   function renderRow(line) {
@@ -42,19 +45,26 @@ export function ShareCard({ game, skaters, ref }) {
       ) : (
         <View style={styles.empty}>
           <PictureText size={16} color={colors.mutedText}>
-            {t('share.noShots')}
+            {t(isShotless ? 'share.noShots' : 'share.shootersUnknown')}
           </PictureText>
         </View>
       )}
       <View style={styles.footer}>
-        <PictureText size={11} isBold color={colors.link}>
-          {t('app.name')}
-        </PictureText>
-        {simulation && (
-          <PictureText size={11} color={colors.sourceLabelText}>
-            {t(`source.${simulation}.full`)}
+        {warning && (
+          <PictureText testID="game-warning" size={10} isBold color={colors.staleText}>
+            {warningInFull(warning)}
           </PictureText>
         )}
+        <View style={styles.credits}>
+          <PictureText size={11} isBold color={colors.link}>
+            {t('app.name')}
+          </PictureText>
+          {simulation && (
+            <PictureText size={11} color={colors.sourceLabelText}>
+              {t(`source.${simulation}.full`)}
+            </PictureText>
+          )}
+        </View>
       </View>
     </View>
   )
@@ -64,11 +74,6 @@ const styles = StyleSheet.create({
   card: { ...CARD_SIZE, backgroundColor: colors.shareCardBackground },
   rows: { flex: 1, gap: scaled(4), paddingTop: scaled(8), paddingHorizontal: scaled(12) },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    height: scaled(36),
-    paddingHorizontal: scaled(14),
-  },
+  footer: { justifyContent: 'center', height: scaled(36), paddingHorizontal: scaled(14) },
+  credits: { flexDirection: 'row', justifyContent: 'space-between' },
 })

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
 import { Loaded, MessageBar, Screen, ThumbButton, useSheetCard } from '../../components'
 import { t } from '../../i18n'
+import { selectAreRowsCatchingUp } from '../../redux'
 import { spacing } from '../../theme'
 import { CardFrame } from './CardFrame'
 import { ShareCard } from './ShareCard'
@@ -14,13 +16,15 @@ const subjectOf = ({ id, state, awayAbbrev, awayScore, homeAbbrev, homeScore }) 
 
 function Composer({ game, skaters }) {
   const { cardRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(subjectOf(game))
+  // A picture taken now would keep old rows under a new score, with no warning.
+  const isCatchingUp = useSelector((state) => selectAreRowsCatchingUp(state, game.id))
 
   const renderButton = (action, props) => (
     <ThumbButton
       {...props}
       accessibilityLabel={t(`share.${action}`)}
       loading={busyWith === action}
-      disabled={busyWith !== null}
+      disabled={busyWith !== null || isCatchingUp}
       style={styles.button}
     >
       {t(`share.${action}`)}

@@ -1,15 +1,32 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
 import { SegmentedButtons } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
-import { EmptyState, Loaded, Screen, Section, Sections, Subheading } from '../../components'
+import { EmptyState, Loaded, Notice, Screen, Section, Sections, Subheading } from '../../components'
 import { t } from '../../i18n'
 import { seasonYears } from '../../i18n/phrases'
-import { selectSeason, selectTeamsById } from '../../redux'
-import { spacing } from '../../theme'
+import { selectSeason, selectServerNow, selectTeamsById } from '../../redux'
+import { colors, spacing } from '../../theme'
+import { formatMoment } from '../../time'
 import { groupStandings, VIEWS } from './groups'
 import { StandingsTable } from './StandingsTable'
+
+/** The server reads them every 5 minutes, and so does the app. */
+const OLD_AFTER_MS = 15 * 60_000
+
+function Age({ updatedAt }) {
+  const isOld = useSelector(
+    (state) => selectServerNow(state) - Date.parse(updatedAt) > OLD_AFTER_MS,
+  )
+  if (!updatedAt) return null
+  const time = formatMoment(updatedAt)
+  return isOld ? (
+    <Notice testID="old-standings" icon="clock-alert-outline" text={t('standings.old', { time })} />
+  ) : (
+    <Text style={styles.age}>{t('standings.updatedAt', { time })}</Text>
+  )
+}
 
 function titleOf(view, name) {
   if (name === null) return t('standings.otherTeams')
@@ -44,7 +61,8 @@ function Tables({ standings, view }) {
 }
 
 export default function StandingsScreen() {
-  const resource = useResource('standings')
+  // They carry their own time, which is truer than when this phone was sent them.
+  const { data, failure, retry } = useResource('standings')
   const [view, setView] = useState(VIEWS[0])
   const buttons = VIEWS.map((value) => ({
     value,
@@ -60,14 +78,20 @@ export default function StandingsScreen() {
         buttons={buttons}
         style={styles.toggle}
       />
-      <Loaded resource={resource}>
-        {({ standings }) => <Tables standings={standings} view={view} />}
+      <Loaded resource={{ data, failure, retry }}>
+        {({ standings, updatedAt }) => (
+          <>
+            <Age updatedAt={updatedAt} />
+            <Tables key={view} standings={standings} view={view} />
+          </>
+        )}
       </Loaded>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
+  age: { marginTop: spacing.s, fontSize: 12, textAlign: 'center', color: colors.mutedText },
   toggle: { margin: spacing.s, marginBottom: 0 },
   // Paper has no height setting for these, and its own is less than a thumb needs.
   toggleLabel: { marginVertical: 5 },
