@@ -71,3 +71,14 @@ export async function tapSocket(page) {
     },
   }
 }
+
+/** Every request of the app to its server, and none for the page itself. */
+export const isApi = ({ pathname }) =>
+  /^\/(meta|teams|games|leaders|players|standings)\b/.test(pathname)
+
+/** Winds an installed clock on in steps, so that each timer can set the next, until `locator` shows. */
+export const windOnUntil = (page, locator) =>
+  expect(async () => {
+    await page.clock.fastForward(5000)
+    expect(await locator.isVisible()).toBe(true)
+  }).toPass({ intervals: [200], timeout: 60_000 })

@@ -115,3 +115,52 @@ test('Settings starts with no cards, and has the credits and the version', async
   }
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible()
 })
+
+test('a card that cannot be listed is an error, and leaves no file', async ({ page, serve }) => {
+  const { league, game } = liveGame()
+  await page.goto(`${(await serve(league)).url}/app/games/${game.id}/share`)
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError')
+    }
+  })
+  await button(page, 'Save').click()
+  await expect(page.getByText(/^Couldn’t save the card/)).toBeVisible()
+  expect(await onCardFiles(page, 'count')).toBe(0)
+  await button(page, 'Settings').click()
+  await expect(page.getByText('No saved cards')).toBeVisible()
+})
+
+test('a saved card can be looked at', async ({ page, serve }) => {
+  const { league, game } = liveGame()
+  await page.goto(`${(await serve(league)).url}/app/games/${game.id}/share`)
+  await downloadBy(page, 'Save')
+  await button(page, 'Settings').click()
+  await page.getByRole('button', { name: 'View BOS 0 – 1 TOR' }).click()
+  const picture = page.getByTestId('saved-picture')
+  await expect(picture.locator('img')).toHaveJSProperty('naturalWidth', 1080)
+  expect((await picture.boundingBox()).width).toBeGreaterThan(300)
+  await button(page, 'Close').click()
+  await expect(picture).toHaveCount(0)
+})
+
+test('a long name beside "Hat trick" ends in an ellipsis in the picture', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const player = league.player('TOR', 'C1', {
+    firstName: 'Maximilian',
+    lastName: 'Vandenbroucke-Hollingsworth',
+  })
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  for (const scorer of [player, player, player]) game.goal(scorer)
+  await page.goto(`${(await serve(league)).url}/app/games/${game.id}/share`)
+  await expect(page.getByTestId('share-card')).toContainText('Hat trick')
+  await page.evaluate(() => {
+    window.painted = ''
+    CanvasRenderingContext2D.prototype.fillText = (text) => (window.painted += text)
+  })
+  await downloadBy(page, 'Send')
+  expect(await page.evaluate(() => window.painted)).toMatch(/^[^…]*Maximilian ?Vanden[\w-]*…[^…]*$/)
+})

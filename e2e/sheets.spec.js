@@ -23,18 +23,21 @@ test('acceptance 11: one assist reads "1 Assist" in the Summary, and two "2 Assi
     `${centre.name}TOR2 Assists`,
     `${winger.name}TOR1 Assist`,
   ])
-  await expect(rows('scorers')).toHaveText([`${scorer.name}TOR · 1st 5:00 · 2nd 10:302 Goals`])
+  await expect(rows('scorers')).toHaveText([
+    `${scorer.name}TOR · 1st 5:00 From ${centre.name}, ${winger.name}0–1`,
+    `${scorer.name}TOR · 2nd 10:30 · 2 Goals From ${centre.name}0–2`,
+  ])
   await expect(rows('shotLeaders')).toHaveText([/2 Shots$/])
   await expect(rows('pointProducers')).toHaveText([/2 Points$/, /2 Points$/, /1 Point$/])
 })
 
-test('a game settled by a shootout alone has no scorers to list', async ({ page, serve }) => {
+test('a game settled by a shootout alone names its winner', async ({ page, serve }) => {
   const league = scriptedLeague()
   const game = league.addGame({ away: 'BOS', home: 'TOR' })
   game.shootout([league.player('TOR', 'C1'), 'goal'], [league.player('BOS', 'C1'), 'shot']).finish()
   await openSheet(page, await serve(league), game, 'summary')
 
-  await expect(page.getByTestId('summary-scorers')).toContainText('No goals.')
+  await expect(page.getByTestId('summary-scorers')).toContainText(/TOR won the shootout.*0–1$/)
   await expect(page.getByTestId('summary-playmakers')).toContainText('No assists.')
 })
 
@@ -107,7 +110,10 @@ test('the Guide opens from a header, with the thresholds, slots and acronyms', a
   await expect(page.getByText('It shows who is pressing')).toBeVisible()
 })
 
-test("the Preview counts no goalie's games until they have been read", async ({ page, serve }) => {
+test("the Preview counts no goalie's games and denies no streak until the games are read", async ({
+  page,
+  serve,
+}) => {
   const league = scriptedLeague()
   league.history(league.player('TOR', 'RW1'), [{ sog: 2 }], { endingOn: -5 })
   const game = league.addGame({ away: 'SEA', home: 'TOR' })
@@ -116,4 +122,80 @@ test("the Preview counts no goalie's games until they have been read", async ({ 
 
   const { name } = league.player('TOR', 'G1')
   await expect(page.getByRole('button', { name })).toHaveText(`${name}— SV%`)
+  await expect(page.getByText('Still loading recent games.')).toHaveCount(2)
+  await expect(page.getByText('Nobody is on a goal streak.')).toHaveCount(0)
+})
+
+test('the Summary has an uncredited goal, says who else is tied, and lists the goalies', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  for (const slot of ['C1', 'C2', 'C3', 'C4', 'LW1']) game.shot(league.player('BOS', slot))
+  game.at(2, '10:00').goal(null, { team: 'TOR' })
+  game.at(3, '00:00').finish()
+  await openSheet(page, await serve(league), game, 'summary')
+
+  await expect(page.getByTestId('summary-scorers')).toContainText(
+    'Goal not yet creditedTOR · 2nd 10:000–1',
+  )
+  await expect(page.getByTestId('summary-pointProducers')).toContainText('Not known yet.')
+  await expect(page.getByTestId('summary-shotLeaders')).toContainText('2 more tied with 1 Shot')
+  await expect(page.getByTestId('summary-goalies')).toContainText(
+    `${league.player('TOR', 'G1').name}TOR · 5 saves on 5 shots · Elite1.000 SV%`,
+  )
+})
+
+const puckPediaDown = (standIn) => standIn.failWith('serverError', { match: /^\/(?!v1)/ })
+
+for (const [what, sentence, { script, options, id }] of [
+  ['a final game', 'No lineup was recorded', { script: (game) => game.at(3, '00:00').finish() }],
+  ['a postponed game', 'This game was postponed.', { script: (game) => game.postpone() }],
+  ['an unknown game', 'No game of this season has that id.', { id: '2023029999' }],
+  [
+    'a game with PuckPedia down',
+    'can’t be read right now',
+    { options: { prepare: puckPediaDown } },
+  ],
+  ['a server without lineups', 'turned off', { options: { settings: { PUCKPEDIA_URL: 'off' } } }],
+]) {
+  test(`the Lineup of ${what} promises nothing`, async ({ page, serve }) => {
+    const league = scriptedLeague()
+    const game = league.addGame({ away: 'BOS', home: 'TOR' })
+    script?.(game)
+    await openSheet(page, await serve(league, options), { id: id ?? game.id }, 'lineup')
+    await expect(page.getByText(sentence).last()).toBeVisible({ timeout: 40_000 })
+    await expect(page.getByText(/not yet released|appear here/)).toHaveCount(0)
+  })
+}
+
+test('after puck drop the Lineup has the starter, and every man who dressed', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  const [scratched, callUp] = ['RW2', 'RW5'].map((slot) => league.player('TOR', slot))
+  league.releaseLineup('TOR', {}, { starter: 'Confirmed' })
+  await openSheet(page, await serve(league), game, 'lineup')
+  const toronto = page.getByTestId(`lineup-${game.homeId}`)
+  await expect(toronto).toContainText(scratched.name)
+
+  game.scratch(scratched).dress(callUp, 'TOR').shot(league.player('BOS', 'C1'))
+  await expect(toronto).toContainText(`Also dressedRW · #${callUp.number}${callUp.name}`)
+  await expect(toronto.getByRole('button')).toHaveCount(20)
+  await expect(toronto.getByText('Starter', { exact: true })).toBeVisible()
+  await expect(toronto).not.toContainText(scratched.name)
+})
+
+test.describe('in Stockholm', () => {
+  test.use({ timezoneId: 'Europe/Stockholm', locale: 'en-GB' })
+
+  test('a sheet gives the date that goes with its start time', async ({ page, serve }) => {
+    const league = scriptedLeague()
+    const game = league.addGame({ away: 'BOS', home: 'TOR', startTime: '2099-01-08T00:00:00Z' })
+    await openSheet(page, await serve(league), game, 'preview')
+    await expect(page.getByText(/^8 Jan · .*0?1:00$/)).toBeVisible()
+  })
 })

@@ -38,3 +38,11 @@ test('the latest version shows no banner', async ({ page, serve }) => {
   await expect(page.getByText('No games today or tomorrow')).toBeVisible()
   await expect(page.getByTestId('update-banner')).toBeHidden()
 })
+
+test('without a store page, a browser’s banner loads the app again', async ({ page, serve }) => {
+  await page.goto((await serve(scriptedLeague(), { settings: { LATEST_VERSION: '99.0.0' } })).url)
+  await Promise.all([page.waitForEvent('load'), page.getByText('Tap to reload').click()])
+  expect(await page.evaluate(() => performance.getEntriesByType('navigation')[0].type)).toBe(
+    'reload',
+  )
+})

@@ -5,7 +5,9 @@ import {
   selectDay,
   selectFailure,
   selectGame,
+  selectGameWarning,
   selectIsOffline,
+  selectOldCopyTime,
   selectReply,
   selectServerNow,
   selectToday,
@@ -94,6 +96,39 @@ describe('staleness', () => {
     bench.server.games = [aGame({ lastUpdated: new Date().toISOString() })]
     await pass(10)
     expect(isGameStale(bench)).toBe(false)
+  })
+
+  test('a stale game has /meta asked why', async () => {
+    const { readsOf } = await startSync({ games: [aGame()] })
+    await pass(70)
+    expect(readsOf('/meta')).toEqual([0, 65])
+  })
+
+  test('rows that cannot catch up are dated by themselves, and not by the latest poll', async () => {
+    const { select, server, sync } = await startSync({ games: [aGame()] })
+    const rowsWarning = () => select(selectGameWarning, 'g1', { showsRows: true })
+    sync.watch('card', 'g1')()
+    sync.watch('leaders')()
+    await pass(600)
+    const lastUpdated = new Date().toISOString()
+    server.games = [aGame({ revision: 20, rowsRevision: 20, lastUpdated })]
+    server.leadersRevision = 2
+    await pass(15)
+
+    server.fault = 'silent'
+    sync.watch('card', 'g1')
+    sync.watch('leaders')
+    await pass(0.9)
+    expect(rowsWarning()).toBeNull()
+    await pass(0.1)
+    expect(rowsWarning()).toEqual({ kind: 'oldRows', since: aGame().lastUpdated, minutes: 10 })
+    expect(select(selectGameWarning, 'g1')).toBeNull()
+    expect(select(selectOldCopyTime, 'leaders')).toBe(NOW)
+
+    server.fault = undefined
+    await pass(11)
+    expect(rowsWarning()).toBeNull()
+    expect(select(selectOldCopyTime, 'leaders')).toBeNull()
   })
 
   test('a cached reply with its old date does not hold the clock back', async () => {

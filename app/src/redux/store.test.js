@@ -1,3 +1,4 @@
+import firstRelease from '../../testing/firstReleaseStorage.json'
 import { aCard, aDay, aGame, aMeta, aSkater, TODAY } from '../../testing/rows'
 import { addDays } from '../time'
 import { SAVE_DELAY_MS } from './copies/cache'
@@ -10,7 +11,10 @@ import {
   selectCard,
   selectPictures,
   selectPlayers,
+  selectPreference,
+  selectReply,
   selectTodayGames,
+  setPreference,
 } from '.'
 import { createStore } from './store'
 
@@ -62,7 +66,46 @@ test.each([
   expect(selectPlayers(state)).toHaveLength(1)
 })
 
-test('a damaged share card costs no other', async () => {
+test('all that version 1.0 saved opens whole, and again once it has been saved anew', async () => {
+  const saved = (name) => {
+    const { _persist, ...fields } = JSON.parse(firstRelease[`cache:${name}`])
+    return fields
+  }
+  const pictures = JSON.parse(JSON.parse(firstRelease['persist:shareCards']).entities)
+  const disk = fakeDisk({ ...firstRelease })
+
+  for (let launches = 0; launches < 2; launches += 1) {
+    const { getState, saveNow } = await launch(disk)
+    const state = getState()
+    for (const name of ['connection', 'meta', 'games', 'cards', 'leaders']) {
+      expect(state[name]).toMatchObject(saved(name))
+    }
+    for (const kind of ['lineup', 'preview', 'playerSeason']) {
+      expect(state.replies[kind]).toMatchObject(saved(`${kind}s`))
+    }
+    for (const kind of ['teams', 'players']) {
+      expect(selectReply(state, kind)).toMatchObject(saved(kind).list)
+    }
+    expect(selectReply(state, 'standings').standings).toEqual(saved('standings').list)
+    expect(Object.keys(state.gamesTab.openCards)).toEqual(Object.keys(saved('gamesTab').openCards))
+    expect(selectPictures(state)).toEqual(Object.values(pictures))
+    await saveNow()
+  }
+})
+
+test('a choice is saved at once, and one that cannot be saved is taken back', async () => {
+  const disk = fakeDisk()
+  const { dispatch, getState } = await launch(disk)
+  await dispatch(setPreference('favouriteTeamId', '10'))
+  expect(selectPreference((await launch(disk)).getState(), 'favouriteTeamId')).toBe('10')
+
+  jest.spyOn(console, 'error').mockImplementation()
+  disk.setItem.mockRejectedValueOnce(new Error('Full'))
+  await expect(dispatch(setPreference('favouriteTeamId', '6'))).rejects.toThrow('Full')
+  expect(selectPreference(getState(), 'favouriteTeamId')).toBe('10')
+})
+
+test('a damaged picture costs no other', async () => {
   const sound = { id: 'a', createdAt: aGame().startTime, fileUri: 'a.png', game: aGame() }
   const entities = { a: sound, b: { ...sound, id: 'b', game: null }, c: 7 }
   const shareCards = JSON.stringify({ ids: '["gone","b"]', entities: JSON.stringify(entities) })
