@@ -158,7 +158,7 @@ for (const [what, sentence, { script, options, id }] of [
     'can’t be read right now',
     { options: { prepare: puckPediaDown } },
   ],
-  ['a server without lineups', 'turned off', { options: { settings: { PUCKPEDIA_URL: 'off' } } }],
+  ['a server without lineups', 'turned off', { options: { settings: { PUCKPEDIA_URL: '' } } }],
 ]) {
   test(`the Lineup of ${what} promises nothing`, async ({ page, serve }) => {
     const league = scriptedLeague()

@@ -33,7 +33,8 @@ export function composePreview(header, lineup, season) {
           descending((goalie) => goalie.gp),
         ),
       )
-    return { teamId, streaks: topGoalStreaks(streaks), goalies }
+    const areStreaksKnown = squad.length > 0 && streaks.every((one) => one.goalStreak !== null)
+    return { teamId, streaks: topGoalStreaks(streaks), areStreaksKnown, goalies }
   })
   return { teams }
 }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import { found } from './answers.js'
 import { HealthReply, MetaReply } from './schemas/status.js'
 
@@ -15,8 +17,11 @@ export const STATUS_REPLIES = {
         source: status.source,
         progress,
         leagueProblem: status.leagueProblem,
+        lineups: status.lineups,
       }),
-    outdatedBy: ({ before, after }) => before.status.leagueProblem !== after.status.leagueProblem,
+    outdatedBy: ({ before, after }) =>
+      before.status.leagueProblem !== after.status.leagueProblem ||
+      !isDeepStrictEqual(before.status.lineups, after.status.lineups),
   },
 
   health: {

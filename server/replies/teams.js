@@ -18,10 +18,10 @@ export const TEAM_REPLIES = {
     route: '/standings',
     summary: "The league's standings",
     schema: StandingsReply,
-    build({ season: { table, teams } }) {
+    build({ season: { table, tableReadAt, teams } }) {
       if (!table) return notYet("The league's standings have not been read yet.")
       const toRow = ({ club, standing }) => ({ teamId: teams.get(club.abbrev).id, ...standing })
-      return found({ standings: table.map(toRow) })
+      return found({ standings: table.map(toRow), updatedAt: new Date(tableReadAt).toISOString() })
     },
   },
 }

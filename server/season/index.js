@@ -28,7 +28,7 @@ export function createSeason({ store, pace }) {
     const listings = listGames({ calendar, nearby, span })
     const seasonId = span && seasonIdOf(span, listings)
     if (seasonId !== ledger.seasonId) ledger = createLedger(store, seasonId)
-    const table = standings.get('latest')?.rows
+    const { rows: table, readAt: tableReadAt } = standings.get('latest') ?? {}
     snapshot = snapshotSeason({
       span,
       lastScheduledDate: calendar.currentSpan()?.end,
@@ -36,6 +36,7 @@ export function createSeason({ store, pace }) {
       ledger: ledger.frozen(),
       nearby,
       table,
+      tableReadAt,
       rosters: rosters.values(),
     })
   }

@@ -19,6 +19,7 @@ export function snapshotSeason({
   ledger,
   nearby,
   table,
+  tableReadAt,
   rosters,
 }) {
   const { today } = nearby
@@ -53,6 +54,7 @@ export function snapshotSeason({
     ledger,
     unread,
     table,
+    tableReadAt,
     teams,
     players,
     histories: createHistories({ ledger, finished, unread }),

@@ -119,6 +119,7 @@ const LineupEntry = row({
 const TeamPreview = row({
   teamId: id,
   streaks: z.array(row({ ...named, goalStreak: count })),
+  areStreaksKnown: z.boolean(),
   goalies: z.array(row({ ...named, gp: count.nullable(), svPct, isProbableStarter: z.boolean() })),
 })
 

@@ -19,6 +19,7 @@ export const MetaReply = row({
   source: z.enum(['live', 'demo', 'replay']),
   progress: row(progress),
   leagueProblem: z.string().nullable(),
+  lineups: row({ isOn: z.boolean(), unreadable: z.array(z.string()) }),
 })
 
 export const HealthReply = row({

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { count, id, row } from './fields.js'
+import { count, id, row, time } from './fields.js'
 
 const Team = row({
   id,
@@ -26,4 +26,4 @@ const Standing = row({
 
 export const TeamsReply = row({ teams: z.array(Team) })
 
-export const StandingsReply = row({ standings: z.array(Standing) })
+export const StandingsReply = row({ standings: z.array(Standing), updatedAt: time })
