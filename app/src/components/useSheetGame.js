@@ -1,5 +1,7 @@
+import { isDecided } from '@hockey/rules'
 import { useSelector } from 'react-redux'
 import { useFailure, useResource, useWatch } from '../api'
+import { abbrevOf } from '../i18n/phrases'
 import { selectGame } from '../redux'
 
 const useGame = (gameId) => useSelector((state) => selectGame(state, gameId))
@@ -19,4 +21,14 @@ export function useSheetCard(gameId) {
   // The age of its rows is for the game's warning to give.
   const { data, failure, retry } = useResource('card', gameId)
   return { failure, retry, data: game && data && { ...data, game } }
+}
+
+/** Gives the reason why a team would have no lineup, as a key of `lineup.missing`. */
+export function useWhyNoLineup(game) {
+  const { data: source } = useResource('lineupSource')
+  return (teamId) => {
+    if (isDecided(game)) return game.state
+    if (source?.isOn === false) return 'off'
+    return source?.unreadable.includes(abbrevOf(game, teamId)) ? 'unreadable' : 'notReleased'
+  }
 }

@@ -11,6 +11,7 @@ import {
   Sections,
   Subheading,
   useSheetReply,
+  useWhyNoLineup,
 } from '../components'
 import { t } from '../i18n'
 import { savePercentageOrDash } from '../i18n/phrases'
@@ -35,12 +36,13 @@ function Streaks({ teamId, streaks, areStreaksKnown }) {
   )
 }
 
-function Goalies({ teamId, goalies }) {
+function Goalies({ game, teamId, goalies }) {
+  const isAwaited = useWhyNoLineup(game)(teamId) === 'notReleased'
   const starter = goalies.find((goalie) => goalie.isProbableStarter)
   return (
     <>
       <Subheading>{t(starter ? 'preview.probableGoalie' : 'preview.goalies')}</Subheading>
-      {!starter && <Remark>{t('preview.noStarter')}</Remark>}
+      {!starter && <Remark>{t(isAwaited ? 'preview.noStarter' : 'preview.unknownStarter')}</Remark>}
       {(starter ? [starter] : goalies).map(({ playerId, name, gp, svPct }) => (
         <PlayerItem
           key={playerId}
@@ -55,7 +57,7 @@ function Goalies({ teamId, goalies }) {
   )
 }
 
-function TeamPreview({ teamId, streaks, areStreaksKnown, goalies }) {
+function TeamPreview({ game, teamId, streaks, areStreaksKnown, goalies }) {
   const team = useSelector((state) => selectTeam(state, teamId))
   return (
     <Section
@@ -64,7 +66,7 @@ function TeamPreview({ teamId, streaks, areStreaksKnown, goalies }) {
       testID={`preview-${teamId}`}
     >
       <Streaks teamId={teamId} streaks={streaks} areStreaksKnown={areStreaksKnown} />
-      <Goalies teamId={teamId} goalies={goalies} />
+      <Goalies game={game} teamId={teamId} goalies={goalies} />
     </Section>
   )
 }
@@ -80,7 +82,7 @@ export default function PreviewScreen({ route }) {
           <Sections>
             <GameHeading game={game} />
             {teams.map((team, side) => (
-              <TeamPreview key={side} {...team} />
+              <TeamPreview key={side} game={game} {...team} />
             ))}
             <LineupCredit />
           </Sections>

@@ -1,4 +1,3 @@
-import { useResource } from '../../api'
 import {
   EmptyState,
   GameHeading,
@@ -8,24 +7,17 @@ import {
   Screen,
   Sections,
   useSheetReply,
+  useWhyNoLineup,
 } from '../../components'
 import { t } from '../../i18n'
-import { abbrevOf } from '../../i18n/phrases'
 import { TeamLineup } from './TeamLineup'
 
-/** Why a team has no lineup, as a key of `lineup.missing`. Only `notReleased` promises one. */
-function whyMissing(game, teamId, source) {
-  if (game.state === 'postponed' || game.state === 'final') return game.state
-  if (source?.isOn === false) return 'off'
-  return source?.unreadable.includes(abbrevOf(game, teamId)) ? 'unreadable' : 'notReleased'
-}
-
 function Lineups({ game, entries }) {
-  const { data: source } = useResource('lineupSource')
+  const whyNoLineup = useWhyNoLineup(game)
   const teams = [game.awayId, game.homeId].map((teamId) => ({
     teamId,
     entries: entries.filter((entry) => entry.teamId === teamId),
-    reason: whyMissing(game, teamId, source),
+    reason: whyNoLineup(teamId),
   }))
   const [{ reason }, home] = teams
   return (
