@@ -20,54 +20,52 @@ export const FORECAST_GAME_FIELDS = [
   'homeId',
   'homeScore',
   'awayScore',
-  'ppTeamId',
-  'ppSecondsLeft',
 ]
 
 /** Fitted by scripts/fitChances.js. Seconds are those of ordinary play. */
 export const GAME_MODEL = {
   /** Of the negative binomial. The lower it is, the more one night differs from another. */
-  shape: 18,
+  shape: 15,
   /** Tonight's attempts move his rate as though it rested on this many. */
-  startingAttempts: 25,
+  startingAttempts: 33,
   /** What a team loses over a period by sitting on a lead, and gains by chasing one. */
-  leadingSeconds: 120,
-  trailingSeconds: 80,
-  /** What a team within two goals gains by pulling its goalie. */
-  lastPushSeconds: 70,
-  /** What each second of a power play adds, and each of a penalty kill takes away. */
-  powerPlayGain: 0.8,
-  penaltyKillLoss: 0.6,
-  threeOnThreePace: 1.1,
-  /** How far power plays and three on three go to those who shoot most. At 0 all share alike. */
-  starBias: 1,
-  /** Scales the chance of overtime, so that the fit can try doing without. */
-  overtimeWeight: 1,
+  leadingSeconds: 150,
+  trailingSeconds: 135,
+  /** The benches are far from their own ends in the second period, and play opens up. */
+  secondPeriodGain: 0.04,
+  /** A tie with three times this long to go reaches overtime half the time. */
+  tieSeconds: 190,
+  /** The chance of overtime is this small for each goal between the teams. */
+  comebackChance: 0.23,
+  threeOnThreePace: 1.17,
+  /** How far three on three is left to those who shoot most. At 0 all share alike. */
+  starBias: 1.2,
 }
 
 const TARGETS = Array.from({ length: MAX_TARGET }, (_, index) => index + 1)
 const ABOUT_HALF = 0.45
 const SLIMMEST_CHANCE = 0.0001
 const AVERAGE_RATE = 1.7
-const LAST_PUSH = { seconds: 150, goals: 2 }
-/** A tie reaches overtime 22 times in 100 from the start, and a one-goal game about as often. */
-const TIE_HOLDS_SECONDS = 190
-const COMEBACK_PER_GOAL = 0.23
+const COMEBACK_SECONDS = 150
 const SECONDS_TO_A_GOAL = { threeOnThree: 270, fiveOnFive: 720 }
 
-const lastPushLeft = (left) => Math.min(1, left / LAST_PUSH.seconds)
+/** What the second period gains, the other two give up. */
+function secondPeriodEffect(left, model) {
+  const leftOfIt = Math.min(PERIOD_SECONDS, Math.max(0, left - PERIOD_SECONDS))
+  return model.secondPeriodGain * (leftOfIt - (left - leftOfIt) / 2)
+}
 
 function scoreEffect(lead, left, model) {
   if (lead === 0) return 0
   const share = Math.sqrt(Math.min(1, left / PERIOD_SECONDS))
-  if (lead > 0) return -Math.min(left / 2, share * model.leadingSeconds)
-  const willPush = -lead <= LAST_PUSH.goals
-  return share * model.trailingSeconds + (willPush ? lastPushLeft(left) * model.lastPushSeconds : 0)
+  return lead > 0
+    ? -Math.min(left / 2, share * model.leadingSeconds)
+    : share * model.trailingSeconds
 }
 
-function overtimeChance(lead, left) {
-  if (lead === 0) return 1 / Math.sqrt(1 + left / TIE_HOLDS_SECONDS)
-  return COMEBACK_PER_GOAL ** Math.abs(lead) * lastPushLeft(left)
+function overtimeChance(lead, left, model) {
+  if (lead === 0) return 1 / Math.sqrt(1 + left / model.tieSeconds)
+  return model.comebackChance ** Math.abs(lead) * Math.min(1, left / COMEBACK_SECONDS)
 }
 
 /** In the playoffs the next goal is always as far off, however many periods have gone by. */
@@ -83,14 +81,10 @@ function overtimeSeconds({ type }, elapsed, pace) {
 function timeToCome(game, { teamId, rate }, elapsed, model) {
   const left = Math.max(0, REGULATION_SECONDS - elapsed)
   const lead = (game.homeScore - game.awayScore) * (teamId === game.homeId ? 1 : -1)
-  const usage = (rate.shots / AVERAGE_RATE) ** model.starBias
-  const penaltyEffect =
-    Math.min(left, game.ppSecondsLeft ?? 0) *
-    (game.ppTeamId === teamId ? usage * model.powerPlayGain : -model.penaltyKillLoss)
-  const regulation = Math.max(left / 4, left + scoreEffect(lead, left, model) + penaltyEffect)
-  const chance = overtimeChance(lead, left)
-  const overtime =
-    model.overtimeWeight * overtimeSeconds(game, elapsed, usage * model.threeOnThreePace)
+  const regulation = left + secondPeriodEffect(left, model) + scoreEffect(lead, left, model)
+  const chance = overtimeChance(lead, left, model)
+  const pace = model.threeOnThreePace * (rate.shots / AVERAGE_RATE) ** model.starBias
+  const overtime = overtimeSeconds(game, elapsed, pace)
   return {
     seconds: Math.max(1, regulation + chance * overtime),
     variance: chance * (2 - chance) * overtime ** 2,

@@ -30,8 +30,9 @@ export const byHeat = inTurn(
   byShots,
 )
 
-/** Rows before the game. */
-export const byForm = inTurn(
+/** Rows before the game. Form is known sooner while the season is being read. */
+export const byExpectedShots = inTurn(
+  descending((line) => line.rate?.shots),
   descending((line) => line.formAverage),
   byShots,
 )

@@ -1,6 +1,6 @@
 import { savePercentage } from './goalies.js'
 import { FORM_GAMES, formAverage } from './heat.js'
-import { sum } from './numbers.js'
+import { roundTo, sum } from './numbers.js'
 
 // A history is `{ log, isComplete }`: a player's newest games with none missing between them,
 // and whether they reach back to the start of the season.
@@ -29,5 +29,16 @@ export function seasonTotals(games) {
     saves: total('saves'),
     shotsAgainst: total('shotsAgainst'),
     svPct: savePercentage(total('saves'), total('shotsAgainst')),
+  }
+}
+
+/** The regular season's figures for a row in a list, each null until all his games are read. */
+export function seasonInBrief({ log, isComplete }) {
+  if (!isComplete) return { sogPerGame: null, points: null }
+  const games = log.filter(({ game }) => game.type === 'regular')
+  const shots = sum(games.map(({ sog }) => sog))
+  return {
+    sogPerGame: games.length === 0 ? null : roundTo(3, shots / games.length),
+    points: sum(games.map(({ goals, assists }) => goals + assists)),
   }
 }

@@ -9,15 +9,13 @@ export const RATE_MODEL = {
   /** Each of his games counts for this much less than the next. */
   fade: 0.03,
   /** Attempts say more than shots about the shots to come. Shots have the rest of the weight. */
-  attemptsWeight: 0.75,
+  attemptsWeight: 0.9,
   /** He starts as though he had played this many games at his position's level... */
-  startingGames: 3,
+  startingGames: 1.8,
   /** ...or this far below it, if his team has so far done without him. */
-  reserveDiscount: 0.2,
-  /** Regular shooters are further from the average than a cautious start makes them look. */
-  stretch: 1,
-  opponentStartingGames: 12,
-  homeEdge: 0.025,
+  reserveDiscount: 0.53,
+  opponentStartingGames: 8,
+  homeEdge: 0.019,
 }
 
 /** A skater's figures for 60 minutes in 2023-24. A season's own games soon outweigh them. */
@@ -28,6 +26,10 @@ const USUAL_LEVELS = {
 // Games differ by about three times as much as seasons do, so ten games are worth the old level.
 const LEVEL_STARTING_GAMES = 10
 const LEVEL_FADE = 0.003
+/** Playoff teams have the better shooters, which would count twice: in each man, and in the level. */
+const PLAYOFF_FACTOR = 0.95
+
+const DRESSED = { forwards: 12, defence: 6 }
 
 const groupOf = ({ position }) => (position === 'D' ? 'defence' : 'forwards')
 const forEachGroup = (make) => ({ forwards: make('forwards'), defence: make('defence') })
@@ -105,7 +107,8 @@ export function describeLeague(games) {
   }
 }
 
-const teamShots = ({ forwards, defence }) => 12 * forwards.shots + 6 * defence.shots
+const teamShots = ({ forwards, defence }) =>
+  DRESSED.forwards * forwards.shots + DRESSED.defence * defence.shots
 
 /** 1 for a team that allows as many shots as most do. */
 const opennessOf = (teamId, league, model) =>
@@ -121,21 +124,19 @@ const opennessOf = (teamId, league, model) =>
 function volumeOf(player, { log, isComplete }, league, model) {
   const teamGames = league.gamesOf(player.teamId).length
   const shareMissed = isComplete ? Math.max(0, teamGames - log.length) / (teamGames + 1) : 0
-  return (
-    fadedRate(log, {
-      figureOf(line) {
-        const level = league.levelsIn(line.game)[groupOf(player)]
-        const byAttempts = attemptsOf(line, level) / level.attempts
-        return (
-          model.attemptsWeight * byAttempts + ((1 - model.attemptsWeight) * line.sog) / level.shots
-        )
-      },
-      lengthOf: ({ game }) => game.shooting.length,
-      fade: model.fade,
-      start: 1 - model.reserveDiscount * shareMissed,
-      startingGames: model.startingGames,
-    }) ** model.stretch
-  )
+  return fadedRate(log, {
+    figureOf(line) {
+      const level = league.levelsIn(line.game)[groupOf(player)]
+      const byAttempts = attemptsOf(line, level) / level.attempts
+      return (
+        model.attemptsWeight * byAttempts + ((1 - model.attemptsWeight) * line.sog) / level.shots
+      )
+    },
+    lengthOf: ({ game }) => game.shooting.length,
+    fade: model.fade,
+    start: 1 - model.reserveDiscount * shareMissed,
+    startingGames: model.startingGames,
+  })
 }
 
 export const areRecentGamesKnown = ({ log, isComplete }) => isComplete || log.length >= RECENT_GAMES
@@ -147,7 +148,8 @@ export function shotRate(game, player, { history, league }, model = RATE_MODEL) 
   const factor =
     volumeOf(player, history, league, model) *
     opennessOf(isHome ? game.awayId : game.homeId, league, model) *
-    (isHome ? 1 + model.homeEdge : 1 - model.homeEdge)
+    (isHome ? 1 + model.homeEdge : 1 - model.homeEdge) *
+    (game.type === 'playoffs' ? PLAYOFF_FACTOR : 1)
   const level = league.levelsIn(game)[groupOf(player)]
   return { shots: factor * level.shots, attempts: factor * level.attempts }
 }

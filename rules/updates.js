@@ -1,6 +1,6 @@
 // The server makes pushes with the diff functions and clients replay them with the apply functions.
 import { hasStarted, playTime } from './gameTime.js'
-import { ascending, byForm, byShots, inTurn } from './orderings.js'
+import { ascending, byExpectedShots, byShots, inTurn } from './orderings.js'
 
 const playerKey = (line) => line.playerId
 const eventKey = (event) => event.id
@@ -13,7 +13,7 @@ const byNet = inTurn(
 )
 
 const CARD_LISTS = {
-  skaters: { key: playerKey, order: (game) => (hasStarted(game) ? byShots : byForm) },
+  skaters: { key: playerKey, order: (game) => (hasStarted(game) ? byShots : byExpectedShots) },
   goalies: { key: playerKey, order: () => byNet },
   shots: { key: eventKey, order: () => byGameTime },
   goals: { key: eventKey, order: () => byGameTime },

@@ -56,11 +56,7 @@ export function composeCard(source, { season, lineups }) {
     : withPositions(record.players, season)
   const names = chipNames(players)
   const appearances = season.ledger.games.get(header.id)?.playerIds ?? []
-  const rows = composeRows(
-    header,
-    { ...record, players },
-    { lineup, appearances, histories: season.histories },
-  )
+  const rows = composeRows(header, { ...record, players }, { lineup, appearances, season })
   const { seasonId, homeName, awayName, unknownState, isClockRunning, situation, ...shown } = header
 
   const game = {

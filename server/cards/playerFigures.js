@@ -1,4 +1,12 @@
-import { goalStreak, seasonSslg, seasonTotals } from '#rules'
+import { firstTarget, goalStreak, seasonInBrief, seasonSslg, seasonTotals } from '#rules'
+
+const firstTargetOf = (player, history) => (player.position === 'G' ? null : firstTarget(history))
+
+/** What a row of the list of players shows of his season. */
+export function composeBrief(player, season) {
+  const history = season.histories.soFar(player)
+  return { ...seasonInBrief(history), firstTarget: firstTargetOf(player, history) }
+}
 
 /** Totals are the regular season's, with the playoffs' beside them. SSLG and streaks run on. */
 export function composeStats(player, season) {
@@ -9,6 +17,7 @@ export function composeStats(player, season) {
     ...seasonTotals(games),
     goalStreak: goalStreak(history),
     sslg: seasonSslg(history),
+    firstTarget: firstTargetOf(player, history),
     isComplete: history.isComplete,
   })
   const playoffGames = gamesOf('playoffs')

@@ -1,4 +1,5 @@
 import {
+  firstTarget,
   fullName,
   goalieTier,
   hasStarted,
@@ -15,16 +16,19 @@ import {
 
 const UNKNOWN_SLOT = '?'
 
-function toSkaterLine(tally, history, isStarted) {
+function toSkaterLine(tally, header, { histories, rates }) {
+  const history = histories.before(header, tally.player)
   const formAverage = knownFormAverage(history)
   return {
     sog: tally.sog,
     goals: tally.goals,
     assists: tally.assists,
     attempts: tally.attempts,
-    heat: isStarted ? heatLevel(tally.sog, formAverage) : 'none',
+    heat: hasStarted(header) ? heatLevel(tally.sog, formAverage) : 'none',
     sslg: sslgAfter(seasonSslg(history), tally),
     formAverage,
+    rate: rates.before(header, tally.player, history),
+    firstTarget: firstTarget(history),
   }
 }
 
@@ -49,7 +53,7 @@ const toEvent = ({ id, playerId, teamId, period, periodSeconds, strength, x, y }
 })
 
 /** The lists of an open card. */
-export function composeRows(header, record, { appearances, lineup, histories }) {
+export function composeRows(header, record, { appearances, lineup, season }) {
   const { players, plays, misses, penalties } = record
   const goals = plays.filter((play) => play.isGoal)
   const statuses = playerStatuses(header, penalties ?? [], goals)
@@ -73,7 +77,7 @@ export function composeRows(header, record, { appearances, lineup, histories }) 
       .map((tally) => ({
         ...identify(tally.player),
         status: statuses.get(tally.player.id) ?? null,
-        ...toSkaterLine(tally, histories.before(header, tally.player), hasStarted(header)),
+        ...toSkaterLine(tally, header, season),
       })),
     goalies: tallies
       .filter((tally) => tally.player.position === 'G' && hasPlayed(tally))

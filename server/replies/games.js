@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { bySlateOrder } from '#rules'
+import { bySlateOrder, forecastShots, roundTo } from '#rules'
 
 import { composeArchivedCard } from '../cards/archivedCard.js'
 import { composePreview } from '../cards/preview.js'
@@ -11,14 +11,20 @@ import { found, notFound, notYet } from './answers.js'
 import {
   ClockReply,
   DayReply,
+  ForecastReply,
   GameReply,
-  LeadersReply,
   LineupReply,
   PreviewReply,
 } from './schemas/games.js'
 import { UNREAD_SCHEDULE, aboutGame, haveFaultsChanged } from './subjects.js'
 
 const DAYS_AHEAD = 5
+
+/** For a kind whose id is its `date` parameter, or else `today`. */
+export const ON_A_DATE = {
+  query: { date: z.preprocess((date) => date || undefined, typedDate.optional()) },
+  idOf: ({ query }) => query.date ?? 'today',
+}
 
 function seasonDates({ span, today, nearby, lastScheduledDate }) {
   if (span === null) return nearby.dates
@@ -51,11 +57,26 @@ function buildDay(snapshot, asked) {
   return found({ date, today, nextGameDate, leadersRevision, games: games.sort(bySlateOrder) })
 }
 
-function buildGame({ game, rows }, { cards }) {
-  if (!game.arePlaysDelayed || cards.has(game.id)) return found({ game, ...rows })
-  return game.type === 'preseason'
-    ? notFound('A preseason game is kept only until the day after it.')
-    : notYet('That game has not been read yet.')
+/** `compose(card)` gives the body, unless the game is an old one whose plays are not held. */
+const aboutRows = (compose) =>
+  aboutGame((card, { cards }) => {
+    const { game } = card
+    if (!game.arePlaysDelayed || cards.has(game.id)) return found(compose(card))
+    return game.type === 'preseason'
+      ? notFound('A preseason game is kept only until the day after it.')
+      : notYet('That game has not been read yet.')
+  })
+
+function toForecast(game, line) {
+  const { playerId, teamId, sog } = line
+  const { expectedSog, atLeast } = forecastShots(game, line)
+  return {
+    playerId,
+    teamId,
+    sog,
+    expectedSog: roundTo(3, expectedSog),
+    atLeast: atLeast.map((chance) => roundTo(4, chance)),
+  }
 }
 
 export const GAME_REPLIES = {
@@ -63,8 +84,7 @@ export const GAME_REPLIES = {
     route: '/games',
     summary: "A day's games, or today's",
     schema: DayReply,
-    query: { date: z.preprocess((date) => date || undefined, typedDate.optional()) },
-    idOf: ({ query }) => query.date ?? 'today',
+    ...ON_A_DATE,
     ids: ({ season }) => ['today', ...seasonDates(season)],
     build: buildDay,
     missing({ season }) {
@@ -83,7 +103,16 @@ export const GAME_REPLIES = {
     route: '/games/:id',
     summary: "A game's players, shots and goals",
     schema: GameReply,
-    ...aboutGame(buildGame),
+    ...aboutRows(({ game, rows }) => ({ game, ...rows })),
+  },
+
+  forecast: {
+    route: '/games/:id/forecast',
+    summary: "Each skater's chance of ending a game with so many shots",
+    schema: ForecastReply,
+    ...aboutRows(({ game, rows }) => ({
+      skaters: rows.skaters.map((line) => toForecast(game, line)),
+    })),
   },
 
   lineup: {
@@ -109,16 +138,5 @@ export const GAME_REPLIES = {
     summary: "A game's running clock and nothing else, for measuring a delay",
     schema: ClockReply,
     ...aboutGame(({ clockReading = null }) => found({ reading: clockReading })),
-  },
-
-  leaders: {
-    route: '/leaders',
-    summary: 'Shooters across the games in progress',
-    schema: LeadersReply,
-    build: ({ season, leaders }) =>
-      season.nearby.days.has(season.today)
-        ? found(leaders)
-        : notYet("The league's scores have not been read yet."),
-    outdatedBy: ({ before, after }) => before.leaders !== after.leaders,
   },
 }

@@ -1,4 +1,5 @@
 import { GAME_REPLIES } from './games.js'
+import { LEADER_REPLIES } from './leaders.js'
 import { PLAYER_REPLIES } from './players.js'
 import { STATUS_REPLIES } from './status.js'
 import { TEAM_REPLIES } from './teams.js'
@@ -15,7 +16,13 @@ import { TEAM_REPLIES } from './teams.js'
  *   a kind without ids. `cards` are those that changed. A new season outdates everything anyway.
  * - `trim(reply, query)` cuts a ready-made reply down to what one request asked for.
  */
-export const REPLIES = { ...STATUS_REPLIES, ...TEAM_REPLIES, ...PLAYER_REPLIES, ...GAME_REPLIES }
+export const REPLIES = {
+  ...STATUS_REPLIES,
+  ...TEAM_REPLIES,
+  ...PLAYER_REPLIES,
+  ...GAME_REPLIES,
+  ...LEADER_REPLIES,
+}
 
 export const MISSING = 'missing'
 

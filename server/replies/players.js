@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { ascending, foldName, fullName } from '#rules'
 
-import { composeLog, composePlaces, composeStats } from '../cards/playerFigures.js'
+import { composeBrief, composeLog, composePlaces, composeStats } from '../cards/playerFigures.js'
 import { found } from './answers.js'
 import { ReadyReply } from './readyReply.js'
 import { LogReply, PlacesReply, PlayersReply, StatsReply } from './schemas/players.js'
@@ -38,7 +38,15 @@ function buildPlayers(snapshot) {
     .sort(ascending(({ key }) => key))
     .map(({ player }) => {
       const { id, teamId, lastName, position, number } = player
-      return { id, teamId, name: fullName(player), lastName, position, number }
+      return {
+        id,
+        teamId,
+        name: fullName(player),
+        lastName,
+        position,
+        number,
+        ...composeBrief(player, season),
+      }
     })
   return found({ players: rows })
 }

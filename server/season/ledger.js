@@ -1,4 +1,4 @@
-import { tallyGame } from '#rules'
+import { tallyGame, tallyShooting } from '#rules'
 
 /** Sorts games by when they were played. */
 export const playOrder = ({ date, startTime, id }) => `${date} ${startTime} ${id}`
@@ -40,6 +40,7 @@ export function createLedger(store, seasonId) {
       readAt,
       endedAt,
       playerIds,
+      shooting: tallyShooting(record, lines),
       isOutdated: Boolean(record.isOutdated),
       boxScoreReadAt: boxScore?.readAt ?? null,
     }

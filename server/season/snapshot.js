@@ -3,6 +3,7 @@ import { hasStarted } from '#rules'
 import { addDays } from '../gameDay.js'
 import { createHistories } from './histories.js'
 import { listPlayers } from './players.js'
+import { createRates } from './rates.js'
 import { listClubs, listTeams } from './teams.js'
 
 const counts = (game) => game.type !== 'preseason'
@@ -44,6 +45,7 @@ export function snapshotSeason({
   const rosterLists = new Map(
     [...teams.values()].map(({ id }) => [id, rostered.filter((player) => player.teamId === id)]),
   )
+  const histories = createHistories({ ledger, finished, unread })
 
   return {
     today,
@@ -57,7 +59,8 @@ export function snapshotSeason({
     tableReadAt,
     teams,
     players,
-    histories: createHistories({ ledger, finished, unread }),
+    histories,
+    rates: createRates({ ledger, histories }),
     progress: { gamesRead: ledger.games.size, gamesToRead: unread?.length ?? null },
     rosterSeasonId,
     clubs: listClubs(rosterSeasonId, { listings, table: span?.isLastSeason ? [] : table, today }),

@@ -10,3 +10,4 @@ export const time = z.iso.datetime()
 export const heat = z.enum(['none', 'heatingUp', 'hot', 'onFire'])
 export const svPct = z.number().nullable()
 export const named = { playerId: id, name: z.string() }
+export const firstTarget = z.int().positive().nullable()

@@ -1,6 +1,8 @@
 import { z } from 'zod'
 
-import { count, date, heat, id, named, row, svPct, time } from './fields.js'
+import { MAX_TARGET } from '#rules'
+
+import { count, date, firstTarget, heat, id, named, row, svPct, time } from './fields.js'
 
 const strength = z.enum(['ev', 'pp', 'sh', 'en'])
 
@@ -72,6 +74,8 @@ export const SkaterGameLine = row({
   heat,
   sslg: count.nullable(),
   formAverage: z.number().nullable(),
+  rate: row({ shots: z.number(), attempts: z.number() }).nullable(),
+  firstTarget,
 })
 
 const GoalieGameLine = row({
@@ -151,3 +155,36 @@ export const ClockReply = row({
 })
 
 export const LeadersReply = row({ revision: count, leaders: z.array(SkaterGameLine) })
+
+export const FinishedLeadersReply = row({
+  date,
+  gameIds: z.array(id),
+  leaders: z.array(SkaterGameLine),
+})
+
+const UpcomingLine = row({
+  gameId: id,
+  ...named,
+  teamId: id,
+  sog: count,
+  rate: SkaterGameLine.shape.rate.unwrap(),
+  firstTarget,
+  sogPerGame: z.number().nullable(),
+  recentSog: z.array(count),
+})
+
+export const UpcomingLeadersReply = row({
+  date,
+  isComplete: z.boolean(),
+  leaders: z.array(UpcomingLine),
+})
+
+const Forecast = row({
+  playerId: id,
+  teamId: id,
+  sog: count,
+  expectedSog: z.number().nullable(),
+  atLeast: z.array(z.number().min(0).max(1).nullable()).length(MAX_TARGET),
+})
+
+export const ForecastReply = row({ skaters: z.array(Forecast) })

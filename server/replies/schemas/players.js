@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { count, date, id, row, svPct } from './fields.js'
+import { count, date, firstTarget, id, row, svPct } from './fields.js'
 
 const Player = row({
   id,
@@ -9,6 +9,9 @@ const Player = row({
   lastName: z.string(),
   position: z.enum(['C', 'LW', 'RW', 'D', 'G']),
   number: count.nullable(),
+  sogPerGame: z.number().nullable(),
+  points: count.nullable(),
+  firstTarget,
 })
 
 const SeasonStats = row({
@@ -24,6 +27,7 @@ const SeasonStats = row({
   saves: count,
   shotsAgainst: count,
   svPct,
+  firstTarget,
   isComplete: z.boolean(),
 })
 
