@@ -1,75 +1,104 @@
 import { EventEmitter } from 'node:events'
 
-import { createHeldReplies } from '../delay/heldReplies.js'
+import { createSourceFaults } from '../faults.js'
+import { notYet } from '../replies/answers.js'
 import { ReadyReply } from '../replies/readyReply.js'
-import { found, notYet } from '../replies/answers.js'
-import { CHANGES, REPLIES, connectRedis } from './channel.js'
+import { BEAT_MS, connectRedis, describeFailure } from './connection.js'
+import { withRelayHealth } from './health.js'
+import { isLeaseHeld } from './lease.js'
+import { readCopy, readMark, writeListener } from './sharedCopy.js'
 
-const NOT_YET = ReadyReply.of(notYet('This server has not heard from the reader yet.'))
-// The reader's own health changes with every read, and it reads at least every five minutes.
-const READER_SILENT_MS = 6 * 60_000
+const NOT_YET = ReadyReply.of(notYet('This server has not had that from the reader yet.'))
+const MOST_SILENT_BEATS = 5
 
 /** An edge's side: holds the reader's replies in memory, and goes on serving them without it. */
-export function followRedis({ url, log }) {
+export function followRedis({ url, role = 'edge', log }) {
   const events = new EventEmitter()
-  const held = createHeldReplies()
-  const stamps = new Map()
-  let heardAt = null
-  let isSubscribed = false
+  const faults = createSourceFaults('relay', log)
+  const held = new Map()
+  // The latest writes heard with none missed, and the mark of the last whole copy loaded.
+  let heard = null
+  let loaded = null
+  let isLoading = false
+  let silentBeats = 0
 
-  // Stamps keep a load that races the channel, or a Redis restored from disk, from going back.
-  function take(entries) {
-    for (const [key, entry] of entries) {
-      const { stamp, status, json } = JSON.parse(entry)
-      if (stamps.get(key) >= stamp) continue
-      stamps.set(key, stamp)
-      held.set(key, json === null ? undefined : new ReadyReply(status, json))
+  const isInStep = () =>
+    loaded !== null && (!heard || (heard.mark.fill === loaded.fill && heard.since <= loaded.step))
+
+  async function load() {
+    const client = redis.client()
+    const mark = await readMark(client)
+    const unseen = new Set(held.keys())
+    for await (const [key, reply] of readCopy(client)) {
+      unseen.delete(key)
+      if (!heard?.keys.has(key)) held.set(key, reply)
     }
+    if (!mark?.isWhole || (await readMark(client))?.fill !== mark.fill) return
+    for (const key of unseen) if (!heard?.keys.has(key)) held.set(key, undefined)
+    loaded = mark
   }
 
-  function onChange(message) {
-    const { replies, pushes } = JSON.parse(message)
-    heardAt = Date.now()
-    take(Object.entries(replies))
-    events.emit('change', { pushes })
+  async function catchUp() {
+    isLoading = true
+    const failure = await load().catch(describeFailure)
+    isLoading = false
+    judgeCopy(failure)
   }
+
+  function judgeCopy(reason = "some of the reader's have not arrived") {
+    if (isInStep()) faults.clear('replies')
+    else faults.report('replies', reason)
+  }
+
+  const subscribe = writeListener(({ isStored, mark, replies, pushes }) => {
+    const isNext = heard?.mark.fill === mark.fill && heard.mark.step === mark.step - 1
+    if (!isNext) heard = { since: mark.step - 1, keys: new Set() }
+    heard.mark = mark
+    for (const [key, reply] of replies) {
+      heard.keys.add(key)
+      held.set(key, reply)
+    }
+    events.emit('change', { pushes })
+
+    silentBeats = 0
+    faults.clear('reader')
+    if (isLoading) return
+    judgeCopy()
+    // Only a copy that the reader vouches for is loaded again: Redis may have come back with an old one.
+    if (!isInStep() && isStored && mark.isWhole) catchUp()
+  })
 
   const redis = connectRedis(url, {
-    log,
+    faults,
     async onReady() {
-      // The client subscribes again by itself after a reconnection.
-      if (!isSubscribed) await redis.subscribe(CHANGES, onChange)
-      isSubscribed = true
-      for await (const batch of redis.hScanIterator(REPLIES, { COUNT: 200 })) {
-        take(batch.map(({ field, value }) => [field, value]))
-      }
+      await subscribe(redis.client())
+      if (loaded === null && !isLoading) await catchUp()
+      if (!(await isLeaseHeld(redis.client()))) faults.report('reader', 'it is silent')
     },
   })
 
-  function health() {
-    const reader = JSON.parse(held.get('health')?.json ?? '{}')
-    const isSilent = heardAt === null || Date.now() - heardAt > READER_SILENT_MS
-    const lastError = redis.isReady
-      ? (isSilent && 'the reader is silent') || null
-      : 'Redis cannot be reached'
-    const lastSuccessAt = heardAt && new Date(heardAt).toISOString()
-    return found({
-      status: lastError ? 'degraded' : (reader.status ?? 'degraded'),
-      gamesRead: reader.gamesRead ?? 0,
-      gamesToRead: reader.gamesToRead ?? null,
-      sources: { ...reader.sources, relay: { lastSuccessAt, lastError, isOk: !lastError } },
-    })
-  }
+  const listening = setInterval(() => {
+    silentBeats += 1
+    const isReaderAtFault = silentBeats > MOST_SILENT_BEATS && !faults.reasonFor('Redis')
+    if (isReaderAtFault) faults.report('reader', 'it is silent')
+  }, BEAT_MS)
 
   return {
     events,
-    replies: {
-      get(key, delay) {
-        if (key === 'health') return ReadyReply.of(health())
-        const isAlwaysAnswered = !key.includes('/') || key.endsWith('/missing')
-        return held.get(key, delay) ?? (isAlwaysAnswered ? NOT_YET : undefined)
+    ready: redis.tried,
+    revision: () => (heard?.mark ?? loaded)?.revision ?? 0,
+    shelf: {
+      get(key) {
+        if (key === 'health') return withRelayHealth(held.get(key), { faults, role })
+        // Only an edge that has every reply can say that an id has none.
+        const hasEveryReply = isInStep() && (heard?.mark ?? loaded).isWhole
+        if (key.endsWith('/missing')) return (hasEveryReply && held.get(key)) || NOT_YET
+        return held.get(key) ?? (key.includes('/') ? undefined : NOT_YET)
       },
     },
-    close: () => redis.destroy(),
+    close() {
+      clearInterval(listening)
+      redis.close()
+    },
   }
 }

@@ -1,78 +1,132 @@
-import { CHANGES, REPLIES, connectRedis } from './channel.js'
+import { randomUUID } from 'node:crypto'
 
-const SWEEP_EVERY_MS = 100
-const SWEEP_SLICE_MS = 15
+import { LRUCache } from 'lru-cache'
+
+import { describeFailure } from './connection.js'
+import { readKeys, writeCopy } from './sharedCopy.js'
+
+const SLICE_MS = 15
+const REST_MS = 30
+const MOST_LIVE_KEYS = 2000
+
+const INHERITED = Symbol('a reply from before this fill')
+
+const missingKeyOf = (key) => key.replace(/\/.*/, '/missing')
 
 /** The reader's side: copies its replies to Redis, and publishes each push behind them. */
-export function mirrorToRedis({ url, replies: source, events, log }) {
-  // The ETag of each reply that Redis holds, or null if it holds one that we did not write.
-  let written = null
+export function mirrorToRedis({ reader, redis, holder, faults }) {
+  // The ETag of each reply in Redis.
+  let written = new Map()
+  // Keys not yet looked at in this fill, keys that have been, and those to be looked at again.
+  const uncopied = new Set()
+  const copied = new Set()
   let unswept = new Set()
-  let stamp = 0
+  // What changed last is what fans are looking at, so a sweep starts there.
+  const liveKeys = new LRUCache({ max: MOST_LIVE_KEYS })
+  let generalKeys = []
+  let mark = null
+  let isIntact = false
+  let sweeper = null
+  let isClosed = false
 
-  const redis = connectRedis(url, {
-    log,
-    async onReady() {
-      written = null
-      written = new Map((await redis.hKeys(REPLIES)).map((key) => [key, null]))
-      sweepEverything()
-    },
-  })
-
-  function sweepEverything() {
-    unswept = new Set([...unswept, ...source.keys(), ...(written?.keys() ?? [])])
+  /** `[[key, reply]]` if Redis needs it, with no reply for an id that has gone. */
+  function compare(key) {
+    const reply = reader.shelf.get(key)
+    if (written.get(key) === reply?.etag) return []
+    // What this reader has yet to read is better answered by the last one than not at all.
+    const isUnread = (reply ?? reader.shelf.get(missingKeyOf(key))).status === 503
+    if (isUnread && written.get(key) === INHERITED && !key.endsWith('/missing')) return []
+    if (reply) written.set(key, reply.etag)
+    else written.delete(key)
+    return [[key, reply]]
   }
 
-  /** The entry to write for `key`, if Redis needs one. An id that has gone is written as null. */
-  function entryFor(key) {
-    const reply = source.get(key)
-    const etag = reply?.etag ?? 'gone'
-    // A reader that is still starting up must not replace a good reply with "not yet".
-    if (written.get(key) === etag || (reply?.status === 503 && written.get(key) === null)) return []
-    written.set(key, etag)
-    stamp = Math.max(stamp + 1, Date.now() * 1000)
-    return [[key, JSON.stringify({ stamp, status: reply?.status, json: reply?.json ?? null })]]
+  // A bug in one reply must not keep the others from the edges.
+  function changeOf(key) {
+    uncopied.delete(key)
+    unswept.delete(key)
+    copied.add(key)
+    try {
+      const change = compare(key)
+      faults.forget(key)
+      return change
+    } catch (error) {
+      faults.report(key, error.message)
+      return []
+    }
   }
 
-  function send(entries, pushes) {
-    if (entries.length + pushes.length === 0) return
-    const replies = Object.fromEntries(entries)
-    const transaction = redis.multi()
-    if (entries.length > 0) transaction.hSet(REPLIES, replies)
-    transaction
-      .publish(CHANGES, JSON.stringify({ replies, pushes }))
-      .exec()
-      .catch(() => {
-        for (const [key] of entries) written?.delete(key)
-        sweepEverything()
-      })
+  async function send(replies, { pushes = [], previousMark = mark } = {}) {
+    mark = {
+      fill: previousMark?.fill ?? randomUUID(),
+      step: (previousMark?.step ?? 0) + 1,
+      isWhole: previousMark !== null && uncopied.size === 0,
+      revision: reader.revision(),
+    }
+    const write = { holder, previousMark, mark, replies, pushes }
+    const refusal = await writeCopy(redis.client(), write).catch(describeFailure)
+    // One lost write makes all the later ones fail, and it is the first that says why.
+    if (refusal && (isIntact || previousMark === null)) faults.report('writes', refusal)
+    if (!refusal) faults.clear('writes')
+    isIntact = !refusal
   }
-
-  const isUp = () => redis.isReady && written !== null
-
-  events.on('change', ({ keys, isSeasonChanged, pushes }) => {
-    if (!isUp()) return
-    if (isSeasonChanged) sweepEverything()
-    send(keys.flatMap(entryFor), pushes)
-  })
 
   // The season is thousands of replies, so it goes over in slices between live work.
-  const sweeper = setInterval(() => {
-    if (!isUp()) return
-    const deadline = performance.now() + SWEEP_SLICE_MS
-    const entries = []
-    for (const key of unswept) {
-      if (performance.now() > deadline) break
-      unswept.delete(key)
-      entries.push(...entryFor(key))
+  async function sweepSlice() {
+    const deadline = performance.now() + SLICE_MS
+    const replies = []
+    for (const keys of [uncopied, unswept]) {
+      for (const key of keys) {
+        if (performance.now() > deadline) break
+        replies.push(...changeOf(key))
+      }
     }
-    send(entries, [])
-  }, SWEEP_EVERY_MS)
+    if (replies.length > 0 || !mark.isWhole) await send(replies)
+    sweeper = null
+    sweepOn()
+  }
+
+  function sweepOn() {
+    if (isIntact && !isClosed && unswept.size > 0) sweeper ??= setTimeout(sweepSlice, REST_MS)
+  }
+
+  function sweepEverything() {
+    const listed = reader.catalog.keys()
+    generalKeys = listed.filter((key) => key === missingKeyOf(key))
+    unswept = new Set([...generalKeys, ...liveKeys.keys(), ...unswept, ...listed, ...written.keys()])
+    for (const key of unswept) if (!copied.has(key)) uncopied.add(key)
+    sweepOn()
+  }
+
+  async function fillAgain() {
+    const keys = await readKeys(redis.client())
+    if (isClosed) return
+    written = new Map(keys.map((key) => [key, INHERITED]))
+    copied.clear()
+    sweepEverything()
+    await send([], { previousMark: null })
+    sweepOn()
+  }
+
+  reader.events.on('change', ({ keys, isSeasonChanged, pushes }) => {
+    for (const key of keys) liveKeys.set(key, true)
+    if (mark === null || isClosed) return
+    if (isSeasonChanged) sweepEverything()
+    const replies = keys.flatMap(changeOf)
+    if (replies.length + pushes.length > 0) send(replies, { pushes })
+  })
 
   return {
+    /**
+     * Tells the edges that the reader lives, or starts over if Redis has lost anything. It looks
+     * at the replies that have no id, since "not yet" can stop being true without any change.
+     */
+    beat: () => (isIntact ? send(generalKeys.flatMap(changeOf)) : fillAgain()),
+
     close() {
-      clearInterval(sweeper)
-      redis.destroy()
+      isClosed = true
+      faults.forget('writes')
+      clearTimeout(sweeper)
     },
   }
 }

@@ -55,8 +55,8 @@ export async function launchServer(env, args = []) {
   return { ...server, url, get: async (path) => (await fetch(url + path)).json() }
 }
 
-export async function launchRedis(port) {
-  const redis = launch('redis-server', ['--port', port, '--bind', '127.0.0.1', '--save', ''])
+export async function launchRedis(port, options = []) {
+  const redis = launch('redis-server', ['--port', port, '--bind', '127.0.0.1', '--save', '', ...options])
   await redis.until(/Ready to accept/)
   return redis
 }
