@@ -23,7 +23,7 @@ export function createSourceFaults(source, log) {
     reasonFor: (subject) => open.get(subject) ?? null,
     reasons: () => Object.fromEntries(open),
     isFailing: () => open.size > 0,
-    latest: () => ({ ...latest }),
+    summary: () => ({ ...latest, isOk: open.size === 0 }),
   }
 }
 
@@ -45,9 +45,6 @@ export function createFaults(log) {
           .map(([name, one]) => [name, one.reasons()]),
       ),
 
-    summary: () =>
-      Object.fromEntries(
-        [...sources].map(([name, one]) => [name, { ...one.latest(), isOk: !one.isFailing() }]),
-      ),
+    summary: () => Object.fromEntries([...sources].map(([name, one]) => [name, one.summary()])),
   }
 }

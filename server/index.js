@@ -1,12 +1,13 @@
 import { createApi } from './api/index.js'
 import { createPublisher } from './cards/publisher.js'
+import { keepLastRevision } from './cards/revisions.js'
 import { readStatus } from './cards/status.js'
 import { createFaults } from './faults.js'
 import { createJobs } from './jobs/index.js'
 import { createSlate } from './live/slate.js'
 import { PACE } from './pace.js'
 import { followRedis } from './relay/edge.js'
-import { mirrorToRedis } from './relay/mirror.js'
+import { readOrStandBy } from './relay/standby.js'
 import { createReplyCache } from './replies/replyCache.js'
 import { createSeason } from './season/index.js'
 import { createLineups } from './season/lineups.js'
@@ -18,7 +19,7 @@ export { NAME } from './product.js'
 export { readSettings } from './settings.js'
 
 /** The half of the server that reads the league, and keeps the replies up to date. */
-function openReader({ settings, source, database, pace, log, outageHint }) {
+function openReader({ settings, source, database, pace, log, outageHint }, inheritedRevision) {
   const faults = createFaults(log)
   const store = openStore(database, { log, faults })
   const slate = createSlate({ store, pace })
@@ -27,6 +28,7 @@ function openReader({ settings, source, database, pace, log, outageHint }) {
   const status = () =>
     readStatus({ settings, source, slate, faults, pace, lineupHealth: jobs.lineupHealth() })
   const { replies, events, take } = createReplyCache()
+  const lastRevision = keepLastRevision(store, inheritedRevision)
   const publisher = createPublisher({
     slate,
     season,
@@ -35,6 +37,7 @@ function openReader({ settings, source, database, pace, log, outageHint }) {
     status,
     faults,
     pace,
+    lastRevision,
     onChange: take,
   })
   const jobs = createJobs({
@@ -54,6 +57,7 @@ function openReader({ settings, source, database, pace, log, outageHint }) {
   return {
     replies,
     events,
+    revision: lastRevision.get,
     start: jobs.start,
     close() {
       jobs.close()
@@ -62,21 +66,13 @@ function openReader({ settings, source, database, pace, log, outageHint }) {
   }
 }
 
-function readLeague(options) {
+/** Where this process gets its replies and pushes from. */
+function openSupply(options) {
   const { settings, log } = options
-  const reader = openReader(options)
-  let mirror
-  return {
-    ...reader,
-    start() {
-      if (settings.redisUrl) mirror = mirrorToRedis({ ...reader, url: settings.redisUrl, log })
-      reader.start()
-    },
-    close() {
-      mirror?.close()
-      return reader.close()
-    },
-  }
+  const url = settings.redisUrl
+  if (!url) return openReader(options)
+  if (settings.role === 'edge') return followRedis({ url, log })
+  return readOrStandBy({ url, log, openReader: (revision) => openReader(options, revision) })
 }
 
 /**
@@ -86,10 +82,8 @@ function readLeague(options) {
  */
 export async function createServer(options) {
   const { settings, webDir, log } = options
-  const supply =
-    settings.role === 'edge'
-      ? followRedis({ url: settings.redisUrl, log })
-      : readLeague({ pace: PACE, ...options })
+  const supply = await openSupply({ pace: PACE, ...options })
+  await supply.ready
   const api = await createApi({ ...supply, settings, webDir, log })
 
   return {

@@ -32,9 +32,10 @@ export function createPublisher({
   status,
   faults,
   pace,
+  lastRevision,
   onChange,
 }) {
-  const number = createRevisions(pace)
+  const number = createRevisions(pace, lastRevision.get())
   let snapshot = { cards: new Map(), archive: { storedGame, lineups } }
 
   function announce(changes, pushes) {
@@ -63,6 +64,7 @@ export function createPublisher({
     })
     const { pushes, ...numbered } = number(composed, slate.tracker)
     announce({ ...numbered, season: season.current() }, pushes)
+    lastRevision.note(numbered)
   }
 
   function publishAll() {

@@ -7,7 +7,7 @@ import {
   orderLeaders,
 } from '#rules'
 
-/** Rises across restarts too, since it never falls behind the clock. */
+/** The time in ms, unless that would not be a rise. */
 const nextRevision = (last) => Math.max(last + 1, Date.now())
 
 const isEmpty = (fields) => Object.keys(fields).length === 0
@@ -86,9 +86,9 @@ function numberNext(before, composed, pace) {
 }
 
 /** Numbers each change to the slate's cards and to Leaders, and makes the pushes for it. */
-export function createRevisions(pace) {
+export function createRevisions(pace, lastRevision) {
   const cards = new Map()
-  const first = nextRevision(0)
+  const first = nextRevision(lastRevision)
   let leaders = { revision: first, leaders: [] }
   // The revision at which each game left the slate, which it must never fall below.
   let floors = new Map()
@@ -123,5 +123,24 @@ export function createRevisions(pace) {
     for (const [gameId, card] of cards) if (!isOnSlate(gameId)) drop(card)
     const pushes = [...composed.flatMap(take), ...updateLeaders()]
     return { cards: new Map(cards), leaders, revisions: { first, floors }, pushes }
+  }
+}
+
+/**
+ * The highest revision given out, here or by the reader that `inherited` came from. A phone drops
+ * whatever is numbered lower, so the next start numbers on from it, whatever its clock says.
+ */
+export function keepLastRevision(store, inherited = 0) {
+  const stored = store.snapshots('revision')
+  const get = () => Math.max(inherited, stored.get('last') ?? 0)
+  return {
+    get,
+    note({ cards, leaders }) {
+      const highest = Math.max(
+        leaders.revision,
+        ...[...cards.values()].map(({ game }) => game.revision),
+      )
+      if (highest > get()) stored.set('last', highest)
+    },
   }
 }

@@ -1,7 +1,9 @@
 import { EventEmitter } from 'node:events'
 
+import { createHeldReplies } from '../delay/heldReplies.js'
 import { createSourceFaults } from '../faults.js'
 import { notYet } from '../replies/answers.js'
+import { fallbackKeyOf } from '../replies/index.js'
 import { ReadyReply } from '../replies/readyReply.js'
 import { BEAT_MS, connectRedis, describeFailure } from './connection.js'
 import { withRelayHealth } from './health.js'
@@ -15,7 +17,7 @@ const MOST_SILENT_BEATS = 5
 export function followRedis({ url, role = 'edge', log }) {
   const events = new EventEmitter()
   const faults = createSourceFaults('relay', log)
-  const held = new Map()
+  const held = createHeldReplies()
   // The latest writes heard with none missed, and the mark of the last whole copy loaded.
   let heard = null
   let loaded = null
@@ -25,16 +27,20 @@ export function followRedis({ url, role = 'edge', log }) {
   const isInStep = () =>
     loaded !== null && (!heard || (heard.mark.fill === loaded.fill && heard.since <= loaded.step))
 
+  function keep(key, reply) {
+    if (held.get(key)?.json !== reply?.json) held.set(key, reply)
+  }
+
   async function load() {
     const client = redis.client()
     const mark = await readMark(client)
     const unseen = new Set(held.keys())
     for await (const [key, reply] of readCopy(client)) {
       unseen.delete(key)
-      if (!heard?.keys.has(key)) held.set(key, reply)
+      if (!heard?.keys.has(key)) keep(key, reply)
     }
     if (!mark?.isWhole || (await readMark(client))?.fill !== mark.fill) return
-    for (const key of unseen) if (!heard?.keys.has(key)) held.set(key, undefined)
+    for (const key of unseen) if (!heard?.keys.has(key)) keep(key, undefined)
     loaded = mark
   }
 
@@ -56,7 +62,7 @@ export function followRedis({ url, role = 'edge', log }) {
     heard.mark = mark
     for (const [key, reply] of replies) {
       heard.keys.add(key)
-      held.set(key, reply)
+      keep(key, reply)
     }
     events.emit('change', { pushes })
 
@@ -87,13 +93,14 @@ export function followRedis({ url, role = 'edge', log }) {
     events,
     ready: redis.tried,
     revision: () => (heard?.mark ?? loaded)?.revision ?? 0,
-    shelf: {
-      get(key) {
+    replies: {
+      get(key, delay) {
         if (key === 'health') return withRelayHealth(held.get(key), { faults, role })
+        const reply = held.get(key, delay)
+        if (reply?.status === 200 || key !== fallbackKeyOf(key)) return reply
         // Only an edge that has every reply can say that an id has none.
         const hasEveryReply = isInStep() && (heard?.mark ?? loaded).isWhole
-        if (key.endsWith('/missing')) return (hasEveryReply && held.get(key)) || NOT_YET
-        return held.get(key) ?? (key.includes('/') ? undefined : NOT_YET)
+        return (hasEveryReply && reply) || NOT_YET
       },
     },
     close() {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { LRUCache } from 'lru-cache'
 
+import { MISSING, fallbackKeyOf } from '../replies/index.js'
 import { describeFailure } from './connection.js'
 import { readKeys, writeCopy } from './sharedCopy.js'
 
@@ -10,8 +11,6 @@ const REST_MS = 30
 const MOST_LIVE_KEYS = 2000
 
 const INHERITED = Symbol('a reply from before this fill')
-
-const missingKeyOf = (key) => key.replace(/\/.*/, '/missing')
 
 /** The reader's side: copies its replies to Redis, and publishes each push behind them. */
 export function mirrorToRedis({ reader, redis, holder, faults }) {
@@ -31,11 +30,11 @@ export function mirrorToRedis({ reader, redis, holder, faults }) {
 
   /** `[[key, reply]]` if Redis needs it, with no reply for an id that has gone. */
   function compare(key) {
-    const reply = reader.shelf.get(key)
+    const reply = reader.replies.get(key)
     if (written.get(key) === reply?.etag) return []
     // What this reader has yet to read is better answered by the last one than not at all.
-    const isUnread = (reply ?? reader.shelf.get(missingKeyOf(key))).status === 503
-    if (isUnread && written.get(key) === INHERITED && !key.endsWith('/missing')) return []
+    const isUnread = (reply ?? reader.replies.get(fallbackKeyOf(key))).status === 503
+    if (isUnread && written.get(key) === INHERITED && !key.endsWith(MISSING)) return []
     if (reply) written.set(key, reply.etag)
     else written.delete(key)
     return [[key, reply]]
@@ -91,9 +90,15 @@ export function mirrorToRedis({ reader, redis, holder, faults }) {
   }
 
   function sweepEverything() {
-    const listed = reader.catalog.keys()
-    generalKeys = listed.filter((key) => key === missingKeyOf(key))
-    unswept = new Set([...generalKeys, ...liveKeys.keys(), ...unswept, ...listed, ...written.keys()])
+    const listed = reader.replies.keys()
+    generalKeys = listed.filter((key) => key === fallbackKeyOf(key))
+    unswept = new Set([
+      ...generalKeys,
+      ...liveKeys.keys(),
+      ...unswept,
+      ...listed,
+      ...written.keys(),
+    ])
     for (const key of unswept) if (!copied.has(key)) uncopied.add(key)
     sweepOn()
   }

@@ -38,7 +38,8 @@ describe.skipIf(!hasRedis)('servers that share a Redis', { timeout: 180_000 }, (
     await redis.kill()
     const options = { league: scriptedLeague(), ROLE: 'reader' }
     const readers = await Promise.all([launchOn(redis, options), launchOn(redis, options)])
-    for (const reader of readers) await eventually(() => reader.get('/games')).toHaveProperty('games')
+    for (const reader of readers)
+      await eventually(() => reader.get('/games')).toHaveProperty('games')
 
     await redis.restart()
     const describeOne = async (reader) => {

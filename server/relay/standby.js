@@ -31,10 +31,13 @@ export async function readOrStandBy({ url, openReader, log }) {
     revision = Math.max(revision, supply?.revision() ?? 0)
     mirror?.close()
     supply?.close()
-    supply = duty === 'standingBy' ? followRedis({ url, role: 'standby', log }) : openReader(revision)
+    supply =
+      duty === 'standingBy' ? followRedis({ url, role: 'standby', log }) : openReader(revision)
     // The edges hear of a change before this process's own sockets do, however many they are.
     mirror =
-      duty === 'leading' ? mirrorToRedis({ reader: supply, redis, holder: lease.holder, faults }) : null
+      duty === 'leading'
+        ? mirrorToRedis({ reader: supply, redis, holder: lease.holder, faults })
+        : null
     supply.events.on('change', (change) => events.emit('change', change))
     if (duty === 'leading') log.info('This is the reader of the league.')
     if (duty === 'standingBy') log.info('Another reader holds the lease. This one stands by.')
@@ -73,9 +76,9 @@ export async function readOrStandBy({ url, openReader, log }) {
   return {
     events,
     ready: supply.ready,
-    shelf: {
-      get(key) {
-        const reply = supply.shelf.get(key)
+    replies: {
+      get(key, delay) {
+        const reply = supply.replies.get(key, delay)
         const isOwnHealth = key === 'health' && duty !== 'standingBy'
         return isOwnHealth ? withRelayHealth(reply, { faults, role: 'reader' }) : reply
       },

@@ -29,6 +29,9 @@ export const MISSING = 'missing'
 /** `standings`, or a kind and an id as in `game/2023020001`. */
 export const keyOf = (kind, id) => (id === undefined ? kind : `${kind}/${id}`)
 
+/** The key of the reply that is given when `key` has none. A key with no id always has one. */
+export const fallbackKeyOf = (key) => key.replace(/\/.*/, `/${MISSING}`)
+
 export function buildReply(snapshot, key) {
   const [kind, id] = key.split('/')
   return id === MISSING ? REPLIES[kind].missing(snapshot) : REPLIES[kind].build(snapshot, id)

@@ -3,6 +3,8 @@ import { isDeepStrictEqual } from 'node:util'
 import { found } from './answers.js'
 import { HealthReply, MetaReply } from './schemas/status.js'
 
+const isFailing = (source) => source?.isOk === false
+
 export const STATUS_REPLIES = {
   meta: {
     route: '/meta',
@@ -30,7 +32,7 @@ export const STATUS_REPLIES = {
     schema: HealthReply,
     build: ({ season, status: { sources, lineupHealth } }) =>
       found({
-        status: Object.values(sources).every((one) => one.isOk) ? 'ok' : 'degraded',
+        status: [...Object.values(sources), lineupHealth].some(isFailing) ? 'degraded' : 'ok',
         ...season.progress,
         sources: { ...sources, lineups: lineupHealth },
       }),

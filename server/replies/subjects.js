@@ -49,7 +49,12 @@ export const aboutPlayer = (compose) => ({
     const player = snapshot.season.players.get(playerId)
     return player && found(compose(player, snapshot))
   },
-  missing: (snapshot) =>
-    areRostersKnown(snapshot) ? notFound('No player has that id.') : UNREAD_ROSTERS,
+  missing(snapshot) {
+    if (!areRostersKnown(snapshot)) return UNREAD_ROSTERS
+    // A man who has left every roster is known only from his games.
+    return snapshot.season.unread?.length === 0
+      ? notFound('No player has that id.')
+      : notYet("No player has that id so far, but some of the season's games are unread.")
+  },
   outdatedBy: playersRecounted,
 })

@@ -56,7 +56,15 @@ export async function launchServer(env, args = []) {
 }
 
 export async function launchRedis(port, options = []) {
-  const redis = launch('redis-server', ['--port', port, '--bind', '127.0.0.1', '--save', '', ...options])
+  const redis = launch('redis-server', [
+    '--port',
+    port,
+    '--bind',
+    '127.0.0.1',
+    '--save',
+    '',
+    ...options,
+  ])
   await redis.until(/Ready to accept/)
   return redis
 }

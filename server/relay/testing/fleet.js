@@ -1,6 +1,6 @@
 import { createClient } from 'redis'
 import { io } from 'socket.io-client'
-import { expect, onTestFinished, vi } from 'vitest'
+import { expect, onTestFailed, onTestFinished, vi } from 'vitest'
 import which from 'which'
 
 import { scriptedLeague, startStandIn } from '../../../stand-in/index.js'
@@ -21,6 +21,7 @@ export async function restartable(start) {
     restart: async (changes) => Object.assign(machine, await start(port, changes)),
   }
   onTestFinished(() => machine.kill())
+  onTestFailed(() => console.log(machine.output()))
   return machine.restart()
 }
 
@@ -76,7 +77,9 @@ export async function startFleet() {
 
   const redis = await restartable(launchRedis)
   const launch = (ROLE, options) => launchOn(redis, { league, ROLE, ...options })
-  const [reader, ...edges] = await Promise.all(['reader', 'edge', 'edge'].map((role) => launch(role)))
+  const [reader, ...edges] = await Promise.all(
+    ['reader', 'edge', 'edge'].map((role) => launch(role)),
+  )
   await eventually(edges[0].health).toMatchObject({ status: 'ok', gamesToRead: 0 })
   const fans = await Promise.all(edges.map((edge) => follow(edge, game)))
   const paths = await pathsOf(reader, { games: [game, ...earlier], players: [winger, departed] })

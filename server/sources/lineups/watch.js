@@ -102,11 +102,12 @@ export function watchLineups({ source, log, pace, fixtures, onLineup }) {
   }
 
   return {
-    health: () => ({
-      ...faults.latest(),
-      lastSuccessAt,
-      problems: Object.fromEntries([...teams.values()].flatMap(problemOf)),
-    }),
+    health() {
+      const problems = [...teams.values()].flatMap(problemOf)
+      // Some club's page is out of order on most days, so the source fails only when most are.
+      const isOk = problems.length <= teams.size / 2 && !faults.reasonFor(UPDATES)
+      return { ...faults.summary(), lastSuccessAt, isOk, problems: Object.fromEntries(problems) }
+    },
 
     stop() {
       stopping.abort()
