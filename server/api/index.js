@@ -57,7 +57,9 @@ export async function createApi({ replies, events, settings, webDir, log }) {
     transform: jsonSchemaTransform,
   })
   await app.register(routes, { replies })
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger())
+  app.get('/openapi.json', { schema: { hide: true } }, (request, reply) =>
+    reply.headers(PUBLIC_HEADERS).send(app.swagger()),
+  )
   if (webDir) await app.register(web, { webDir })
 
   const sockets = attachSockets(app.server, { events, allowRequest })
