@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
 
-import { EXPO_ENV, ROOT } from './run.js'
+import { ROOT } from './run.js'
 
 const expoCli = createRequire(join(ROOT, 'app/')).resolve('expo/bin/cli')
 const port = process.env.PORT || '3000'
@@ -12,9 +12,10 @@ const backend = spawn(process.execPath, [join(ROOT, 'cli/index.js'), ...process.
   env: { HOST: '0.0.0.0', ...process.env },
   stdio: ['ignore', 'inherit', 'inherit'],
 })
+// Not offline: Expo Go on an iPhone opens only a manifest that names the account signed in.
 const expo = spawn(process.execPath, [expoCli, 'start'], {
   cwd: join(ROOT, 'app'),
-  env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_API_PORT: port },
+  env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: port },
   stdio: 'inherit',
 })
 

@@ -23,10 +23,19 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }))
 
-jest.mock('expo-media-library', () => ({
-  Asset: { create: jest.fn(async () => ({})) },
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-}))
+jest.mock('react-native-view-shot', () => require('./pictureModules').viewShot)
+
+// The preset's own media library throws when it is loaded, and its share sheet does nothing.
+const expoModules = require('expo-modules-core')
+const { NATIVE_HALVES } = require('./pictureModules')
+const presetModule = expoModules.requireOptionalNativeModule
+const requiredPresetModule = expoModules.requireNativeModule
+expoModules.requireOptionalNativeModule = (name) =>
+  name in NATIVE_HALVES ? NATIVE_HALVES[name] : presetModule(name)
+expoModules.requireNativeModule = (name) => {
+  if (NATIVE_HALVES[name] === null) throw new Error(`Cannot find native module '${name}'`)
+  return NATIVE_HALVES[name] ?? requiredPresetModule(name)
+}
 
 // Jest lays nothing out. Every list gets a window tall enough for three open cards.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -3,6 +3,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import { addNetworkStateListener } from 'expo-network'
 import App from '../App'
 import { forkBackend } from './backend'
+import { resetPhone } from './pictureModules'
 
 configure({ asyncUtilTimeout: 30_000 })
 
@@ -36,6 +37,7 @@ export function wholeApp() {
 
   beforeEach(async () => {
     await AsyncStorage.clear()
+    resetPhone()
     backend = forkBackend()
   })
 

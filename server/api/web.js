@@ -3,6 +3,7 @@ import serveStatic from '@fastify/static'
 
 // The export puts a hash of its content in the name of every file under these folders.
 const FINGERPRINTED = /[\\/](_expo|assets)[\\/]/
+const PAGES = { '/app': 'index.html', '/app/*': 'index.html', '/privacy': 'privacy.html' }
 
 /** The app's web build, at `/` and under `/app/`. */
 export async function web(app, { webDir }) {
@@ -27,7 +28,7 @@ export async function web(app, { webDir }) {
       response.setHeader('vary', 'accept-encoding')
     },
   })
-  for (const url of ['/app', '/app/*']) {
-    app.get(url, { schema: { hide: true } }, (request, reply) => reply.sendFile('index.html'))
+  for (const [url, file] of Object.entries(PAGES)) {
+    app.get(url, { schema: { hide: true } }, (request, reply) => reply.sendFile(file))
   }
 }

@@ -6,8 +6,8 @@ const UNFRAMED = { transform: 'none', top: 0, left: 0 }
 
 export const CAPTURE_WIDTH = CARD_PIXELS.width / SCALE
 
-/** Resolves to a PNG data URL. view-shot would draw at screen scale and stretch the result. */
-export async function captureCard(view) {
+/** Hands `deliver` a PNG data URL. view-shot would draw at screen scale and stretch the result. */
+export async function withCapture(view, deliver) {
   const canvas = await html2canvas(view, {
     scale: SCALE,
     width: CAPTURE_WIDTH,
@@ -16,5 +16,5 @@ export async function captureCard(view) {
     // The preview's frame scales and centres the card. The picture needs it whole, on whole pixels.
     onclone: (_page, card) => Object.assign(card.parentElement.style, UNFRAMED),
   })
-  return canvas.toDataURL('image/png')
+  return deliver(canvas.toDataURL('image/png'))
 }

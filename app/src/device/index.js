@@ -1,5 +1,5 @@
 export { installedVersion } from './appVersion'
-export { CAPTURE_WIDTH, captureCard } from './capture'
+export { CAPTURE_WIDTH, withCapture } from './capture'
 export { findCardFile } from './cardFiles'
 export { CARD_PIXELS } from './cardSize'
 export { addToPhotos } from './photos'

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react'
 import { useDispatch } from 'react-redux'
-import { addToPhotos, captureCard, sendImage } from '../../device'
+import { addToPhotos, sendImage, withCapture } from '../../device'
 import { savePicture } from '../../redux/own/pictureFiles'
 
 /**
@@ -17,7 +17,7 @@ export function useShareActions(subject) {
     setOutcome(null)
     setBusyWith(action)
     try {
-      setOutcome(await deliver(await captureCard(cardRef.current)))
+      setOutcome(await withCapture(cardRef.current, deliver))
     } catch {
       setOutcome(`${action}Failed`)
     } finally {
