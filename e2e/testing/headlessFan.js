@@ -19,11 +19,13 @@ function phoneEvents() {
 /**
  * The app's own store and sync engine with no screen, on a real socket. `app` holds the exports of
  * its `api/client`, `api/sync`, `redux` and `redux/reducers`, which the caller loads in its own way.
+ * `saved` is the state to launch with.
  */
-export function startHeadlessFan(url, app) {
+export function startHeadlessFan(url, app, saved) {
   const { events, ...phone } = phoneEvents()
   const store = configureStore({
     reducer: app.reducers,
+    preloadedState: saved,
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
   })
   const socket = app.createSocket(url)
