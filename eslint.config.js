@@ -37,6 +37,44 @@ function holdServerFolder([folder, allowed]) {
   return barImports(`server/${folder}`, `${OUTSIDE_SERVER}|\\.\\./(${others.join('|')})/`)
 }
 
+const notInHermes = (api) => ({
+  ...api,
+  message: 'Hermes, which runs the app on a phone, lacks it.',
+})
+const INTL_BEYOND_HERMES = [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'Segmenter',
+  'Locale',
+]
+
+/** Jest runs on Node, and would never notice these. */
+const barWhatHermesLacks = {
+  files: ['app/*.js', 'app/src/**', 'rules/**'],
+  ignores: [...TESTS, '**/*.web.js'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      {
+        globals: [{ name: 'structuredClone' }, { name: 'crypto' }].map(notInHermes),
+        checkGlobalObject: true,
+      },
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...[
+        { property: 'toSorted' },
+        { object: 'Object', property: 'groupBy' },
+        { object: 'Map', property: 'groupBy' },
+        { object: 'Array', property: 'fromAsync' },
+        ...INTL_BEYOND_HERMES.map((property) => ({ object: 'Intl', property })),
+      ].map(notInHermes),
+    ],
+  },
+}
+
 export default defineConfig([
   globalIgnores(['web', 'app/dist', 'app/ios', 'app/android', '**/.expo', 'test-results']),
   expo,
@@ -57,6 +95,7 @@ export default defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   { files: ['bench/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
+  barWhatHermesLacks,
   barImports('rules', '^(?!\\./)'),
   barImports('server', OUTSIDE_SERVER),
   ...Object.entries(SERVER_IMPORTS).map(holdServerFolder),
