@@ -8,13 +8,23 @@ import pretty from 'pino-pretty'
 
 import { NAME, createServer, paceFor, readSettings } from '../server/index.js'
 import { expandHome } from '../server/typedPath.js'
-import { recordedLeague, simulatedLeague, startStandIn } from '../stand-in/index.js'
+import {
+  LIKE_THE_LEAGUE,
+  recordedLeague,
+  simulatedLeague,
+  startStandIn,
+} from '../stand-in/index.js'
 
 const PACKED_WEB_DIR = fileURLToPath(new URL('../web', import.meta.url))
-const STAND_IN_RATE = 500
+const DEMO_RATE = 500
+const DEMO_SPEED = 2
+// A night can be replayed faster still, but no machine keeps up with more editions than this.
+const FASTEST_FEED = 30
 // The stand-in changes lines within minutes, and needs no politeness.
 const STAND_IN_LINEUP_PACE = { lineupIdle: 15_000, lineupNearGame: 5000, lineupGap: 20 }
 const DEMO_HINT = 'To try the app without the league, run `npm run demo` (or `hockey-shots demo`).'
+const REPLAY_HINT =
+  "The season is read at the league's own pace. To have it at once, set LEAGUE_RATE=500."
 
 const LISTEN_PROBLEMS = {
   EADDRINUSE: ({ port }) =>
@@ -48,9 +58,9 @@ async function serve({ settings, standIn, ...options }) {
   log.info(`Serving ${options.source} data. Open http://${host}:${port}`)
 }
 
-async function serveStandIn(source, makeLeague, speed = 1) {
+async function serveStandIn(source, makeLeague, { speed, host, rate }) {
   const settings = readSettings(process.env)
-  const standIn = await startStandIn(await makeLeague())
+  const standIn = await startStandIn(await makeLeague(), { ...host, speed })
   const { leagueUrl, puckpediaUrl } = standIn
   await serve({
     source,
@@ -61,11 +71,11 @@ async function serveStandIn(source, makeLeague, speed = 1) {
       ...settings,
       leagueUrl,
       puckpediaUrl,
-      leagueRate: STAND_IN_RATE,
+      leagueRate: rate,
       role: 'all',
       redisUrl: undefined,
     },
-    pace: { ...paceFor(Math.max(1, speed)), ...STAND_IN_LINEUP_PACE },
+    pace: { ...paceFor(speed), ...STAND_IN_LINEUP_PACE },
   })
 }
 
@@ -76,7 +86,8 @@ export function serveLive() {
   return serve({ source: 'live', settings, database, outageHint: DEMO_HINT })
 }
 
-export const serveDemo = () => serveStandIn('demo', simulatedLeague, 2)
+export const serveDemo = () =>
+  serveStandIn('demo', simulatedLeague, { speed: DEMO_SPEED, rate: DEMO_RATE })
 
 export function serveReplay(folder, { date, speed }) {
   // npm runs scripts from the project's root, wherever the command was typed.
@@ -91,5 +102,10 @@ export function serveReplay(folder, { date, speed }) {
       console.warn(`${date} is after the last recorded game, so none will be played.`)
     return recorded
   }
-  return serveStandIn('replay', league, speed)
+  const { leagueRate } = readSettings(process.env)
+  const feedSpeed = Math.min(Math.max(1, speed), FASTEST_FEED)
+  // A rate that the league would block is a wish to have the season at once.
+  const host = leagueRate > 1 ? { ...LIKE_THE_LEAGUE, limit: null } : LIKE_THE_LEAGUE
+  if (host.limit) console.log(REPLAY_HINT)
+  return serveStandIn('replay', league, { speed: feedSpeed, host, rate: leagueRate * feedSpeed })
 }

@@ -82,7 +82,7 @@ async function playNight(events) {
   const player = (pick) => league.player(...SHOOTERS[pick % SHOOTERS.length])
   league.history(player(0), [{ sog: 6 }], { endingOn: -3 })
   const game = league.addGame({ away: 'BOS', home: 'TOR' }).at(1, '19:00', { running: true })
-  const stack = await startStack(league, { pace: { scoreLive: 30, setback: 400 } })
+  const stack = await startStack(league, { pace: { scoreLive: 30, doubt: 400 } })
   const fan = startHeadlessFan(stack.url, { ...client, createSync, reducers })
   const night = { game, stack, fan, player, plays: [], mishaps: [], minutesLeft: 19 }
   const held = () =>

@@ -23,6 +23,11 @@ const describeScore = ({ games, unreadable }) => ({
   ],
 })
 
+const describeCache = (headers) =>
+  ['cache-control', 'age', 'etag']
+    .map((name) => `${name} ${headers.get(name) ?? 'absent'}`)
+    .join('; ')
+
 function describeRecord({ header, players, plays }) {
   const found = `${header.awayAbbrev} at ${header.homeAbbrev}: ${players.length} players, ${plays.length} shots and goals`
   const mismatch = 'they do not add up to the score and shots in the header'
@@ -32,14 +37,15 @@ function describeRecord({ header, players, plays }) {
 /** Reads each endpoint once, and yields `{ source, understood, problems }` for it. */
 export async function* checkAllSources({ leagueUrl: url, leagueRate: rate, puckpediaUrl }) {
   const { signal } = new AbortController()
-  const league = createLeagueClient({ url, rate, timeoutMs: PACE.requestTimeout, signal })
+  const league = createLeagueClient({ url, rate, pace: PACE, signal })
   const today = gameDayAt(Date.now())
 
   async function* check(endpoint, args, describe) {
     const source = endpoint.path(args)
     try {
-      const result = await league.read(endpoint, args)
+      const { result, headers } = await league.read(endpoint, args)
       yield { source, problems: [], ...describe(result) }
+      yield { source, understood: [describeCache(headers)], problems: [] }
       return result
     } catch (error) {
       yield { source, understood: [], problems: [error.message] }
@@ -63,6 +69,9 @@ export async function* checkAllSources({ leagueUrl: url, leagueRate: rate, puckp
 
   const { homeAbbrev: abbrev, seasonId } = games.at(-1) ?? {}
   const players = abbrev && (yield* check(roster, { abbrev, seasonId }, counted('players')))
+
+  const reading = league.editions.areSeen() ? 'read by editions' : 'polled, as it shows no editions'
+  if (day) yield { source: 'the league', understood: [`would be ${reading}`], problems: [] }
 
   if (!puckpediaUrl) yield { source: 'PuckPedia', understood: ['turned off'], problems: [] }
   else if (!players) yield unchecked('PuckPedia', 'there is no roster to match its names against')

@@ -4,29 +4,34 @@ const HOUR = 60 * MINUTE
 
 /** Every interval that the server works to, in ms. */
 export const PACE = {
+  // What the league's headers count in.
+  second: SECOND,
   tick: 100,
+  idleTick: 5 * SECOND,
 
+  // For a league that shows no editions.
   scoreLive: 2 * SECOND,
   scoreUnsettled: 5 * SECOND,
+  playsPoll: SECOND,
+
   // A final score can still change just after the horn.
   settling: 3 * MINUTE,
-  scoreNearStart: 15 * SECOND,
+  scoreNearStart: 30 * SECOND,
   scoreGameDay: MINUTE,
   schedule: 5 * MINUTE,
+  standingsAwaited: 30 * SECOND,
+  standingsLongestLag: 15 * MINUTE,
   daily: 24 * HOUR,
 
-  // Plays trail the header by 10 to 20 s, so a chase is gentle at first and then brisk.
-  playsLag: 9 * SECOND,
-  // Just under two turns of the default queue, so that it is waiting when the second comes.
-  playsBrisk: 1.1 * SECOND,
-  playsLongestLag: 25 * SECOND,
-  playsChase: MINUTE,
-  playsRoutine: MINUTE,
+  // Plays trail the header by 10 to 20 s.
+  playsLag: 15 * SECOND,
+  playsLongestLag: 50 * SECOND,
+  playsOverdue: MINUTE,
+  playsTurn: MINUTE,
   firstRecheck: 30 * MINUTE,
 
-  // A reply that goes back in time is believed once it has persisted this long.
-  setback: 30 * SECOND,
-  setbackRetry: 5 * SECOND,
+  // A doubtful reply is believed once it has persisted this long.
+  doubt: 30 * SECOND,
 
   requestTimeout: 25 * SECOND,
   // Live reads stop waiting for a slow reply after this long, and ask again beside it.
@@ -57,3 +62,9 @@ export function paceFor(speed) {
   ]
   return Object.fromEntries(Object.entries(PACE).map(hurried))
 }
+
+/** Also true with no `since`, or one in the future, as after this machine's clock was put back. */
+export const hasPassed = (ms, since, now) => !(since <= now && now - since < ms)
+
+/** The wait before another look at something odd, which has had `looks` of them. */
+export const everLessOften = (looks, pace) => Math.min(pace.daily, pace.doubt * 4 ** (looks - 1))

@@ -57,7 +57,17 @@ export function composeCard(source, { season, lineups }) {
   const names = chipNames(players)
   const appearances = season.ledger.games.get(header.id)?.playerIds ?? []
   const rows = composeRows(header, { ...record, players }, { lineup, appearances, season })
-  const { seasonId, homeName, awayName, unknownState, isClockRunning, situation, ...shown } = header
+  const {
+    seasonId,
+    homeName,
+    awayName,
+    unknownState,
+    lacksClock,
+    goalCredits,
+    isClockRunning,
+    situation,
+    ...shown
+  } = header
 
   const game = {
     ...shown,

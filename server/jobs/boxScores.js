@@ -2,19 +2,17 @@ import { ascending, descending, inTurn, isRecheckDue } from '#rules'
 
 import { boxScore } from '../sources/league/index.js'
 import { PRIORITY } from './priorities.js'
-import { createChores } from './retryingReads.js'
 
 /** Reads the ice time of finished games, newest first. Nothing waits for it. */
-export function readBoxScores(context) {
-  const { season, pace } = context
-  const chores = createChores('box scores', context, { isLive: false, atOnce: 2 })
+export function readBoxScores({ readsOf, season, pace }) {
+  const reads = readsOf('box scores', { atOnce: 2 })
   let planned = { snapshot: null, gameIds: new Set() }
 
   function plan(now) {
     const isDue = ({ boxScoreReadAt: readAt, endedAt }) =>
       readAt === null || isRecheckDue({ readAt, endedAt }, now, pace)
     const order = inTurn(
-      ascending((game) => chores.failuresOf(game.id)),
+      ascending((game) => reads.failuresOf(game.id)),
       descending((game) => game.endedAt),
     )
     return new Set(
@@ -25,12 +23,12 @@ export function readBoxScores(context) {
     )
   }
 
-  function readMore(now) {
+  return (now) => {
     const snapshot = season.current()
     if (snapshot !== planned.snapshot) planned = { snapshot, gameIds: plan(now) }
     for (const gameId of planned.gameIds) {
-      if (!chores.hasRoom()) return
-      const reading = chores.attempt(gameId, {
+      if (!reads.hasRoom()) return
+      reads.attempt(gameId, {
         endpoint: boxScore,
         args: { gameId },
         priority: PRIORITY.boxScore,
@@ -40,9 +38,6 @@ export function readBoxScores(context) {
         },
         onFail: () => (planned.snapshot = null),
       })
-      reading?.then(() => context.runJob(readMore))
     }
   }
-
-  return readMore
 }

@@ -1,61 +1,95 @@
-import { addsUp, ascending, descending, estimateEnd, inTurn, isRecheckDue } from '#rules'
+import { RECENT_GAMES, ascending, descending, estimateEnd, isRecheckDue } from '#rules'
 
+import { BELIEVED, REFUSED, asListed, createDoubt, judgeFinishedRecord } from '../belief.js'
+import { hasPassed, everLessOften } from '../pace.js'
 import { playByPlay } from '../sources/league/index.js'
-import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 
-// A finished game's plays always add up. If they keep not doing so, they are all that there is.
-const TRIES_TO_ADD_UP = 3
+const newestFirst = descending((game) => Date.parse(game.date))
 
-/** Reads the season in the background, and reads recent games again for corrections. */
-export function readFinishedGames(context) {
-  const { slate, season, pace } = context
-  const chores = createChores('season', context, { isLive: false, atOnce: 6 })
-  let planned = { view: null, games: new Map() }
+/** The ids of the teams' recent games: every team's last, then every team's last but one, and so on. */
+function recentGameIds(teamIds, games) {
+  const byTeam = teamIds.map((id) =>
+    games.filter((game) => [game.homeId, game.awayId].includes(id)),
+  )
+  const rounds = Array.from({ length: RECENT_GAMES }, (_, back) =>
+    byTeam.map((own) => own[back]?.id),
+  )
+  return new Set(rounds.flat())
+}
+
+/** Reads the season in the background, and reads games again that may have more to give. */
+export function readFinishedGames({ readsOf, slate, season, pace }) {
+  const reads = readsOf('season', { atOnce: 6 })
+  // The games whose last reply did not add up.
+  const troubles = new Map()
+  let planned = { from: null, games: new Map() }
 
   function plan({ unread, today }, now) {
-    const ledger = season.ledger()
-    const tonight = new Set(slate.headersOn(today).flatMap((game) => [game.homeId, game.awayId]))
-    const tonightsTeamsFirst = inTurn(
-      descending((game) => tonight.has(game.homeId) || tonight.has(game.awayId)),
-      descending((game) => Date.parse(game.date)),
-    )
-    return [
-      ...(unread ?? []).filter((game) => !ledger.games.has(game.id)).sort(tonightsTeamsFirst),
-      ...[...ledger.games.values()].filter((game) => isRecheckDue(game, now, pace)),
-    ]
-      .filter((game) => !slate.tracker(game.id))
-      .sort(ascending((game) => chores.failuresOf(game.id)))
+    const stored = season.ledger().games
+    const held = [...stored.values()].sort(newestFirst)
+    const missing = (unread ?? []).filter((game) => !stored.has(game.id)).sort(newestFirst)
+    const tonight = slate.headersOn(today).flatMap((game) => [game.homeId, game.awayId])
+    const recent = recentGameIds(tonight, [...missing, ...held].sort(newestFirst))
+    const missingById = new Map(missing.map((game) => [game.id, game]))
+    const isRested = ({ id }) =>
+      hasPassed(everLessOften(troubles.get(id)?.looks ?? 0, pace), troubles.get(id)?.lookedAt, now)
+    const isInQuestion = (game) => !game.isWhole || isRecheckDue(game, now, pace)
+    const wanted = {
+      tonightsForm: [...recent].flatMap((id) => missingById.get(id) ?? []),
+      recheck: held.filter(isInQuestion),
+      season: missing.filter((game) => !recent.has(game.id)),
+      olderFormat: held.filter((game) => game.isOutdated && !isInQuestion(game)),
+    }
+    return Object.entries(wanted)
+      .flatMap(([name, games]) => games.map((listing) => ({ listing, priority: PRIORITY[name] })))
+      .filter(({ listing }) => !slate.tracker(listing.id) && isRested(listing))
+      .sort(ascending(({ listing }) => reads.failuresOf(listing.id)))
+  }
+
+  /** Says whether to store the record, and throws if it is worth asking again soon. */
+  function admits(record, readAt) {
+    const { id, state } = record.header
+    const held = season.ledger().games.get(id)
+    const verdict = judgeFinishedRecord(record, { isHeldWhole: Boolean(held?.isWhole) })
+    if (verdict === BELIEVED) {
+      troubles.delete(id)
+      return true
+    }
+    if (!troubles.has(id)) troubles.set(id, { doubt: createDoubt(pace.doubt), looks: 0 })
+    const trouble = troubles.get(id)
+    const isAdmitted = trouble.doubt.admits(verdict, readAt)
+    if (!isAdmitted && !(held && verdict === REFUSED)) {
+      if (state !== 'final') throw new Error('the reply is from before the game ended')
+      throw new Error('the plays do not add up to the final score and shots')
+    }
+    Object.assign(trouble, { looks: trouble.looks + 1, lookedAt: readAt })
+    return isAdmitted
   }
 
   function keep(listing, record, readAt) {
-    if (record.header.state !== 'final') throw new Error('the reply is from before the game ended')
-    const isShort = !addsUp(record.header, record.plays)
-    if (isShort && chores.failuresOf(listing.id) < TRIES_TO_ADD_UP) {
-      throw new Error('the plays do not add up to the final score and shots')
+    if (admits(record, readAt)) {
+      season.keep({ record, readAt, endedAt: listing.endedAt ?? estimateEnd(listing, readAt) })
     }
-    season.keep({ record, readAt, endedAt: listing.endedAt ?? estimateEnd(listing, readAt) })
     planned.games.delete(listing.id)
     if (planned.games.size === 0) season.touch()
   }
 
-  function readMore(now) {
-    const view = season.current()
-    if (view !== planned.view)
-      planned = { view, games: new Map(plan(view, now).map((game) => [game.id, game])) }
-    for (const listing of planned.games.values()) {
-      if (!chores.hasRoom()) return
-      const reading = chores.attempt(listing.id, {
+  return (now) => {
+    const from = season.current()
+    if (from !== planned.from) {
+      planned = { from, games: new Map(plan(from, now).map((game) => [game.listing.id, game])) }
+      reads.retain((gameId) => planned.games.has(gameId))
+    }
+    for (const { listing, priority } of planned.games.values()) {
+      if (!reads.hasRoom()) return
+      reads.attempt(listing.id, {
         endpoint: playByPlay,
-        args: { gameId: listing.id, listing },
-        priority: PRIORITY.season,
-        onRead: (record, readAt) => keep(listing, record, readAt),
-        onFail: () => (planned.view = null),
+        args: { gameId: listing.id },
+        priority,
+        onRead: (record, readAt, sentAt) => keep(listing, asListed(record, listing), sentAt),
+        onFail: () => (planned.from = null),
       })
-      // Waiting for the next tick would cap the pace of a cold start.
-      reading?.then(() => context.runJob(readMore))
     }
   }
-
-  return readMore
 }

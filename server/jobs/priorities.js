@@ -1,15 +1,21 @@
-/** Who goes first in the league's queue. */
-export const PRIORITY = {
-  score: 8,
-  brisk: 7,
-  changed: 7,
-  essential: 6,
-  schedule: 5,
-  roster: 4,
-  routine: 3,
-  gentle: 2,
-  futureSchedule: 1,
-  season: 0,
-  olderFormat: -1,
-  boxScore: -2,
-}
+// In the order that a fan needs them.
+const URGENT = ['score', 'essential', 'livePlays']
+const BACKGROUND = [
+  'routine',
+  'roster',
+  'pastSchedule',
+  'tonightsForm',
+  'recheck',
+  'futureSchedule',
+  'season',
+  'olderFormat',
+  'boxScore',
+]
+
+/** Who goes first in the league's queue. Only urgent work may use its burst. */
+export const PRIORITY = Object.fromEntries(
+  [...URGENT, ...BACKGROUND].map((name, place) => [
+    name,
+    { rank: -place, isUrgent: URGENT.includes(name) },
+  ]),
+)

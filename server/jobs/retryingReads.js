@@ -1,73 +1,113 @@
+import { isOlderCopy } from '../belief.js'
+
 // After this many different subjects fail in a row, the trouble is the source's and not theirs.
 const FAILURES_OF_AN_OUTAGE = 4
 
-const UNTRIED = { attempt: null, attempts: 0, newestRead: 0, failures: 0, retryAt: 0 }
+const UNTRIED = {
+  attempt: null,
+  attempts: 0,
+  newestRead: 0,
+  copy: null,
+  repeats: 0,
+  failures: 0,
+  retryAt: 0,
+}
 
 /**
- * Runs the reads of one source: one at a time for each subject, with backoff after a failure.
- * A live source asks again beside a slow reply; any other also rests as a whole in an outage.
+ * Runs the reads of one source: one at a time for each subject, with backoff after a failure or a
+ * copy already held. A live source asks again beside a slow reply. Any other waits for its copy to
+ * expire, and rests as a whole in an outage.
  */
-export function createChores(source, { league, faults, pace, signal }, { isLive, atOnce }) {
+export function createRetryingReads(source, options) {
+  const { league, faults, pace, signal, afterRead, isLive = false, atOnce = Infinity } = options
   const subjects = new Map()
   const failedInARow = new Set()
   let rests = 0
   let restUntil = 0
   let running = 0
 
-  const backoff = (failures) =>
+  const stateOf = (subject) => subjects.get(subject) ?? UNTRIED
+  const afterBackoff = (failures) =>
+    performance.now() +
     Math.min(pace.firstRetry * 2 ** (failures - 1), isLive ? pace.lastLiveRetry : pace.lastRetry)
 
   function fail(subject, state, error) {
     state.failures += 1
-    state.retryAt = Date.now() + backoff(state.failures)
+    state.retryAt = afterBackoff(state.failures)
     failedInARow.add(subject)
-    if (!isLive && failedInARow.size >= FAILURES_OF_AN_OUTAGE && Date.now() >= restUntil) {
+    if (!isLive && failedInARow.size >= FAILURES_OF_AN_OUTAGE && performance.now() >= restUntil) {
       rests += 1
-      restUntil = Date.now() + backoff(rests)
+      restUntil = afterBackoff(rests)
     }
     faults.of(source).report(subject, error.message)
   }
 
-  async function run(subject, state, { endpoint, args, priority, onRead, onFail }) {
-    const attempt = { number: (state.attempts += 1), sentAt: Infinity }
+  /** Says whether the copy is fit to use. One repeat is a request a moment early, and costs no wait. */
+  function noteCopy(state, copy) {
+    const held = state.copy
+    const isOlder = held !== null && isOlderCopy(copy, held)
+    const isRepeat = isOlder || (copy.isCached && copy.madeAfter < held?.madeBy)
+    state.repeats = isRepeat ? state.repeats + 1 : 0
+    state.retryAt = state.repeats > 1 ? afterBackoff(state.repeats - 1) : 0
+    if (!isOlder) state.copy = copy
+    return !isOlder
+  }
+
+  async function run(subject, state, { endpoint, args, onRead, onFail, ...request }) {
+    const attempt = { number: (state.attempts += 1), overdueAt: Infinity }
     const isOvertaken = () => signal.aborted || attempt.number < state.newestRead
-    const onSent = () => (attempt.sentAt = Date.now())
+    const onSent = () =>
+      Object.assign(attempt, { sentAt: Date.now(), overdueAt: performance.now() + pace.patience })
+    let followUp
     state.attempt = attempt
     running += 1
     try {
-      const result = await league.read(endpoint, args, { priority, onSent })
-      if (isOvertaken()) return
+      const { result, copy } = await league.read(endpoint, args, { ...request, onSent })
+      if (isOvertaken() || !noteCopy(state, copy)) return
       state.newestRead = attempt.number
-      onRead(result, attempt.sentAt)
-      Object.assign(state, { failures: 0, retryAt: 0 })
+      onRead(result, attempt.sentAt - copy.ageMs, attempt.sentAt)
+      state.failures = 0
       failedInARow.clear()
       rests = 0
       faults.of(source).clear(subject)
     } catch (error) {
       if (isOvertaken()) return
       fail(subject, state, error)
-      onFail?.()
+      followUp = onFail
     } finally {
       running -= 1
       if (state.attempt === attempt) state.attempt = null
+      afterRead(followUp)
     }
   }
 
-  const hasRoom = () => running < (atOnce ?? Infinity) && Date.now() >= restUntil
+  const hasRoom = () => running < atOnce && performance.now() >= restUntil
+
+  function holdsCurrentCopy(subject) {
+    const { copy } = stateOf(subject)
+    return Boolean(copy?.isCached) && performance.now() < copy.expiresBy
+  }
 
   return {
     hasRoom,
+    holdsCurrentCopy,
+    copyOf: (subject) => stateOf(subject).copy,
+    wasRepeated: (subject) => stateOf(subject).repeats > 0,
     /** Callers try the least-failed first, so that broken subjects cannot hold up the rest. */
-    failuresOf: (subject) => subjects.get(subject)?.failures ?? 0,
+    failuresOf: (subject) => stateOf(subject).failures,
 
-    /** Starts the read and returns its promise, unless the subject is busy or backing off. */
+    /**
+     * Starts the read, unless the subject is busy or waiting. `onRead(result, readAt, sentAt)` may
+     * throw to refuse it. `readAt` is when the league made the copy, by its `age`.
+     */
     attempt(subject, read) {
       if (!subjects.has(subject)) subjects.set(subject, { ...UNTRIED })
       const state = subjects.get(subject)
-      const now = Date.now()
-      const isOverdue = isLive && now - state.attempt?.sentAt >= pace.patience
-      const isFree = (state.attempt === null || isOverdue) && now >= state.retryAt
-      return isFree && hasRoom() ? run(subject, state, read) : null
+      const now = performance.now()
+      const isFree = isLive
+        ? state.attempt === null || now >= state.attempt.overdueAt
+        : state.attempt === null && !holdsCurrentCopy(subject)
+      if (isFree && now >= state.retryAt && hasRoom()) run(subject, state, read)
     },
 
     /** Forgets the subjects that are no longer read, and their faults with them. */

@@ -1,32 +1,31 @@
 import { ascending } from '#rules'
 
 import { addDays, datesBetween } from '../gameDay.js'
+import { everLessOften, hasPassed } from '../pace.js'
 import { schedule } from '../sources/league/index.js'
 import { WEEK_DAYS } from '../season/calendar.js'
-import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
-import { reportUnreadable } from './unreadable.js'
+import { reportUnreadable } from './scores.js'
 
 // From an opening night, this lands in the February before.
 const DAYS_BACK_TO_LAST_SEASON = 240
 
 /** Reads this week's schedule often, the past once, and the future daily. */
-export function readSchedule(context) {
-  const { slate, season, faults, pace } = context
+export function readSchedule({ readsOf, slate, season, faults, pace }) {
   const { calendar } = season
-  const thisWeek = createChores('schedule', context, { isLive: false })
-  const otherWeeks = createChores('season schedule', context, { isLive: false, atOnce: 4 })
+  const thisWeek = readsOf('schedule')
+  const otherWeeks = readsOf('season schedule', { atOnce: 4 })
   let thisWeekRead = { date: null, at: -Infinity }
-  let planned = { view: null, weeks: [] }
+  let planned = { from: null, weeks: [] }
 
   const read = (date, priority, onSaved) => ({
     endpoint: schedule,
     args: { date },
     priority,
-    onRead(week, sentAt) {
-      calendar.saveWeek(date, week, sentAt)
+    onRead(week, readAt) {
+      calendar.saveWeek(date, week, readAt)
       reportUnreadable(faults, 'the schedule', week.unreadable)
-      onSaved?.(week, sentAt)
+      onSaved?.(week, readAt)
       season.touch()
     },
   })
@@ -34,10 +33,10 @@ export function readSchedule(context) {
   function isDayDue(date, now) {
     const day = calendar.day(date)
     if (!day) return true
-    if (date >= slate.dates()[0]) return now - day.readAt >= pace.daily
+    if (date >= slate.dates()[0]) return hasPassed(pace.daily, day.readAt, now)
     if (day.readsSinceOver === 0) return true
     // A past day left out, or with a game undecided, may have been a bad reply. Look again, ever less often.
-    return !day.isSettled && now - day.readAt >= pace.setback * 4 ** (day.readsSinceOver - 1)
+    return !day.isSettled && hasPassed(everLessOften(day.readsSinceOver, pace), day.readAt, now)
   }
 
   /** The first dates of the weeks to read: the past, newest first, and then the future. */
@@ -64,33 +63,35 @@ export function readSchedule(context) {
     if (calendar.previousSpan()?.nextStart === start) return
     const date = addDays(start, -DAYS_BACK_TO_LAST_SEASON)
     const keepSpan = ({ span }) => calendar.setPreviousSpan(span, start)
-    otherWeeks.attempt('last season', read(date, PRIORITY.schedule, keepSpan))
+    otherWeeks.attempt('last season', read(date, PRIORITY.pastSchedule, keepSpan))
   }
 
-  function readMore(now) {
+  function priorityOf(firstDate) {
+    if (firstDate >= slate.dates()[0]) return PRIORITY.futureSchedule
+    return calendar.day(firstDate)?.readsSinceOver > 0 ? PRIORITY.recheck : PRIORITY.pastSchedule
+  }
+
+  return (now) => {
     const date = slate.dates()[0]
-    if (date !== thisWeekRead.date || now - thisWeekRead.at >= pace.schedule) {
+    if (date !== thisWeekRead.date || hasPassed(pace.schedule, thisWeekRead.at, now)) {
       const keepSpan = ({ span }, at) => {
         calendar.setCurrentSpan(span)
         thisWeekRead = { date, at }
       }
-      thisWeek.attempt('this week', read(date, PRIORITY.essential, keepSpan))
+      const priority = calendar.currentSpan() ? PRIORITY.routine : PRIORITY.essential
+      thisWeek.attempt('this week', read(date, priority, keepSpan))
     }
 
-    const view = season.current()
-    if (view.span === null) return
-    if (!view.span.hasOpened) findLastSeason()
-    if (view !== planned.view || now - planned.at >= pace.setback) {
-      planned = { view, at: now, weeks: planWeeks(view, now) }
+    const from = season.current()
+    if (from.span === null) return
+    if (!from.span.hasOpened) findLastSeason()
+    if (from !== planned.from || hasPassed(pace.doubt, planned.at, now)) {
+      planned = { from, at: now, weeks: planWeeks(from, now) }
     }
     otherWeeks.retain((subject) => subject === 'last season' || planned.weeks.includes(subject))
-    for (const first of planned.weeks
-      .filter((first) => isDayDue(first, now))
-      .sort(ascending(otherWeeks.failuresOf))) {
-      const priority = first < date ? PRIORITY.schedule : PRIORITY.futureSchedule
-      otherWeeks.attempt(first, read(first, priority))?.then(() => context.runJob(readMore))
+    const due = planned.weeks.filter((first) => isDayDue(first, now))
+    for (const first of due.sort(ascending(otherWeeks.failuresOf))) {
+      otherWeeks.attempt(first, read(first, priorityOf(first)))
     }
   }
-
-  return readMore
 }

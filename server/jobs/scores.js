@@ -1,38 +1,58 @@
 import { isInProgress, untilStarts } from '#rules'
 
+import { hasPassed } from '../pace.js'
 import { score } from '../sources/league/index.js'
-import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
-import { reportUnreadable } from './unreadable.js'
 
 const NEAR_START_MS = 30 * 60_000
-// A game this late is not merely late, and can wait for the slower polls.
+// A game this late is not merely late, and can wait for the slower reads.
 const LATEST_START_MS = 6 * 3_600_000
-// However low the rate, two turns in three are left for the plays.
-const TURNS_PER_SCORE = 3
+// With no editions to wait for, two turns in three are left for the plays.
+const TURNS_PER_POLL = 3
 
-/** Reads the scoreboard of the slate's three days, briskly while games are on. */
-export function readScores(context) {
-  const { league, slate, pace, faults, log, publisher } = context
-  const chores = createChores('scores', context, { isLive: true })
+const isOnWithin = (ms, games, now) =>
+  games.some(isInProgress) ||
+  untilStarts(games, now).some((wait) => wait <= ms && wait > -LATEST_START_MS)
+
+export const isGameNear = (games, now) => isOnWithin(NEAR_START_MS, games, now)
+
+/** Keeps `/health` in step with the games that a reply listed but that could not be read. */
+export function reportUnreadable(faults, subject, [first]) {
+  if (first) faults.of('games').report(subject, `in ${first.id}, ${first.reason}`)
+  else faults.of('games').clear(subject)
+}
+
+/** Reads the scoreboard of the slate's three days: at every edition while games are on. */
+export function readScores(parts) {
+  const { readsOf, wakeIn, league, slate, publisher, faults, pace, log } = parts
+  const reads = readsOf('scores', { isLive: true })
   const unknownStates = new Set()
-  let hint = context.outageHint
+  let hint = parts.outageHint
 
-  function intervalFor(date, now) {
+  function nextEditionOf(date) {
+    const copy = reads.copyOf(date)
+    return copy && league.editions.nextAfter(copy, { isRepeat: reads.wasRepeated(date) })
+  }
+
+  function nextPollOf(date) {
+    const interval = slate.headersOn(date).some(isInProgress) ? pace.scoreLive : pace.scoreUnsettled
+    const askedAt = reads.copyOf(date)?.sentAt ?? -Infinity
+    return askedAt + Math.max(interval, league.gap() * TURNS_PER_POLL)
+  }
+
+  function quietInterval(date, now) {
     const games = slate.headersOn(date)
-    const waits = untilStarts(games, now)
-    const isDueToStart = waits.some((ms) => ms <= 0 && ms > -LATEST_START_MS)
-    if (games.some(isInProgress)) {
-      return Math.max(pace.scoreLive, league.gap() * TURNS_PER_SCORE) - pace.tick
-    }
-    if (isDueToStart || slate.isUnsettled(date, now)) return pace.scoreUnsettled
-    if (waits.some((ms) => ms < NEAR_START_MS)) return pace.scoreNearStart
-    return waits.length > 0 && date === slate.today() ? pace.scoreGameDay : pace.schedule
+    if (isGameNear(games, now)) return pace.scoreNearStart
+    const isGameDay = date === slate.today() && untilStarts(games, now).length > 0
+    return isGameDay ? pace.scoreGameDay : pace.schedule
   }
 
   function reportOddities(date, { games, unreadable }) {
     const subject = ['yesterday', 'today', 'tomorrow'][slate.dates().indexOf(date)]
-    reportUnreadable(faults, subject, unreadable)
+    const clockless = games
+      .filter((game) => game.lacksClock)
+      .map(({ id }) => ({ id, reason: 'clock is missing from a game under way' }))
+    reportUnreadable(faults, subject, [...unreadable, ...clockless])
     for (const { id, unknownState } of games) {
       if (unknownState === null || unknownStates.has(unknownState)) continue
       unknownStates.add(unknownState)
@@ -45,27 +65,42 @@ export function readScores(context) {
     hint = null
   }
 
-  function apply(date, day, sentAt) {
+  function apply(date, day, readAt) {
     hint = null
     if (!slate.dates().includes(date)) return
     reportOddities(date, day)
-    publisher.dayRead(date, { hasChanged: slate.applyScore(date, day, sentAt) })
+    publisher.dayRead(date, { hasChanged: slate.applyScore(date, day, readAt) })
   }
+
+  const read = (date, request) =>
+    reads.attempt(date, {
+      ...request,
+      endpoint: score,
+      args: { date },
+      onRead: (day, readAt) => apply(date, day, readAt),
+      onFail: offerHint,
+    })
 
   return (now) => {
     const [yesterday, today, tomorrow] = slate.dates()
-    chores.retain((date) => date >= yesterday)
-    for (const date of [today, yesterday, tomorrow]) {
-      const waited = now - (slate.day(date)?.readAt ?? -Infinity)
-      // A negative wait means that this machine's clock was put back.
-      if (waited >= 0 && waited < intervalFor(date, now)) continue
-      chores.attempt(date, {
-        endpoint: score,
-        args: { date, lastKnownOf: (gameId) => slate.tracker(gameId)?.header },
-        priority: PRIORITY.score,
-        onRead: (day, sentAt) => apply(date, day, sentAt),
-        onFail: offerHint,
-      })
+    const dates = [today, yesterday, tomorrow]
+    const busy = dates.filter(
+      (date) => isOnWithin(0, slate.headersOn(date), now) || slate.isUnsettled(date, now),
+    )
+    reads.retain((date) => dates.includes(date))
+    league.keepBurstFor(busy.length > 0 ? nextEditionOf(busy[0]) : null)
+
+    for (const date of dates) {
+      const setsBeat = date === (busy[0] ?? today)
+      const day = slate.day(date)
+      if (busy.includes(date)) {
+        const wait = (nextEditionOf(date) ?? nextPollOf(date)) - performance.now()
+        if (wait > 0) wakeIn(wait)
+        else read(date, { priority: PRIORITY.score, setsBeat })
+      } else if (hasPassed(quietInterval(date, now), day?.readAt, now)) {
+        const priority = day && date !== today ? PRIORITY.routine : PRIORITY.score
+        if (!reads.holdsCurrentCopy(date)) read(date, { priority, setsBeat })
+      }
     }
   }
 }

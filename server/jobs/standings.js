@@ -1,24 +1,47 @@
+import { isInProgress } from '#rules'
+
+import { believedTable } from '../belief.js'
+import { hasPassed } from '../pace.js'
 import { standings } from '../sources/league/index.js'
-import { createChores } from './retryingReads.js'
 import { PRIORITY } from './priorities.js'
 
 /** Reads today's standings, or the regular season's last ones once it is over. */
-export function readStandings(context) {
-  const { season, pace } = context
-  const chores = createChores('standings', context, { isLive: false })
+export function readStandings({ readsOf, slate, season, pace }) {
+  const reads = readsOf('standings')
+  // For each game seen in progress: its home side's games played then, and when it ended.
+  const uncounted = new Map()
+
+  /** When each game ended that the table has yet to count. The league can take minutes over it. */
+  function awaitedEnds(rows, now) {
+    for (const { header } of slate.trackers()) {
+      const played = rows.find(({ club }) => club.abbrev === header.homeAbbrev)?.standing.gp
+      const game = uncounted.get(header.id)
+      if (isInProgress(header) && header.type === 'regular') uncounted.set(header.id, { played })
+      else if (game) {
+        game.endedAt ??= now
+        const isGivenUp = hasPassed(pace.standingsLongestLag, game.endedAt, now)
+        if (played !== game.played || isGivenUp) uncounted.delete(header.id)
+      }
+    }
+    for (const gameId of uncounted.keys()) if (!slate.tracker(gameId)) uncounted.delete(gameId)
+    return [...uncounted.values()].flatMap(({ endedAt }) => endedAt ?? [])
+  }
 
   return (now) => {
     const { today, span } = season.current()
     const date = span && span.regularEnd < today ? span.regularEnd : today
     const latest = season.standings.get('latest')
-    if (latest?.date === date && now - latest.readAt < pace.schedule) return
-    chores.attempt('the table', {
+    const isAwaited = awaitedEnds(latest?.rows ?? [], now).some(
+      (endedAt) =>
+        latest?.readAt < endedAt || hasPassed(pace.standingsAwaited, latest?.readAt, now),
+    )
+    if (!isAwaited && latest?.date === date && !hasPassed(pace.schedule, latest.readAt, now)) return
+    reads.attempt('the table', {
       endpoint: standings,
       args: { date },
-      priority: PRIORITY.essential,
+      priority: latest ? PRIORITY.routine : PRIORITY.essential,
       onRead(rows, readAt) {
-        const kept = rows.length > 0 ? rows : (latest?.rows ?? [])
-        season.standings.set('latest', { date, readAt, rows: kept })
+        season.standings.set('latest', { date, readAt, rows: believedTable(rows, latest?.rows) })
         season.touch()
       },
     })

@@ -1,7 +1,7 @@
-import { hasStarted, isInProgress } from '#rules'
+import { isInProgress } from '#rules'
 
+import { createDoubt, judgeVanished } from '../belief.js'
 import { addDays, gameDayAt } from '../gameDay.js'
-import { createSetbackGuard } from './setback.js'
 import { Tracker } from './tracker.js'
 
 const outlineOf = (games) => games.map(({ id, state }) => id + state).join()
@@ -10,7 +10,7 @@ const outlineOf = (games) => games.map(({ id, state }) => id + state).join()
 export function createSlate({ store, pace }) {
   const days = store.snapshots('score')
   const trackers = new Map()
-  const vanishGuards = new Map()
+  const doubts = new Map()
   let today = gameDayAt(Date.now())
 
   const dates = () => [-1, 0, 1].map((offset) => addDays(today, offset))
@@ -26,12 +26,11 @@ export function createSlate({ store, pace }) {
     } else if (!isOldListing) tracker.offerHeader(header, confirmedAt)
   }
 
-  /** The league may simply drop a game not yet begun. One under way, or a whole day, is suspect. */
   function dropVanished(date, listedIds, now) {
     const vanished = headersOn(date).filter(({ id }) => !listedIds.has(id))
-    if (!vanishGuards.has(date)) vanishGuards.set(date, createSetbackGuard(pace.setback))
-    const isSuspect = vanished.some(hasStarted) || (vanished.length > 0 && listedIds.size === 0)
-    if (!vanishGuards.get(date).admits(isSuspect, now)) return
+    if (!doubts.has(date)) doubts.set(date, createDoubt(pace.doubt))
+    const verdict = judgeVanished(vanished, { isDayEmpty: listedIds.size === 0 })
+    if (!doubts.get(date).admits(verdict, now)) return
     for (const { id } of vanished) trackers.delete(id)
   }
 
@@ -42,7 +41,7 @@ export function createSlate({ store, pace }) {
     today = next
     for (const date of days.keys().filter((date) => date < dates()[0])) {
       headersOn(date).forEach(({ id }) => trackers.delete(id))
-      vanishGuards.delete(date)
+      doubts.delete(date)
       days.delete(date)
     }
     return hasTurned
@@ -67,7 +66,7 @@ export function createSlate({ store, pace }) {
     /** Whether the day's last reply may not be the last word. */
     isUnsettled: (date, now) =>
       now - days.get(date)?.changedAt < pace.settling ||
-      Boolean(vanishGuards.get(date)?.isDoubting()) ||
+      Boolean(doubts.get(date)?.isOpen()) ||
       trackersOn(date).some((tracker) => tracker.isHeaderInDoubt),
 
     /** Says whether the day's games, or their states, have changed. */

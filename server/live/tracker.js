@@ -8,8 +8,16 @@ import {
   observeSituation,
 } from '#rules'
 
-import { createChase } from './chase.js'
-import { createSetbackGuard, isEarlier, isPoorer } from './setback.js'
+import {
+  asListed,
+  createDoubt,
+  fallsShort,
+  judgeHeader,
+  judgeRecord,
+  withKnownState,
+  withSettledOwnGoals,
+} from '../belief.js'
+import { createPlaysWanted } from './playsWanted.js'
 
 // One failed read is routine, and is not worth telling a fan about.
 const FAILURES_WORTH_SHOWING = 2
@@ -17,41 +25,48 @@ const FAILURES_WORTH_SHOWING = 2
 /** One game of the slate: its latest believable header and plays. */
 export class Tracker {
   scoring = null
-  #headerGuard
-  #playsGuard
+  #pace
+  #headerDoubt
+  #playsDoubt
   #badgeMemory = EMPTY_BADGE_MEMORY
   #failures = 0
+  // The earliest header that the plays have yet to account for, and since when.
+  #unmet = null
   #wasSeenUnfinished = false
 
   /** `stored` is the game as the store last had it, if at all. */
   constructor(header, confirmedAt, { stored, pace }) {
-    this.#headerGuard = createSetbackGuard(pace.setback)
-    this.#playsGuard = createSetbackGuard(pace.setback)
+    this.#pace = pace
+    this.#headerDoubt = createDoubt(pace.doubt)
+    this.#playsDoubt = createDoubt(pace.doubt)
     this.header = header
     this.record = stored?.record ?? null
     this.readAt = stored?.readAt ?? -Infinity
     this.endedAt = stored?.endedAt ?? null
-    this.chase = createChase(this, pace)
+    this.playsWanted = createPlaysWanted(this, pace)
     this.offerHeader(header, confirmedAt)
   }
 
-  offerHeader(header, confirmedAt) {
-    if (!this.#headerGuard.admits(isEarlier(header, this.header), confirmedAt)) return
+  offerHeader(offered, confirmedAt) {
+    const header = withKnownState(offered, this.header)
+    if (!this.#headerDoubt.admits(judgeHeader(header, this.header), confirmedAt)) return
     this.scoring = noteScoring(this.scoring, this.header, header, Date.now())
     this.header = header
     this.confirmedAt = confirmedAt
     this.#wasSeenUnfinished ||= header.state !== 'final'
     this.#badgeMemory = observeSituation(this.#badgeMemory, header, confirmedAt)
-    this.chase.noteHeader(header, Date.now())
+    this.playsWanted.noteHeader(header, Date.now())
+    this.#noteMissingPlays()
   }
 
-  offerRecord(record, askedAt) {
-    this.chase.noteRead(askedAt)
+  offerRecord(offered, askedAt) {
+    this.playsWanted.noteRead(askedAt)
     this.#failures = 0
-    const isSetback = this.record !== null && isPoorer(record, this.record, this.header)
-    if (!this.#playsGuard.admits(isSetback, askedAt)) return
+    const record = withSettledOwnGoals(asListed(offered, this.header), this.record)
+    if (!this.#playsDoubt.admits(judgeRecord(record, this.record, this.header), askedAt)) return
     this.record = record
     this.readAt = askedAt
+    this.#noteMissingPlays()
   }
 
   noteFailedRead() {
@@ -69,16 +84,20 @@ export class Tracker {
   }
 
   get isHeaderInDoubt() {
-    return this.#headerGuard.isDoubting()
+    return this.#headerDoubt.isOpen()
   }
 
   get arePlaysInDoubt() {
-    return this.#playsGuard.isDoubting()
+    return this.#playsDoubt.isOpen()
   }
 
   /** Final on the scoreboard, with its last plays still on their way. */
   get isAwaitingLastPlays() {
-    return this.#wasSeenUnfinished && this.endedAt === null && this.chase.isOn(Date.now())
+    return (
+      this.#wasSeenUnfinished &&
+      this.endedAt === null &&
+      this.playsWanted.isChangeRecent(Date.now())
+    )
   }
 
   /** The puck has dropped and nobody has shot, so the first reading of the plays is not missed. */
@@ -90,7 +109,9 @@ export class Tracker {
 
   get arePlaysDelayed() {
     if (this.isAwaitingFirstPlays) return false
-    const isBehind = this.#failures >= FAILURES_WORTH_SHOWING && this.endedAt === null
+    const isOverdue = Date.now() - this.#unmet?.since > this.#pace.playsOverdue
+    const isBehind =
+      (isOverdue || this.#failures >= FAILURES_WORTH_SHOWING) && this.endedAt === null
     return hasStarted(this.header) && (this.record === null || isBehind)
   }
 
@@ -98,10 +119,21 @@ export class Tracker {
     return badgesFor(this.#badgeMemory, this.header, this.record?.plays ?? [])
   }
 
+  #noteMissingPlays() {
+    const { header, record } = this
+    const plays = record?.plays ?? []
+    if (!fallsShort(header, plays)) this.#unmet = null
+    else if (!this.#unmet || !fallsShort(this.#unmet.header, plays)) {
+      this.#unmet = { header, since: Date.now() }
+    }
+  }
+
   #hasLastPlays(now) {
     if (this.record === null) return false
     const { header, plays } = this.record
     if (addsUp(this.header, plays)) return true
-    return header.state === 'final' && (addsUp(header, plays) || !this.chase.isOn(now))
+    return (
+      header.state === 'final' && (addsUp(header, plays) || !this.playsWanted.isChangeRecent(now))
+    )
   }
 }

@@ -1,5 +1,6 @@
-import { hasStarted, isDecided } from '#rules'
+import { hasStarted } from '#rules'
 
+import { believedDay } from '../belief.js'
 import { addDays, datesBetween, gameDayEnd } from '../gameDay.js'
 
 export const WEEK_DAYS = 7
@@ -34,15 +35,10 @@ export function createCalendar(store) {
       ])
       for (const [date, day] of listed) {
         const isOver = readAt >= gameDayEnd(date)
-        const isSettled = isOver && day?.unreadable.length === 0 && day.games.every(isDecided)
         const before = days.get(date)
         const readsSinceOver = isOver ? (before?.readsSinceOver ?? 0) + 1 : 0
-        days.set(date, {
-          games: day?.games ?? before?.games ?? [],
-          readAt,
-          readsSinceOver,
-          isSettled,
-        })
+        const believed = believedDay(day, before?.games ?? [], readsSinceOver)
+        days.set(date, { ...believed, readAt, readsSinceOver })
       }
     },
 

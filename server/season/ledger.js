@@ -1,5 +1,7 @@
 import { tallyGame, tallyShooting } from '#rules'
 
+import { isWhole } from '../belief.js'
+
 /** Sorts games by when they were played. */
 export const playOrder = ({ date, startTime, id }) => `${date} ${startTime} ${id}`
 
@@ -41,6 +43,7 @@ export function createLedger(store, seasonId) {
       endedAt,
       playerIds,
       shooting: tallyShooting(record, lines),
+      isWhole: isWhole(record),
       isOutdated: Boolean(record.isOutdated),
       boxScoreReadAt: boxScore?.readAt ?? null,
     }

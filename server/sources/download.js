@@ -24,9 +24,11 @@ export async function download(url, { userAgent, timeoutMs, maxBytes, signal, re
   try {
     signal?.throwIfAborted()
     const headers = { 'user-agent': userAgent }
+    const sentAt = performance.now()
     const reply = await fetch(url, { headers, redirect, signal: request.signal })
+    const answeredAt = performance.now()
     const text = await readText(reply.body, maxBytes)
-    return { status: reply.status, headers: reply.headers, text }
+    return { status: reply.status, headers: reply.headers, text, sentAt, answeredAt }
   } catch (error) {
     if (!error.cause) throw error
     throw new Error(`the connection failed (${error.cause.code ?? error.cause.message})`)

@@ -115,7 +115,7 @@ test('a day that cannot be read is a 503, never an empty list', async () => {
 test('a reply from earlier in the game is ignored, while a correction passes at once', async () => {
   const { stack, game, winger } = await bostonAtToronto({
     script: withShots,
-    pace: { setback: 3_600_000 },
+    pace: { doubt: 3_600_000 },
   })
   const shot = game.at(2, '10:00').shot(winger)
   await expect.poll(() => stack.row(game, winger)).toMatchObject({ sog: 9 })
@@ -143,7 +143,7 @@ test('a review that puts the clock back is believed once it persists', async () 
 test.each([2, 8])('%i plays suddenly gone are not a card of zeros', async (shots) => {
   const { stack, game, winger } = await bostonAtToronto({
     script: ({ game, winger }) => times(shots, () => game.shot(winger)),
-    pace: { setback: 3_600_000 },
+    pace: { doubt: 3_600_000 },
   })
   stack.standIn.failWith('playsGone', { match: PLAYS })
   await stack.asksAgain(PLAYS, 3)
@@ -151,7 +151,7 @@ test.each([2, 8])('%i plays suddenly gone are not a card of zeros', async (shots
 })
 
 test('a live game that drops off the scoreboard for a moment stays listed', async () => {
-  const { stack, league, game } = await bostonAtToronto({ pace: { setback: 3_600_000 } })
+  const { stack, league, game } = await bostonAtToronto({ pace: { doubt: 3_600_000 } })
   stack.standIn.edit(SCORE, (day) => void (day.games = []))
   await stack.asksAgain(SCORE, 4)
   expect(await stack.gameIdsOn(league.today)).toEqual([game.id])
@@ -174,7 +174,7 @@ test.each([
   ['plays', 'situationCode'],
   ['scores', 'sog'],
   ['scores', 'score'],
-  ['scores', 'clock'],
+  ['games', 'clock'],
   ['scores', 'period'],
   ['scores', 'games'],
 ])('%s without `%s` are refused and reported', async (source, field) => {
@@ -194,7 +194,7 @@ test('a reply past the size limit is refused', async () => {
 })
 
 test('a goal with two seconds put back on the clock shows at once', async () => {
-  const { stack, game, winger } = await bostonAtToronto({ pace: { setback: 3_600_000 } })
+  const { stack, game, winger } = await bostonAtToronto({ pace: { doubt: 3_600_000 } })
   game.at(1, '10:02').goal(winger)
   await expect.poll(() => stack.row(game, winger)).toMatchObject({ goals: 1 })
 })
@@ -202,7 +202,7 @@ test('a goal with two seconds put back on the clock shows at once', async () => 
 test('a third of the plays gone is doubted as much as all of them', async () => {
   const { stack, game, winger } = await bostonAtToronto({
     script: withShots,
-    pace: { setback: 3_600_000 },
+    pace: { doubt: 3_600_000 },
   })
   stack.standIn.edit(PLAYS, ({ plays }) => void plays.splice(-3))
   await stack.asksAgain(PLAYS, 3)
@@ -223,12 +223,8 @@ test('games whose shots never add up do not starve a healthy one', async () => {
   const stuck = ['BOS', 'MTL', 'OTT'].map((away) => league.addGame({ away, home: 'TOR' }).start())
   const healthy = league.addGame({ away: 'EDM', home: 'VAN' }).start()
   const star = league.player('EDM', 'C1')
-  const endlessChase = {
-    playsChase: 3_600_000,
-    playsLongestLag: 3_600_000,
-    playsRoutine: 3_600_000,
-  }
-  const stack = await serve(league, { settings: { LEAGUE_RATE: '20' }, pace: endlessChase })
+  const pace = { playsLongestLag: 3_600_000, playsTurn: 3_600_000 }
+  const stack = await serve(league, { settings: { LEAGUE_RATE: '20' }, pace })
   for (const game of stuck) game.shot(league.player('TOR', 'C1'), { late: true })
   await stack.asksAgain(new RegExp(stuck[2].id), 6)
   healthy.shot(star)

@@ -21,7 +21,7 @@ function watch(replies) {
   let tracker
   return replies.map((reply, poll) => {
     const at = poll * POLL_MS
-    const record = playByPlay.read(reply, { earlier: tracker?.record })
+    const record = playByPlay.read(reply)
     tracker ??= new Tracker(record.header, at, { pace: PACE })
     tracker.offerHeader(record.header, at)
     tracker.offerRecord(record, at)

@@ -95,22 +95,20 @@ const toMiss = ({ eventId, typeDescKey, teamId, playerId, moment }, place) => ({
 
 /**
  * A goal without a shot type is an own goal, or else its type has not been entered yet. It is a
- * shot if the header has room for it, unless an earlier reading had already got past it as none.
+ * shot if the header has room for it.
  */
-function assumeShots(plays, teamId, teamSog, earlierPlays) {
+function assumeShots(plays, teamId, teamSog) {
   const own = plays.filter((play) => play.teamId === teamId)
-  const settled = earlierPlays.filter((play) => play.teamId === teamId).slice(0, -1)
   const room = teamSog - own.filter((play) => play.isShot).length
   own
     .filter((play) => !play.isShot)
-    .filter((play) => !settled.some(({ id, isShot }) => id === play.id && !isShot))
     .reverse()
     .slice(0, Math.max(0, room))
     .forEach((play) => Object.assign(play, { isShot: true, isShotAssumed: true }))
 }
 
 /** `{ plays, misses }`, each in order of game time. */
-export function readAttempts(allPlays, { header, cast, penalties, earlierPlays }) {
+export function readAttempts(allPlays, { header, cast, penalties }) {
   const attempts = inGameOrder(
     [
       ...parse(rowsOf(attempt), allPlays.filter(isOnGoal)),
@@ -139,8 +137,7 @@ export function readAttempts(allPlays, { header, cast, penalties, earlierPlays }
     .filter(isOnGoal)
     .map((play) => toShotOrGoal(play, placeOf(play), { header, cast, penalties }))
 
-  const stillLive = header.state === 'final' ? [] : earlierPlays
-  assumeShots(plays, header.homeId, header.homeSog, stillLive)
-  assumeShots(plays, header.awayId, header.awaySog, stillLive)
+  assumeShots(plays, header.homeId, header.homeSog)
+  assumeShots(plays, header.awayId, header.awaySog)
   return { plays, misses }
 }

@@ -1,17 +1,12 @@
 import { download, retryAfterMs } from '../download.js'
 import { USER_AGENT } from '../../product.js'
+import { createAllowance } from './allowance.js'
+import { createEditions } from './editions.js'
 import { createQueue } from './queue.js'
 
 // The largest real reply is about 220 KB.
 const MAX_REPLY_BYTES = 5_000_000
-const DEFAULT_RETRY_AFTER_MS = 60_000
-const LONGEST_RETRY_AFTER_MS = 3_600_000
-
-function pauseFor(headers) {
-  const ms = retryAfterMs(headers)
-  if (Number.isNaN(ms)) return DEFAULT_RETRY_AFTER_MS
-  return Math.min(Math.max(ms, 0), LONGEST_RETRY_AFTER_MS)
-}
+const UNHURRIED = { rank: 0, isUrgent: false }
 
 function parseJson(text) {
   try {
@@ -22,21 +17,35 @@ function parseJson(text) {
 }
 
 /** Every request to the league waits for its turn in this client's one queue. */
-export function createLeagueClient({ url, rate, timeoutMs, signal }) {
-  const queue = createQueue({ rate, signal })
+export function createLeagueClient({ url, rate, memory = new Map(), pace, signal }) {
+  const allowance = createAllowance({ ceiling: rate, memory, pace })
+  const queue = createQueue({ allowance, signal })
+  const editions = createEditions(pace)
+  const timeoutMs = pace.requestTimeout
   const limits = { userAgent: USER_AGENT, maxBytes: MAX_REPLY_BYTES, timeoutMs, signal }
 
   return {
+    editions,
     gap: queue.gap,
+    keepBurstFor: queue.keepBurstFor,
+    ceiling: rate,
+    rate: allowance.rate,
+    tryFaster: allowance.tryFaster,
 
-    async read(endpoint, args, { priority = 0, onSent } = {}) {
+    /**
+     * Resolves to the endpoint's `result`, the dates of its `copy`, and the reply's `headers`.
+     * `setsBeat` marks the one reply whose editions the others follow.
+     */
+    async read(endpoint, args, { priority = UNHURRIED, setsBeat = false, onSent } = {}) {
       await queue.turn(priority)
       onSent?.()
-      const { status, headers, text } = await download(`${url}/${endpoint.path(args)}`, limits)
-      if (status === 429) queue.backOff(pauseFor(headers))
-      if (status === 404 && endpoint.ifMissing) return endpoint.ifMissing
-      if (status !== 200) throw new Error(`the league answered ${status}`)
-      return endpoint.read(parseJson(text), args)
+      const reply = await download(`${url}/${endpoint.path(args)}`, limits)
+      const { status, headers, text } = reply
+      if (status === 429) allowance.noteRefusal(retryAfterMs(headers) / 1000)
+      const isMissing = status === 404 && endpoint.ifMissing
+      if (status !== 200 && !isMissing) throw new Error(`the league answered ${status}`)
+      const result = isMissing ? endpoint.ifMissing : endpoint.read(parseJson(text), args)
+      return { result, headers, copy: editions.note(reply, { ...priority, setsBeat }) }
     },
   }
 }

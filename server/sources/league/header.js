@@ -1,7 +1,7 @@
 // A game's header, as `score`, `schedule` and `play-by-play` all give it.
 import { z } from 'zod'
 
-import { REGULATION_PERIODS, elapsedTime, hasStarted, isInProgress } from '#rules'
+import { REGULATION_PERIODS, hasStarted, isInProgress } from '#rules'
 
 import { clockTime, count, dispensable, id, localized, parse, periodType } from './shapes.js'
 import { situationShape, toSituation } from './situation.js'
@@ -38,6 +38,11 @@ const series = z.object({
   bottomSeedWins: count,
 })
 
+// Read only to notice a change of scorer or assists.
+const goalCredit = z
+  .object({ playerId: dispensable(id), assists: z.array(z.object({ playerId: id })).catch([]) })
+  .transform((goal) => [goal, ...goal.assists].map(({ playerId }) => playerId).join(' '))
+
 const listing = z.object({ gameType: z.int(), gameScheduleState: z.string().catch('OK') })
 
 const shape = listing.extend({
@@ -61,6 +66,7 @@ const shape = listing.extend({
   ),
   situation: dispensable(situationShape),
   seriesStatus: dispensable(series),
+  goals: dispensable(z.array(goalCredit)),
 })
 
 /** False for cancelled, all-star and international games. */
@@ -81,22 +87,26 @@ function withPeriod({ periodDescriptor, gameOutcome, ...game }) {
   return { ...game, period, periodType: given ?? usualPeriodType(period, TYPES[game.gameType]) }
 }
 
-function stateOf(game, lastKnown) {
+function stateOf(game) {
   if (['PPD', 'SUSP'].includes(game.gameScheduleState)) return 'postponed'
-  const state = STATES[game.gameState] ?? lastKnown?.state ?? 'scheduled'
+  // Shots are counted only once a game has begun.
+  const state = STATES[game.gameState] ?? (game.homeTeam.sog === undefined ? 'scheduled' : 'live')
   if (!isInProgress({ state })) return state
   return game.clock?.inIntermission ? 'intermission' : 'live'
 }
 
-/** Refuses a game under way that has lost a figure, which would otherwise show as zero. */
-function requireFigures({ awayTeam, homeTeam, clock, period, periodType }, state, lastKnown) {
+/**
+ * Refuses a game under way that has lost a figure, which would otherwise show as zero. A first
+ * period with no clock is only marked, since one reply cannot say whether it ever had one.
+ */
+function checkFigures({ awayTeam, homeTeam, clock, period, periodType }, state) {
   const isPastOpening =
     state === 'final' ||
     period > 1 ||
     awayTeam.score + homeTeam.score > 1 ||
     awayTeam.sog + homeTeam.sog > OPENING_SHOTS ||
     (clock !== undefined && clock.timeRemaining < '15:00')
-  const hasHadClock = clock !== undefined || period > 1 || (lastKnown && elapsedTime(lastKnown) > 0)
+  const hasHadClock = clock !== undefined || period > 1
   const isClockDue = hasHadClock && state !== 'final' && periodType !== 'SO'
   const missing = Object.entries({
     score: awayTeam.score === undefined || homeTeam.score === undefined,
@@ -105,6 +115,7 @@ function requireFigures({ awayTeam, homeTeam, clock, period, periodType }, state
     periodDescriptor: isClockDue && period === undefined,
   }).find(([, isMissing]) => isMissing)
   if (isPastOpening && missing) throw new Error(`${missing[0]} is missing from a game under way`)
+  return isPastOpening && !hasHadClock && state !== 'final' ? { lacksClock: true } : {}
 }
 
 function teamName({ abbrev, name, commonName = name, placeName = '' }) {
@@ -121,14 +132,14 @@ function seriesOf({ seriesStatus: status, homeTeam }) {
 
 /**
  * `hasLiveFigures` is false for the schedule, which has no clock or shots. A state that we have
- * never seen keeps that of the `lastKnown` header, and is named in `unknownState`.
+ * never seen is named in `unknownState`.
  */
-export function readHeader(reply, { date, hasLiveFigures, lastKnown }) {
+export function readHeader(reply, { date, hasLiveFigures }) {
   const game = withPeriod(parse(shape, reply))
   const { awayTeam: away, homeTeam: home, clock } = game
-  const state = stateOf(game, lastKnown)
+  const state = stateOf(game)
   const isStarted = hasStarted({ state })
-  if (isStarted && hasLiveFigures) requireFigures(game, state, lastKnown)
+  const marks = isStarted && hasLiveFigures ? checkFigures(game, state) : {}
   const teamIds = { awayId: away.id, homeId: home.id }
   const sogOf = ({ sog }) => (isStarted ? (sog ?? (hasLiveFigures ? 0 : null)) : 0)
 
@@ -158,17 +169,19 @@ export function readHeader(reply, { date, hasLiveFigures, lastKnown }) {
     homeSog: sogOf(home),
     situation: game.situation ? toSituation(game.situation, teamIds) : null,
     series: seriesOf(game),
+    ...(game.goals && { goalCredits: game.goals.join() }),
+    ...marks,
   }
 }
 
 /** A day's games. One that cannot be read goes into `unreadable`, and the others carry on. */
-export function readHeaders(replies, { lastKnownOf, ...options }) {
+export function readHeaders(replies, options) {
   const games = []
   const unreadable = []
   for (const game of replies) {
     const id = String(game?.id)
     try {
-      if (isListed(game)) games.push(readHeader(game, { ...options, lastKnown: lastKnownOf?.(id) }))
+      if (isListed(game)) games.push(readHeader(game, options))
     } catch (error) {
       unreadable.push({ id, reason: error.message })
     }

@@ -8,7 +8,6 @@ import { date, dispensable, id, parse, person, rowsOf, toPlayer } from './shapes
 
 // Plays trail the header by a shot or two, never by this many.
 const MOST_TRAILING_SHOTS = 5
-const LISTED_FIELDS = ['seasonId', 'type', 'date', 'startTime']
 
 const rosterSpot = person.extend({
   playerId: id,
@@ -38,15 +37,9 @@ function readPlayers({ rosterSpots, plays }) {
 export const playByPlay = {
   path: ({ gameId }) => `gamecenter/${gameId}/play-by-play`,
 
-  read(reply, { gameId, listing, earlier } = {}) {
+  read(reply, { gameId } = {}) {
     const game = parse(shape, reply)
-    const header = readHeader(reply, {
-      date: game.gameDate,
-      hasLiveFigures: true,
-      lastKnown: listing,
-    })
-    // Where the two differ, the game belongs where it is listed.
-    if (listing) for (const field of LISTED_FIELDS) header[field] = listing[field]
+    const header = readHeader(reply, { date: game.gameDate, hasLiveFigures: true })
     if (gameId && header.id !== gameId) throw new Error('the reply is for another game')
 
     const players = readPlayers(game)
@@ -55,8 +48,7 @@ export const playByPlay = {
     }
     const cast = createCast(header, players)
     const penalties = readPenalties(game.plays, { header, cast })
-    const earlierPlays = earlier?.plays ?? []
-    const { plays, misses } = readAttempts(game.plays, { header, cast, penalties, earlierPlays })
+    const { plays, misses } = readAttempts(game.plays, { header, cast, penalties })
     if (plays.length > 0 && players.length === 0) throw new Error('rosterSpots is empty')
 
     const teamShots = header.homeSog + header.awaySog

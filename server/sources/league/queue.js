@@ -1,55 +1,78 @@
-const SLOWDOWN_STEP = 1.5
-const MOST_SLOWDOWN = 4
-const SLOWDOWN_LASTS_MS = 5 * 60_000
+import { descending } from '#rules'
 
-const rankOf = ({ priority }) => (typeof priority === 'function' ? priority() : priority)
+// However much urgent work there is, other work gets a turn after this many.
+const MOST_URGENT_IN_A_ROW = 4
 
 /**
- * Hands out evenly spaced turns, the highest priority first. A priority may be a function, for a
- * request whose urgency changes while it waits.
+ * Hands out turns within the `allowance`, by rank and then in order of asking. Urgent work may use
+ * its burst. Other work is evenly spaced, and leaves the whole burst for the next edition.
  */
-export function createQueue({ rate, signal }) {
-  const waiting = new Set()
-  let slowdown = 1
-  let pausedUntil = -Infinity
-  let lastTurnAt = -Infinity
-  let timer = null
+export function createQueue({ allowance, signal }) {
+  const waiting = []
+  let bucket = { turns: allowance.burst(), at: performance.now() }
+  let background = { lastTurnAt: -Infinity, passedOver: 0 }
+  let editionAt = null
+  let timer
 
-  const isSlowed = () => performance.now() < pausedUntil + SLOWDOWN_LASTS_MS
-  const gap = () => (1000 / rate) * (isSlowed() ? slowdown : 1)
+  const gap = () => 1000 / allowance.rate()
+  const timeOfHaving = (turns) => bucket.at + (turns - bucket.turns) * gap()
+  const isBackgroundOwed = () => background.passedOver >= MOST_URGENT_IN_A_ROW
+
+  function timeFor({ isUrgent }, now) {
+    if (isUrgent) return timeOfHaving(1)
+    const refilledAt = Math.max(now, timeOfHaving(allowance.burst())) + gap()
+    if (editionAt !== null && refilledAt > editionAt && !isBackgroundOwed()) return Infinity
+    return Math.max(timeOfHaving(1), background.lastTurnAt + gap())
+  }
+
+  // Editions leave lulls for the background. Polling leaves none, so there it goes ahead when owed.
+  function nextInLine(now) {
+    const owed =
+      editionAt === null && isBackgroundOwed() && waiting.find(({ isUrgent }) => !isUrgent)
+    return owed && timeFor(owed, now) <= now ? owed : waiting[0]
+  }
+
+  function grant(request, now) {
+    waiting.splice(waiting.indexOf(request), 1)
+    const turns = Math.min(allowance.burst(), bucket.turns + (now - bucket.at) / gap())
+    bucket = { turns: turns - 1, at: now }
+    if (!request.isUrgent) background = { lastTurnAt: now, passedOver: 0 }
+    else if (waiting.some((other) => !other.isUrgent)) background.passedOver += 1
+    request.resolve()
+  }
 
   function advance() {
     clearTimeout(timer)
-    if (waiting.size === 0 || signal.aborted) return
-    const wait = Math.max(pausedUntil, lastTurnAt + gap()) - performance.now()
-    if (wait > 0) {
-      timer = setTimeout(advance, wait)
-      return
+    while (waiting.length > 0 && !signal.aborted) {
+      const now = performance.now()
+      const next = nextInLine(now)
+      const wait = Math.max(allowance.pausedUntil(), timeFor(next, now)) - now
+      if (wait === Infinity) return
+      if (wait > 0) {
+        timer = setTimeout(advance, Math.ceil(wait))
+        return
+      }
+      grant(next, now)
     }
-    const next = [...waiting].reduce((best, other) => (rankOf(other) > rankOf(best) ? other : best))
-    waiting.delete(next)
-    lastTurnAt = performance.now()
-    next.grant()
-    advance()
   }
   signal.addEventListener('abort', advance)
 
   return {
     gap,
 
-    turn: (priority) =>
-      new Promise((grant) => {
-        waiting.add({ priority, grant })
-        advance()
+    turn: ({ rank, isUrgent }) =>
+      new Promise((resolve) => {
+        waiting.push({ rank, isUrgent, resolve })
+        waiting.sort(descending((request) => request.rank))
+        // Requests made in one breath are ranked together.
+        queueMicrotask(advance)
       }),
 
-    /** After a 429: nothing is sent for `ms`, and the pace is slower for a while. */
-    backOff(ms) {
-      const isNewRefusal = performance.now() >= pausedUntil
-      if (isNewRefusal) {
-        slowdown = Math.min(MOST_SLOWDOWN, (isSlowed() ? slowdown : 1) * SLOWDOWN_STEP)
-      }
-      pausedUntil = Math.max(pausedUntil, performance.now() + ms)
+    /** Says when the burst is next needed, on the clock of `performance.now`, or null for never. */
+    keepBurstFor(time) {
+      if (time === editionAt) return
+      editionAt = time
+      queueMicrotask(advance)
     },
   }
 }

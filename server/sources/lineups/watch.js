@@ -93,7 +93,7 @@ export function watchLineups({ source, log, pace, fixtures, onLineup }) {
     } catch (error) {
       faults.report(UPDATES, error.message)
     }
-    if (!options.signal.aborted) timer = setTimeout(round, pace.tick)
+    if (!options.signal.aborted) timer = setTimeout(round, pace.idleTick)
   }
 
   function problemOf(team) {

@@ -6,7 +6,7 @@ export const HOUR = 60 * 60_000
 export const GAME_ID = '2025020001'
 
 /** Polls on every tick. With `ONCE`, nothing comes due a second time within a test. */
-const BRISK = { tick: 2, lineupIdle: 0, lineupNearGame: 0, lineupBlocked: HOUR, lineupGap: 0 }
+const BRISK = { idleTick: 2, lineupIdle: 0, lineupNearGame: 0, lineupBlocked: HOUR, lineupGap: 0 }
 export const ONCE = { lineupIdle: HOUR, lineupNearGame: HOUR }
 
 export const fixture = (abbrev, changes) => ({
