@@ -2,6 +2,7 @@ import * as z from 'zod/mini'
 import {
   CHART_GAMES,
   selectGame,
+  selectGamesOn,
   selectIsSeasonLoading,
   selectPlayer,
   selectPlayerSeason,
@@ -38,6 +39,20 @@ function finishedGamesOf(state, playerId) {
     .join()
 }
 
+/** A list of Leaders that is drawn from a day's games in one state, and changes with their rows. */
+const dayLeaders = (list, gameState, shape) => ({
+  hasId: true,
+  limit: 2,
+  read: (get, date) => get(`/leaders/${list}?date=${date}`),
+  shape,
+  interval: () => QUIET_MS,
+  stamp: (state, date) =>
+    selectGamesOn(state, date)
+      .filter((game) => game.state === gameState)
+      .map((game) => `${game.id}@${game.rowsRevision}`)
+      .join(),
+})
+
 function notReleasedOn404(error) {
   if (error.response?.status === 404) return NOT_RELEASED
   throw error
@@ -65,7 +80,7 @@ export const PLAIN_REPLIES = {
     read: async (get) => (await get('/players')).players,
     shape: z.array(namedRow),
     interval: (state) => (selectIsSeasonLoading(state) ? MINUTE_MS : HOUR_MS),
-    stamp: selectIsSeasonLoading,
+    stamp: (state) => `${selectIsSeasonLoading(state)} ${finishedGamesOf(state)}`,
   },
   playerSeason: {
     hasId: true,
@@ -82,6 +97,24 @@ export const PLAIN_REPLIES = {
       selectPlayerSeason(state, playerId)?.stats.isComplete ? QUIET_MS : LIVE_MS,
     stamp: finishedGamesOf,
   },
+  upcomingLeaders: dayLeaders(
+    'upcoming',
+    'scheduled',
+    z.object({
+      leaders: z.array(
+        z.object({
+          playerId: z.string(),
+          recentSog: z.array(z.number()),
+          sogPerGame: z.nullable(z.number()),
+        }),
+      ),
+    }),
+  ),
+  finishedLeaders: dayLeaders(
+    'finished',
+    'final',
+    z.object({ gameIds: z.array(z.string()), leaders: z.array(playerRow) }),
+  ),
   standings: {
     read: (get) => get('/standings'),
     shape: z.object({ standings: z.array(z.object({ teamId: z.string() })) }),

@@ -1,104 +1,102 @@
+import { hatTrickMark } from '@hockey/rules'
 import { memo } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { HeatFrame, HeatLabel, PlayerLink, TeamEdge } from '../../components'
+import { HatMark, HeatLabel, NameWithTeam } from '../../components'
 import { t } from '../../i18n'
 import { dotted, gameStatus, sideOf, spoken, versus } from '../../i18n/phrases'
-import { selectGame, selectTeam } from '../../redux'
-import { colors, heatColors, spacing, tabular } from '../../theme'
+import { warningInBrief } from '../../i18n/warnings'
+import { selectGame, selectGameWarning, selectTeam } from '../../redux'
+import { colors, heatColors, spacing, tabular, TOUCH_TARGET } from '../../theme'
+import { RankedRow } from './RankedRow'
 
-function useColumnWidths() {
-  const { fontScale } = useWindowDimensions()
-  return { rank: { minWidth: 22 * fontScale }, figure: { minWidth: 32 * fontScale } }
+const FIGURE_WIDTH = 30
+const FIGURE_SCALE = 1.2
+
+function Figure({ style, children }) {
+  const minWidth = FIGURE_WIDTH * Math.min(FIGURE_SCALE, useWindowDimensions().fontScale)
+  return (
+    <Text maxFontSizeMultiplier={FIGURE_SCALE} style={[styles.figure, { minWidth }, style]}>
+      {children}
+    </Text>
+  )
 }
 
 export function LeaderHeadings() {
-  const { figure } = useColumnWidths()
   return (
     <View style={styles.headings} aria-hidden>
-      <Text style={[styles.heading, styles.names]}>{t('figure.player')}</Text>
-      <Text style={[styles.heading, styles.centred, figure]}>{t('figure.sog')}</Text>
-      <Text style={[styles.heading, styles.centred, figure]}>{t('figure.sslg')}</Text>
+      <Text maxFontSizeMultiplier={FIGURE_SCALE} style={[styles.heading, styles.wide]}>
+        {t('figure.player')}
+      </Text>
+      <Figure style={styles.heading}>{t('figure.sog')}</Figure>
+      <Figure style={styles.heading}>{t('figure.sslg')}</Figure>
     </View>
   )
 }
 
-/** "TOR vs BOS · 12:24 · 3rd". As text, it draws the row again only when it reads differently. */
+/**
+ * "vs BOS · 12:24 · 3rd", with the game's warning in place of a clock that his count may not match.
+ * As text, it draws the row again only when it reads differently.
+ */
 function selectGameText(state, { gameId, teamId }) {
   const game = selectGame(state, gameId)
-  const abbrev = selectTeam(state, teamId)?.abbrev ?? ''
-  if (!game) return abbrev
-  return dotted(`${abbrev} ${versus(sideOf(game, teamId))}`, gameStatus(game))
+  const warning = selectGameWarning(state, gameId)
+  return game
+    ? dotted(versus(sideOf(game, teamId)), warning ? warningInBrief(warning) : gameStatus(game))
+    : ''
 }
 
 export const LeaderRow = memo(function LeaderRow({ line, rank }) {
-  const widths = useColumnWidths()
+  const { gameId, playerId, teamId, name, sog, sslg, goals, heat } = line
+  const abbrev = useSelector((state) => selectTeam(state, teamId)?.abbrev)
   const gameText = useSelector((state) => selectGameText(state, line))
-  const { gameId, playerId, name, sog, sslg, heat } = line
   const heatColor = heatColors[heat]?.color
+  const hat = hatTrickMark(goals)
   const label = spoken(
-    t('leaders.rank', { rank }),
-    name,
-    gameText,
+    `${abbrev ?? ''} ${gameText}`.trim(),
     t('tally.shots', { count: sog }),
     sslg !== null && t('tally.sinceLastGoal', { count: sslg }),
+    hat && t(`hat.${hat}`),
     heatColor && t(`heat.${heat}`),
+  )
+  const names = (
+    <>
+      <NameWithTeam name={name} abbrev={abbrev}>
+        <HatMark line={line} />
+      </NameWithTeam>
+      <View style={styles.details}>
+        <Text style={styles.detail}>{gameText}</Text>
+        <HeatLabel heat={heat} />
+      </View>
+    </>
   )
 
   return (
-    <PlayerLink
-      playerId={playerId}
+    <RankedRow
+      line={line}
+      rank={rank}
       label={label}
-      style={styles.link}
+      names={names}
       testID={`leader-${gameId}-${playerId}`}
     >
-      <HeatFrame heat={heat} style={styles.row}>
-        <Text style={[styles.minor, styles.centred, widths.rank]}>{rank}</Text>
-        <TeamEdge teamId={line.teamId} />
-        <View style={styles.names}>
-          <Text variant="bodyLarge" numberOfLines={2}>
-            {name}
-          </Text>
-          <View style={styles.details}>
-            <Text variant="bodySmall" style={styles.minor}>
-              {gameText}
-            </Text>
-            <HeatLabel heat={heat} />
-          </View>
-        </View>
-        <Text
-          style={[styles.sog, styles.centred, widths.figure, heatColor && { color: heatColor }]}
-        >
-          {sog}
-        </Text>
-        <Text style={[styles.minor, styles.centred, widths.figure]}>
-          {sslg ?? t('unknown.figure')}
-        </Text>
-      </HeatFrame>
-    </PlayerLink>
+      <Figure style={[styles.sog, heatColor && { color: heatColor }]}>{sog}</Figure>
+      <Figure>{sslg ?? t('unknown.figure')}</Figure>
+    </RankedRow>
   )
 })
 
 const styles = StyleSheet.create({
   headings: {
     flexDirection: 'row',
-    gap: spacing.s,
-    paddingHorizontal: spacing.l,
-    paddingVertical: spacing.s,
+    gap: spacing.xs + 2,
+    paddingLeft: spacing.l,
+    paddingRight: spacing.s + TOUCH_TARGET,
+    paddingVertical: spacing.xs,
   },
   heading: { fontSize: 11, color: colors.mutedText },
-  link: { marginHorizontal: spacing.s, marginBottom: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.s,
-    padding: spacing.s,
-    backgroundColor: colors.cardBackground,
-  },
-  names: { flex: 1 },
+  wide: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
-  centred: { textAlign: 'center' },
-  minor: { ...tabular, color: colors.textOnHeat },
-  sog: { ...tabular, fontSize: 22, fontWeight: '700' },
+  detail: { ...tabular, flexShrink: 1, fontSize: 12, lineHeight: 16, color: colors.textOnHeat },
+  figure: { ...tabular, fontSize: 14, textAlign: 'center', color: colors.textOnHeat },
+  sog: { fontSize: 22, fontWeight: '700', color: colors.text },
 })

@@ -1,39 +1,48 @@
-import { isInProgress, leaderKey } from '@hockey/rules'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
-import { useResource } from '../../api'
-import { EmptyState, Loaded, RowList, Screen } from '../../components'
+import { useFailure } from '../../api'
+import { Loaded, PillTabs, Screen } from '../../components'
 import { t } from '../../i18n'
-import { selectTodayGames } from '../../redux'
-import { LeaderHeadings, LeaderRow } from './LeaderRow'
+import { selectToday } from '../../redux'
+import { spacing } from '../../theme'
+import { addDays } from '../../time'
+import { DayLeaders, LiveLeaders } from './ShotLeaders'
+import { Upcoming } from './Upcoming'
 
-// The list draws a cell again when its item changes and not when it moves, so rank is in the item.
-const ranked = (leaders) => leaders.map((line, index) => ({ line, rank: index + 1 }))
-const renderRow = ({ item }) => <LeaderRow {...item} />
-const keyOf = ({ line }) => leaderKey(line)
+const LISTS = ['live', 'upcoming', 'today', 'yesterday']
+const FIRST_TARGET = 3
 
-function NoLeaders() {
-  const isGameOn = useSelector((state) => selectTodayGames(state).some(isInProgress))
-  const reason = isGameOn ? 'noShots' : 'noGames'
-  return (
-    <EmptyState icon="podium" title={t(`leaders.${reason}`)} body={t(`leaders.${reason}Hint`)} />
-  )
-}
-
-function Ranking({ leaders }) {
-  if (leaders.length === 0) return <NoLeaders />
+function Lists({ today }) {
+  const [list, setList] = useState('live')
+  const [target, setTarget] = useState(FIRST_TARGET)
+  const options = LISTS.map((value) => ({ value, label: t(`leaders.list.${value}`) }))
   return (
     <>
-      <LeaderHeadings />
-      <RowList data={ranked(leaders)} renderItem={renderRow} keyExtractor={keyOf} />
+      <PillTabs
+        options={options}
+        value={list}
+        onChange={setList}
+        label={t('leaders.lists')}
+        style={styles.tabs}
+      />
+      {list === 'live' && <LiveLeaders date={today} />}
+      {list === 'upcoming' && <Upcoming date={today} target={target} onTargetChange={setTarget} />}
+      {list === 'today' && <DayLeaders date={today} noGames="noneStarted" />}
+      {list === 'yesterday' && <DayLeaders date={addDays(today, -1)} noGames="nonePlayed" />}
     </>
   )
 }
 
 export default function LeadersScreen() {
-  const resource = useResource('leaders')
+  const resource = { data: useSelector(selectToday) ?? undefined, ...useFailure('meta') }
   return (
     <Screen title={t('leaders.title')}>
-      <Loaded resource={resource}>{(leaders) => <Ranking leaders={leaders} />}</Loaded>
+      <Loaded resource={resource}>{(today) => <Lists today={today} />}</Loaded>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.s },
+})

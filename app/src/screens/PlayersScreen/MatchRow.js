@@ -1,43 +1,97 @@
 // A key changes every row in sight. So a row stands for a rank, and only what is inside it follows
-// the search: the list's cell and the button are not drawn again.
-import { createContext, useContext, useImperativeHandle, useRef } from 'react'
-import { StyleSheet } from 'react-native'
+// the search: the list's cell is not drawn again.
+import { createContext, memo, useContext } from 'react'
+import { StyleSheet, Text, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { PlayerName, RowButton, TeamEdge, useOpenPlayer } from '../../components'
-import { playerInBrief } from '../../i18n/phrases'
+import { FollowButton, NameWithTeam, PlayerLink } from '../../components'
+import { t } from '../../i18n'
+import { playerInBrief, spoken } from '../../i18n/phrases'
 import { selectTeam } from '../../redux'
-import { spacing } from '../../theme'
+import { colors, radius, spacing, tabular, TOUCH_TARGET } from '../../theme'
+
+const FIGURE_SCALE = 1.2
 
 export const MatchesContext = createContext([])
 
-function Match({ rank, playerRef }) {
-  const player = useContext(MatchesContext)[rank]
-  const team = useSelector((state) => selectTeam(state, player?.teamId))
-  useImperativeHandle(playerRef, () => player, [player])
-  if (!player) return null
-  return (
-    <>
-      <TeamEdge teamId={player.teamId} style={styles.edge} />
-      <PlayerName
-        testID={`player-${player.id}`}
-        name={player.name}
-        detail={playerInBrief(player, team)}
-      />
-    </>
+export const MatchHeadings = memo(function MatchHeadings() {
+  const heading = (text, column) => (
+    <Text maxFontSizeMultiplier={FIGURE_SCALE} style={[styles.heading, column]}>
+      {t(text)}
+    </Text>
   )
-}
+  return (
+    <View style={styles.headings} aria-hidden>
+      {heading('figure.player', styles.names)}
+      {heading('players.column.shots')}
+      {heading('players.column.points', styles.points)}
+    </View>
+  )
+})
+
+const Match = memo(function Match({ player }) {
+  const { id, name, position, firstTarget, sogPerGame, points = null } = player
+  const team = useSelector((state) => selectTeam(state, player.teamId))
+  const detail = playerInBrief(player, team)
+  const shots = sogPerGame?.toFixed(1)
+  const label = spoken(
+    name,
+    detail,
+    shots && t('players.shotsAGame', { shots }),
+    points !== null && t('players.points', { count: points }),
+  )
+  const isGoalie = position === 'G'
+
+  return (
+    <View style={[styles.row, isGoalie && styles.withoutStar]}>
+      <PlayerLink playerId={id} label={label} style={styles.link}>
+        <View style={styles.names}>
+          <NameWithTeam testID={`player-${id}`} name={name} abbrev={team?.abbrev} />
+          <Text style={styles.detail}>{detail}</Text>
+        </View>
+        <Text maxFontSizeMultiplier={FIGURE_SCALE} style={styles.figure}>
+          {shots ?? t('unknown.figure')}
+        </Text>
+        <Text maxFontSizeMultiplier={FIGURE_SCALE} style={[styles.figure, styles.points]}>
+          {points ?? t('unknown.figure')}
+        </Text>
+      </PlayerLink>
+      {!isGoalie && <FollowButton playerId={id} name={name} firstTarget={firstTarget} />}
+    </View>
+  )
+})
 
 export function MatchRow({ rank }) {
-  const openPlayer = useOpenPlayer()
-  const player = useRef(null)
-  return (
-    <RowButton onPress={() => player.current && openPlayer(player.current.id)} style={styles.row}>
-      <Match rank={rank} playerRef={player} />
-    </RowButton>
-  )
+  const player = useContext(MatchesContext)[rank]
+  return player ? <Match player={player} /> : <View style={styles.vacant} />
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: 2 * spacing.l, paddingRight: spacing.l, paddingVertical: spacing.m },
-  edge: { position: 'absolute', left: spacing.l, top: spacing.m, bottom: spacing.m },
+  headings: {
+    flexDirection: 'row',
+    paddingLeft: spacing.s + spacing.m,
+    paddingRight: spacing.s + TOUCH_TARGET,
+    paddingBottom: spacing.xs,
+  },
+  heading: { fontSize: 11, color: colors.mutedText },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.s,
+    marginBottom: spacing.xs,
+    borderRadius: radius.row,
+    backgroundColor: colors.cardBackground,
+  },
+  withoutStar: { paddingRight: TOUCH_TARGET },
+  vacant: { height: TOUCH_TARGET },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.m,
+    paddingVertical: spacing.s + 2,
+  },
+  names: { flex: 1, paddingRight: spacing.xs },
+  detail: { fontSize: 12, lineHeight: 17, color: colors.mutedText },
+  figure: { ...tabular, fontSize: 16, fontWeight: '600', color: colors.text },
+  points: { width: 42, textAlign: 'right' },
 })

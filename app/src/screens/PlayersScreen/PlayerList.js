@@ -1,9 +1,10 @@
 import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react'
+import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
 import { EmptyState, RowList, ThumbButton } from '../../components'
 import { t } from '../../i18n'
-import { selectTeam } from '../../redux'
-import { MatchesContext, MatchRow } from './MatchRow'
+import { selectTeam, selectTeams } from '../../redux'
+import { MatchesContext, MatchHeadings, MatchRow } from './MatchRow'
 import { indexPlayers, searchPlayers } from './playerSearch'
 
 /** More rows than a phone shows. */
@@ -30,10 +31,20 @@ function NoMatch({ teamId, onTeamChange }) {
   )
 }
 
-export const PlayerList = memo(function PlayerList({ players, query, teamId, onTeamChange }) {
+export const PlayerList = memo(function PlayerList({
+  players,
+  query,
+  teamId,
+  order,
+  onTeamChange,
+}) {
   const list = useRef(null)
-  const index = useMemo(() => indexPlayers(players), [players])
-  const matches = useMemo(() => searchPlayers(index, { query, teamId }), [index, query, teamId])
+  const teams = useSelector(selectTeams)
+  const index = useMemo(() => indexPlayers(players, teams), [players, teams])
+  const matches = useMemo(
+    () => searchPlayers(index, { query, teamId, order }),
+    [index, query, teamId, order],
+  )
   const ranks = useRanks(matches.length)
   const noMatch = useMemo(
     () => <NoMatch teamId={teamId} onTeamChange={onTeamChange} />,
@@ -45,7 +56,7 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
     if (list.current?.getAbsoluteLastScrollOffset() > 0) {
       list.current.scrollToOffset({ offset: 0, animated: false })
     }
-  }, [query, teamId])
+  }, [query, teamId, order])
 
   if (players.length === 0) {
     return (
@@ -54,12 +65,14 @@ export const PlayerList = memo(function PlayerList({ players, query, teamId, onT
   }
   return (
     <MatchesContext value={matches}>
+      {matches.length > 0 && <MatchHeadings />}
       <RowList
         ref={list}
         data={ranks}
         renderItem={renderRow}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // On the web, keyboardDismissMode would also blur the field when a key scrolls the list.
+        onScrollBeginDrag={Keyboard.dismiss}
         ListEmptyComponent={noMatch}
       />
     </MatchesContext>

@@ -1,27 +1,55 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useResource } from '../../api'
-import { Loaded, Screen } from '../../components'
+import { Loaded, PillTabs, Screen } from '../../components'
 import { t } from '../../i18n'
 import { spacing } from '../../theme'
 import { PlayerList } from './PlayerList'
+import { ORDERS } from './playerSearch'
 import { SearchField } from './SearchField'
 import { TeamFilter } from './TeamFilter'
+
+const OrderChoice = memo(function OrderChoice({ order, onChange }) {
+  const options = Object.keys(ORDERS).map((value) => ({
+    value,
+    label: t(`players.order.${value}`),
+    spokenLabel: t(`players.orderInWords.${value}`),
+  }))
+  return (
+    <PillTabs
+      options={options}
+      value={order}
+      onChange={onChange}
+      label={t('players.orders')}
+      style={styles.orders}
+    />
+  )
+})
 
 function PlayerFinder() {
   const resource = useResource('players')
   const [query, setQuery] = useState('')
   const [teamId, setTeamId] = useState(null)
+  const [order, setOrder] = useState('name')
 
   return (
     <>
       <View style={styles.controls}>
         <SearchField value={query} onChange={setQuery} />
-        <TeamFilter teamId={teamId} onChange={setTeamId} />
+        <View style={styles.choices}>
+          <TeamFilter teamId={teamId} onChange={setTeamId} />
+          <OrderChoice order={order} onChange={setOrder} />
+        </View>
       </View>
       <Loaded resource={resource}>
         {(players) => (
-          <PlayerList players={players} query={query} teamId={teamId} onTeamChange={setTeamId} />
+          <PlayerList
+            players={players}
+            query={query}
+            teamId={teamId}
+            order={order}
+            onTeamChange={setTeamId}
+          />
         )}
       </Loaded>
     </>
@@ -43,4 +71,6 @@ export default function PlayersScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   controls: { padding: spacing.s, gap: spacing.xs, paddingBottom: 0 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  orders: { flexBasis: 160, flexGrow: 1, maxWidth: 210 },
 })
