@@ -52,6 +52,7 @@ test("a key's version at any delay is the last change that had outdated it by th
   const changes = steps({ keys: fc.uniqueArray(anyKey), roll: fc.nat(9) })
   const property = fc.property(changes, (night) => {
     const moments = createMoments()
+    vi.advanceTimersByTime(60_000)
     const past = []
     for (const [index, { keys, roll, wait, delay }] of night.entries()) {
       const isSeasonChanged = index === 0 || roll === 0
@@ -107,7 +108,7 @@ test('a bad delay is refused with the range, on every route and on the socket', 
   expect(refusal.message).toBe(RANGE)
 })
 
-test('a server younger than the delay gives its oldest state, made once for all delays', async () => {
+test('a server younger than the delay gives what it first read, made once for all delays', async () => {
   const { stack, game, winger } = await bostonAtToronto()
   game.goal(winger)
   await expect.poll(() => stack.game(game)).toMatchObject({ homeScore: 1 })
@@ -117,6 +118,7 @@ test('a server younger than the delay gives its oldest state, made once for all 
   for (const delay of [120, 150, 180]) {
     expect((await stack.get(`/games?delay=${delay}`)).games).toMatchObject([{ homeScore: 0 }])
     expect((await stack.get(`/games/${game.id}?delay=${delay}`)).game.homeScore).toBe(0)
+    expect((await stack.get(`/meta?delay=${delay}`)).progress.gamesToRead).toBe(0)
   }
   const isScoreless = ({ value }) => value.json.includes('"homeScore":0')
   expect(made.mock.results.filter(isScoreless)).toHaveLength(2)
@@ -135,6 +137,6 @@ test('the clock is given with no score, only while it runs, and dated from its f
   expect(await clock()).toEqual(first)
   expect(first.reading.heldSince >= before).toBe(true)
 
-  game.at(1, '09:31')
+  game.at(1, '09:31', { running: false })
   await expect.poll(clock).toEqual({ reading: null })
 })

@@ -1,12 +1,14 @@
 import { LONGEST_DELAY } from '#rules'
 
 import { createHistory } from './history.js'
+import { watchStartUp } from './startUp.js'
 
 const MOMENT = 'moment'
 
 /** The reader's past: a numbered snapshot for each change, as far back as the longest delay. */
 export function createMoments() {
-  const history = createHistory()
+  const isStartingUp = watchStartUp()
+  let history = createHistory()
   const outdatings = new Map()
   const at = (delay) => history.get(MOMENT, delay)
 
@@ -26,6 +28,7 @@ export function createMoments() {
       const last = at(0)
       const number = (last?.number ?? 0) + 1
       const seasonNumber = isSeasonChanged ? number : last.seasonNumber
+      if (last && isStartingUp(last.snapshot, snapshot)) history = createHistory()
       history.set(MOMENT, { snapshot, number, seasonNumber })
       for (const key of keys) noteOutdated(key, number)
     },

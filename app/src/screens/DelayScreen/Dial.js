@@ -58,6 +58,7 @@ export function Dial({ onChange }) {
         options={PRESETS.map(toOption)}
         value={delay}
         onChange={onChange}
+        style={styles.presets}
       />
     </Section>
   )
@@ -66,6 +67,7 @@ export function Dial({ onChange }) {
 const styles = StyleSheet.create({
   words: { textAlign: 'center', color: colors.mutedText },
   dial: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.s },
+  presets: { marginHorizontal: -spacing.xs },
   // As wide as the longest delay, so that the buttons stay under the thumb.
   value: { ...tabular, minWidth: 148, textAlign: 'center', fontWeight: '700' },
 })
