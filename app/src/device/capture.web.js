@@ -6,6 +6,17 @@ const UNFRAMED = { transform: 'none', top: 0, left: 0 }
 
 export const CAPTURE_WIDTH = CARD_PIXELS.width / SCALE
 
+/** html2canvas knows no `text-overflow`, and would cut a long name in the middle of a letter. */
+function writeEllipses(view) {
+  for (const element of view.querySelectorAll('*')) {
+    if (getComputedStyle(element).textOverflow !== 'ellipsis') continue
+    const letters = [...element.textContent]
+    while (element.scrollWidth > element.clientWidth && letters.pop()) {
+      element.textContent = `${letters.join('').trimEnd()}…`
+    }
+  }
+}
+
 /** Hands `deliver` a PNG data URL. view-shot would draw at screen scale and stretch the result. */
 export async function withCapture(view, deliver) {
   const canvas = await html2canvas(view, {
@@ -14,7 +25,10 @@ export async function withCapture(view, deliver) {
     height: CARD_PIXELS.height / SCALE,
     logging: false,
     // The preview's frame scales and centres the card. The picture needs it whole, on whole pixels.
-    onclone: (_page, card) => Object.assign(card.parentElement.style, UNFRAMED),
+    onclone: (_page, card) => {
+      Object.assign(card.parentElement.style, UNFRAMED)
+      writeEllipses(card)
+    },
   })
   return deliver(canvas.toDataURL('image/png'))
 }

@@ -29,7 +29,7 @@ export default {
     },
     oldRows: {
       brief: 'Rows from {{time}}',
-      full: 'The players’ figures are from {{time}}, and have changed since.',
+      full: 'These rows are from {{time}}, and are out of date.',
     },
     minutes: '{{count}} min',
     hours: '{{count}} h',

@@ -51,7 +51,7 @@ export function ShareCard({ game, skaters, ref }) {
       )}
       <View style={styles.footer}>
         {warning && (
-          <PictureText testID="game-warning" size={10} isBold color={colors.staleText}>
+          <PictureText testID="game-warning" size={10} color={colors.staleText}>
             {warningInFull(warning)}
           </PictureText>
         )}
