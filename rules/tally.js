@@ -1,3 +1,4 @@
+import { isPlaced, toPlace } from './places.js'
 import { shotsAfterLastGoal } from './sslg.js'
 
 const count = (plays, test) => plays.filter(test).length
@@ -12,13 +13,6 @@ function groupByPlayer(plays, idsOf) {
   }
   return (id) => groups.get(id) ?? []
 }
-
-/** What a rink shows of some shots and misses: `{ x, y, kind }` for each whose place is known. */
-export const placesOf = ({ shots, misses }) =>
-  [
-    ...misses.map(({ x, y }) => ({ x, y, kind: 'miss' })),
-    ...shots.map(({ x, y, isGoal }) => ({ x, y, kind: isGoal ? 'goal' : 'shot' })),
-  ].filter(({ x }) => x !== null)
 
 /**
  * What each dressed player's game comes to. It is counted afresh from the plays as they stand,
@@ -35,19 +29,17 @@ export function tallyGame({ players, plays, misses }, iceTime = {}) {
     const taken = takenBy(player.id)
     const faced = facedBy(player.id)
     const assists = assistedBy(player.id).length
-    const sog = count(taken, (play) => play.isShot)
-    const missed = missedBy(player.id)
+    const shots = taken.filter((play) => play.isShot)
+    const attempts = [...missedBy(player.id), ...shots]
     const toiSeconds = iceTime[player.id] ?? null
     const isSkater = player.position !== 'G' && player.position !== null
     return {
       player,
       hasPlayed: isSkater || faced.length + taken.length + assists > 0 || toiSeconds > 0,
       toiSeconds,
-      sog,
-      attempts: misses ? sog + missed.length : null,
-      places: misses
-        ? placesOf({ shots: taken.filter((play) => play.isShot), misses: missed })
-        : null,
+      sog: shots.length,
+      attempts: misses ? attempts.length : null,
+      places: misses ? attempts.filter(isPlaced).map(toPlace) : null,
       goals: count(taken, (play) => play.isGoal),
       ppGoals: count(taken, (play) => play.isGoal && play.strength === 'pp'),
       assists,

@@ -115,6 +115,15 @@ export const PLAIN_REPLIES = {
     'final',
     z.object({ gameIds: z.array(z.string()), leaders: z.array(playerRow) }),
   ),
+  playerPlaces: {
+    hasId: true,
+    limit: 10,
+    read: (get, playerId) => get(`${playerPath(playerId)}/shots`),
+    shape: z.object({ places: z.array(anyRow) }),
+    interval: (state, playerId) =>
+      selectReply(state, 'playerPlaces', playerId)?.isComplete ? HOUR_MS : MINUTE_MS,
+    stamp: finishedGamesOf,
+  },
   standings: {
     read: (get) => get('/standings'),
     shape: z.object({ standings: z.array(z.object({ teamId: z.string() })) }),

@@ -37,9 +37,9 @@ export function Subheading({ children }) {
 }
 
 /** A muted sentence. */
-export function Remark({ children }) {
+export function Remark({ style, children }) {
   return (
-    <Text variant="bodyMedium" style={styles.remark}>
+    <Text variant="bodyMedium" style={[styles.remark, style]}>
       {children}
     </Text>
   )

@@ -10,6 +10,7 @@ import {
   PreviewScreen,
   SettingsScreen,
   ShareScreen,
+  ShotsScreen,
   SummaryScreen,
 } from '../screens'
 import { navigationTheme } from '../theme'
@@ -48,6 +49,7 @@ export function Navigation() {
         <Stack.Screen name="Lineup" component={LineupScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Shots" component={ShotsScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -20,6 +20,7 @@ export const linking = {
       Lineup: 'app/games/:gameId/lineup',
       Preview: 'app/games/:gameId/preview',
       Summary: 'app/games/:gameId/summary',
+      Shots: 'app/games/:gameId/shots',
       Share: 'app/games/:gameId/share',
     },
   },

@@ -82,6 +82,16 @@ export const places = {
   goalAgainstMark: 'tertiary',
   playoffMark: 'primary',
 
+  // The rink
+  rinkIce: 'neutral13',
+  rinkBoards: 'outline',
+  rinkCircle: 'slate30',
+  rinkCrease: 'secondary32',
+  rinkRedLine: 'slate40',
+  rinkBlueLine: 'secondary42',
+  rinkGoalRim: 'neutral98',
+  rinkPickedRing: 'onSurface',
+
   // Lists and banners
   pressedBackground: 'neutral18',
   updateBannerBackground: 'primaryContainer',

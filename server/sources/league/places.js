@@ -1,4 +1,5 @@
-const BLUE_LINE_X = 25
+import { BLUE_LINE_X } from '#rules'
+
 const HOME_DIRECTIONS = { left: 1, right: -1 }
 
 export const NO_PLACE = { x: null, y: null }

@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg'
 import { shallowEqual, useSelector } from 'react-redux'
-import { selectCard } from '../../redux'
+import { selectEventsOf } from '../../redux'
 import { colors } from '../../theme'
 import { missMarks, timelineMarks, timelineSegments } from './geometry'
 
@@ -57,18 +57,15 @@ export function Timeline({ shotsAndGoals, misses, game, width, zoom = 1, testID 
   )
 }
 
-const selectHis = (state, list, { gameId, playerId }) =>
-  selectCard(state, gameId)?.[list]?.filter((play) => play.playerId === playerId) ?? []
-
 /** His shots, and any goal credited to him without one. */
 const selectShotsAndGoals = (state, line) => [
-  ...selectHis(state, 'shots', line),
-  ...selectHis(state, 'goals', line).filter((goal) => !goal.isShot),
+  ...selectEventsOf(state, 'shots', line),
+  ...selectEventsOf(state, 'goals', line).filter((goal) => !goal.isShot),
 ]
 
 /** The timeline of a skater's `line`, from the rows that the store holds of his game. */
 export function ShotTimeline({ line, ...props }) {
   const shotsAndGoals = useSelector((state) => selectShotsAndGoals(state, line), shallowEqual)
-  const misses = useSelector((state) => selectHis(state, 'misses', line), shallowEqual)
+  const misses = useSelector((state) => selectEventsOf(state, 'misses', line), shallowEqual)
   return <Timeline shotsAndGoals={shotsAndGoals} misses={misses} {...props} />
 }

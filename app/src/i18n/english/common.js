@@ -107,6 +107,8 @@ export default {
     goals_other: '{{count}} goals',
     assists_one: '{{count}} assist',
     assists_other: '{{count}} assists',
+    attempts_one: '{{count}} attempt',
+    attempts_other: '{{count}} attempts',
     saves_one: '{{count}} save on {{shots}}',
     saves_other: '{{count}} saves on {{shots}}',
     goalsAgainst_one: '{{count}} goal against',

@@ -7,6 +7,7 @@ import myPlayers from './myPlayers'
 import player from './player'
 import settings from './settings'
 import sheets from './sheets'
+import shots from './shots'
 
 export default {
   ...common,
@@ -18,4 +19,5 @@ export default {
   ...player,
   ...settings,
   ...sheets,
+  ...shots,
 }

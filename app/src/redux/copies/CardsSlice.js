@@ -42,3 +42,7 @@ export default cardsSlice.reducer
 
 export const selectCardsById = (state) => state.cards.byId
 export const selectCard = (state, gameId) => selectCardsById(state)[gameId]
+
+/** A player's own `shots`, `goals` or `misses` in a game, as a new list each time. */
+export const selectEventsOf = (state, list, { gameId, playerId }) =>
+  selectCard(state, gameId)?.[list].filter((event) => event.playerId === playerId) ?? []

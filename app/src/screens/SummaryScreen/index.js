@@ -1,4 +1,5 @@
 import { hasStarted, summarize } from '@hockey/rules'
+import { useNavigation } from '@react-navigation/native'
 import {
   EmptyState,
   GameHeading,
@@ -9,6 +10,7 @@ import {
   Screen,
   Section,
   Sections,
+  ThumbButton,
   useGameWarning,
   useSheetCard,
 } from '../../components'
@@ -65,12 +67,20 @@ function Goalies({ game, goalies }) {
 }
 
 function Lists({ game, card }) {
+  const navigation = useNavigation()
   const summary = summarize(game, card)
   const warning = useGameWarning(game.id, { showsRows: true })
   const isWhole = !warning && summary.goals.every((goal) => goal.playerId !== null)
   return (
     <>
       <Goals game={game} goals={summary.goals} shootoutWinnerId={summary.shootoutWinnerId} />
+      <ThumbButton
+        mode="contained-tonal"
+        icon="scatter-plot-outline"
+        onPress={() => navigation.navigate('Shots', { gameId: game.id })}
+      >
+        {t('shots.open')}
+      </ThumbButton>
       {TOP_LISTS.map((name) => (
         <TopList key={name} game={game} name={name} list={summary[name]} isWhole={isWhole} />
       ))}

@@ -16,6 +16,7 @@ const SHEETS = [
   { name: 'Lineup', icon: 'clipboard-list-outline', fits: () => true },
   { name: 'Preview', icon: 'binoculars', fits: (game) => game.state === 'scheduled' },
   { name: 'Summary', icon: 'text-box-outline', fits: (game) => game.state === 'final' },
+  { name: 'Shots', icon: 'scatter-plot-outline', fits: hasStarted },
   { name: 'Share', icon: 'share-variant', fits: hasStarted },
 ]
 
