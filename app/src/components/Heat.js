@@ -50,18 +50,24 @@ export function HeatLabel({ heat, size = FLAME.height, ...textProps }) {
   )
 }
 
+/** For a view that is its own `HeatFrame`, with a `HeatGlow` as its first child. */
+export const heatFrameStyle = (heat) => [
+  styles.frame,
+  heatColors[heat] && { borderColor: heatColors[heat].border },
+]
+
+export function HeatGlow({ heat }) {
+  if (!heatColors[heat]) return null
+  return (
+    <LinearGradient colors={heatColors[heat].gradient} {...GRADIENT} style={[StyleSheet.absoluteFill, styles.gradient]} />
+  )
+}
+
 /** A rounded box with its heat's border and gradient, and the same size without heat. */
 export function HeatFrame({ heat, style, children, ...props }) {
-  const palette = heatColors[heat]
   return (
-    <View style={[styles.frame, palette && { borderColor: palette.border }, style]} {...props}>
-      {palette && (
-        <LinearGradient
-          colors={palette.gradient}
-          {...GRADIENT}
-          style={[StyleSheet.absoluteFill, styles.gradient]}
-        />
-      )}
+    <View style={[heatFrameStyle(heat), style]} {...props}>
+      <HeatGlow heat={heat} />
       {children}
     </View>
   )

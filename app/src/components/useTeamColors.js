@@ -7,7 +7,7 @@ const clubColor = (state, teamId) => selectTeam(state, teamId)?.colour
 
 const selectTeamColor = createSelector(clubColor, (color) => visibleColor(color))
 
-const selectMatchupColors = createSelector(
+export const selectMatchupColors = createSelector(
   (state, awayId) => clubColor(state, awayId),
   (state, awayId, homeId) => clubColor(state, homeId),
   matchupColors,

@@ -32,7 +32,7 @@ function draw(kind, parts) {
  * Shots as ticks, goals as dots, and missed or blocked shots as rings, along the game's periods.
  * `game` needs its `period`, `periodType` and `type`. `zoom` enlarges the marks.
  */
-export function Timeline({ shotsAndGoals, misses, game, width, zoom = 1, testID }) {
+export function Timeline({ shotsAndGoals, misses, game, width, zoom = 1, ...props }) {
   const length = width / zoom
   const segments = timelineSegments(game, length)
   const reached = segments.filter((segment) => segment.isReached)
@@ -42,7 +42,7 @@ export function Timeline({ shotsAndGoals, misses, game, width, zoom = 1, testID 
 
   return (
     <Svg
-      testID={testID}
+      {...props}
       width={width}
       height={HEIGHT * zoom}
       viewBox={`0 0 ${length} ${HEIGHT}`}

@@ -2,12 +2,13 @@ import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useWatch } from '../../api'
 import { RowList } from '../../components'
-import { cardToggled } from '../../redux'
+import { cardToggled, openOnlyGame } from '../../redux'
+import { useCardOrder } from './cardOrder'
 import { ListItem } from './ListItem'
 import { areSameItems, selectListItems } from './listItems'
 import { cardListStyle, OpeningContext, useOpening } from './LiveCard'
-import { useCardAnchor } from './useCardAnchor'
 import { useCatchUps } from './useCatchUps'
+import { KEEP_PLACE, LetGo, useListPlace } from './useListPlace'
 
 // When a card closes, the list still has its rows' heights, and asks for three screens of heads.
 const HEADS_IN_SIGHT = 5
@@ -24,28 +25,27 @@ function CardWatcher({ gameId }) {
   return null
 }
 
-export function GameList({ date }) {
+export function GameList({ date, places }) {
   const dispatch = useDispatch()
-  const items = useSelector((state) => selectListItems(state, date), areSameItems)
+  const cards = useCardOrder(date)
+  const items = useSelector((state) => selectListItems(state, cards), areSameItems)
   const stickyIndices = useMemo(() => stickyIndicesOf(items), [items])
   const catchUps = useCatchUps(items)
   const opening = useOpening()
   const listRef = useRef(null)
-  const { holdHead, ...anchorProps } = useCardAnchor(listRef, items)
+  const { beforeToggle, ...placeProps } = useListPlace(listRef, { date, places })
 
-  // Read through a ref, since a new `onToggle` would draw every cell again.
-  const holdHeadRef = useRef(holdHead)
   useLayoutEffect(() => {
-    holdHeadRef.current = holdHead
-  })
+    dispatch(openOnlyGame(date))
+  }, [dispatch, date, cards])
 
   const onToggle = useCallback(
     (game) => {
-      holdHeadRef.current(game.id)
+      beforeToggle(game.id)
       opening.begin(game.id)
       dispatch(cardToggled(game))
     },
-    [dispatch, opening],
+    [beforeToggle, dispatch, opening],
   )
 
   const renderItem = useCallback(
@@ -67,6 +67,7 @@ export function GameList({ date }) {
   return (
     <OpeningContext value={opening}>
       {items.map(({ gameId, isOpen }) => isOpen && <CardWatcher key={gameId} gameId={gameId} />)}
+      <LetGo listRef={listRef} items={items} />
       <RowList
         testID="games-list"
         ref={listRef}
@@ -76,7 +77,8 @@ export function GameList({ date }) {
         getItemType={typeOf}
         stickyHeaderIndices={stickyIndices}
         contentContainerStyle={cardListStyle}
-        {...anchorProps}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        {...placeProps}
       />
     </OpeningContext>
   )

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
 import { Loaded, Screen } from '../../components'
@@ -10,9 +11,10 @@ import { NoGames } from './NoGames'
 
 function Day({ date }) {
   const day = useResource('day', date)
+  const [places] = useState(() => new Map())
   return (
     <Loaded resource={day}>
-      {({ gameIds }) => (gameIds.length > 0 ? <GameList key={date} date={date} /> : <NoGames />)}
+      {({ gameIds }) => (gameIds.length > 0 ? <GameList key={date} date={date} places={places} /> : <NoGames />)}
     </Loaded>
   )
 }

@@ -1,19 +1,13 @@
 // The day as one flat list: each card's head and, if it is open, its toolbar, rows and foot.
-import { bySlateOrder, hasStarted } from '@hockey/rules'
+import { hasStarted } from '@hockey/rules'
 import { createSelector } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
-import { selectCardsById, selectGamesOn, selectOpenCards } from '../../redux'
-
-/** An open card keeps its place among the live games when its game ends. */
-function asOrdered(game, openCard) {
-  const endedWhileOpen = game.state === 'final' && openCard && openCard.stateWhenOpened !== 'final'
-  return endedWhileOpen ? { ...game, state: 'live' } : game
-}
+import { selectCardsById, selectOpenCards } from '../../redux'
 
 /** Shooters, then the goalies, then skaters without a shot. Before the game, the skaters' form. */
-function rowsOf(game, { skaters, goalies }) {
+function rowsOf(phase, { skaters, goalies }) {
   const as = (type) => (line) => ({ type, line })
-  if (!hasStarted(game)) return skaters.map(as('form'))
+  if (!hasStarted({ state: phase })) return skaters.map(as('form'))
   return [
     ...skaters.filter((line) => line.sog > 0).map(as('skater')),
     ...goalies.map(as('goalie')),
@@ -21,29 +15,22 @@ function rowsOf(game, { skaters, goalies }) {
   ]
 }
 
-function itemsOf(game, isOpen, card) {
-  const item = (type, fields, name = type) => ({
-    id: `${game.id}-${name}`,
-    gameId: game.id,
-    type,
-    ...fields,
-  })
-  const head = item('head', { isOpen })
+function itemsOf({ id: gameId, phase, wasLive }, isOpen, rows) {
+  const item = (type, fields, name = type) => ({ id: `${gameId}-${name}`, gameId, type, ...fields })
+  const head = item('head', { isOpen, wasLive })
   if (!isOpen) return [head]
-  const rows = (card ? rowsOf(game, card) : []).map(({ type, line }, rank) =>
+  const players = (rows ? rowsOf(phase, rows) : []).map(({ type, line }, rank) =>
     item(type, { line, rank }, `${type}-${line.playerId}`),
   )
-  return [head, item('toolbar'), ...rows, item('foot')]
+  return [head, item('toolbar'), ...players, item('foot')]
 }
 
+/** For the `cards` of `useCardOrder`. */
 export const selectListItems = createSelector(
-  selectGamesOn,
+  (state, cards) => cards,
   selectOpenCards,
   selectCardsById,
-  (games, openCards, cards) =>
-    [...games]
-      .sort((a, b) => bySlateOrder(asOrdered(a, openCards[a.id]), asOrdered(b, openCards[b.id])))
-      .flatMap((game) => itemsOf(game, game.id in openCards, cards[game.id])),
+  (cards, openCards, rows) => cards.flatMap((card) => itemsOf(card, card.id in openCards, rows[card.id])),
 )
 
 /** Most pushes change a head's figures, which the head reads itself, and not the list. */

@@ -37,7 +37,6 @@ export function HeatSection() {
           level: t(`heat.${heatLevel(sog, average)}`),
         })}
       </Remark>
-      <Remark>{t('guide.heat.hat')}</Remark>
     </Section>
   )
 }

@@ -7,7 +7,8 @@ import {
 } from '@hockey/rules'
 import { Remark, Section } from '../../components'
 import { t } from '../../i18n'
-import { Definition } from './Definition'
+import { Confidence } from '../GamesScreen/LiveCard'
+import { Sample } from './Definition'
 
 const RULE = {
   minutes: PREDICTION_WINDOW_SECONDS / 60,
@@ -31,11 +32,7 @@ export function MeterSection() {
     <Section title={t('guide.meter.title')}>
       <Remark>{t('guide.meter.intro', RULE)}</Remark>
       {['weak', 'moderate', 'strong'].map((confidence) => (
-        <Definition
-          key={confidence}
-          term={t(`guide.meter.${confidence}.term`)}
-          meaning={t(`guide.meter.${confidence}.meaning`, RULE)}
-        />
+<Sample key={confidence} meaning={t(`guide.meter.${confidence}`, RULE)}><Confidence confidence={confidence} /></Sample>
       ))}
       <Remark>{t('guide.meter.record', METER_CHECK)}</Remark>
       <Remark>{t('guide.meter.pulledGoalie', METER_CHECK)}</Remark>

@@ -1,8 +1,8 @@
 import { formatSavePercentage, GOALIE_TIERS, TIER_MIN_SHOTS } from '@hockey/rules'
 import { Remark, Section } from '../../components'
 import { t } from '../../i18n'
-import { colors } from '../../theme'
-import { Definition } from './Definition'
+import { Tier } from '../GamesScreen/LiveCard'
+import { Sample } from './Definition'
 
 function rangeOf(index) {
   const { from } = GOALIE_TIERS[index]
@@ -15,12 +15,7 @@ export function TierSection() {
     <Section title={t('guide.tiers.title')}>
       <Remark>{t('guide.tiers.intro', { shots: TIER_MIN_SHOTS })}</Remark>
       {GOALIE_TIERS.map(({ tier }, index) => (
-        <Definition
-          key={tier}
-          term={t(`tier.${tier}`)}
-          meaning={rangeOf(index)}
-          color={colors[`${tier}Tier`]}
-        />
+<Sample key={tier} meaning={rangeOf(index)}><Tier tier={tier} /></Sample>
       ))}
     </Section>
   )

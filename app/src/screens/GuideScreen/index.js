@@ -1,8 +1,11 @@
 import { Remark, Screen, Section, Sections } from '../../components'
 import { t } from '../../i18n'
+import { CardLayoutProvider, DrawnSoon } from '../GamesScreen/LiveCard'
+import { CardSection } from './CardSection'
 import { Definition } from './Definition'
 import { HeatSection } from './HeatSection'
 import { MeterSection } from './MeterSection'
+import { RowSection } from './RowSection'
 import { TierSection } from './TierSection'
 
 export default function GuideScreen() {
@@ -11,8 +14,11 @@ export default function GuideScreen() {
 
   return (
     <Screen title={t('guide.title')}>
-      <Sections>
-        <HeatSection />
+      <CardLayoutProvider><Sections>
+<HeatSection />
+<CardSection />
+<DrawnSoon isUrgent={false}>
+<RowSection />
         <Section title={t('guide.slots.title')}>
           <Remark>{t('guide.slots.intro')}</Remark>
           {definitions('guide.slots.terms')}
@@ -20,7 +26,7 @@ export default function GuideScreen() {
         <TierSection />
         <MeterSection />
         <Section title={t('guide.glossary.title')}>{definitions('guide.glossary.terms')}</Section>
-      </Sections>
+      </DrawnSoon></Sections></CardLayoutProvider>
     </Screen>
   )
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useFailure } from '../../../api'
-import { failureReason, Icon, Notice, RetryButton } from '../../../components'
+import { failureReason, GameWarning, Icon, Notice, RetryButton } from '../../../components'
 import { t } from '../../../i18n'
 import { selectCard } from '../../../redux'
 import { colors, pressedStyle, spacing, TOUCH_TARGET } from '../../../theme'
@@ -50,7 +50,7 @@ function RowsFailure({ gameId, hasRows }) {
 
 /** Between an open card's head and its rows: its sheets, any trouble, and the column headings. */
 export function CardToolbar({ gameId }) {
-  const game = useGameFields(gameId, ['state', 'arePlaysDelayed'])
+  const game = useGameFields(gameId, ['state'])
   const hasRows = useSelector((state) => selectCard(state, gameId)?.skaters.length > 0)
   return (
     <View>
@@ -59,7 +59,7 @@ export function CardToolbar({ gameId }) {
           <SheetButton key={name} name={name} icon={icon} gameId={gameId} />
         ))}
       </View>
-      {game.arePlaysDelayed && <Notice icon="timer-sand" text={t('card.playsDelayed')} />}
+      <GameWarning gameId={gameId} showsRows />
       <RowsFailure gameId={gameId} hasRows={hasRows} />
       {hasRows && <ColumnHeadings gameId={gameId} />}
     </View>

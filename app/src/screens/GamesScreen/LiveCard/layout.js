@@ -21,7 +21,7 @@ function cardLayout(windowWidth, fontScale) {
     isStacked,
     chipCount: 1 + Number(room >= TWO_CHIPS_FROM) + Number(room >= THREE_CHIPS_FROM),
     /** About as tall as a closed card of a game in progress. */
-    headHeight: 50 + 112 * scale,
+    headHeight: isStacked ? 50 + 118 * scale : 38 + 86 * scale,
     rowHeight: Math.ceil(isStacked ? 38 + 44 * scale : 18 + 36 * scale),
     /** A stacked row with no timeline has one line fewer. */
     plainRowHeight: Math.ceil(18 + (isStacked ? 44 : 36) * scale),
@@ -46,5 +46,8 @@ export const useCardLayout = () => useContext(LayoutContext)
 
 export const cardStyles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
+  mirrored: { flexDirection: 'row-reverse' },
+  grow: { flex: 1 },
+  bold: { fontWeight: '700' },
   muted: { color: colors.mutedText },
 })

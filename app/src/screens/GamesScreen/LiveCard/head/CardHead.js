@@ -1,60 +1,38 @@
-import { isInProgress } from '@hockey/rules'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { hasStarted, isInProgress } from '@hockey/rules'
+import { Pressable, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
-import { useMatchupColors } from '../../../../components'
+import { useGameWarning } from '../../../../components'
 import { selectGame, selectTeamsById } from '../../../../redux'
 import { colors, spacing } from '../../../../theme'
 import { CardEnd } from '../CardEnd'
 import { CardText } from '../CardText'
 import { DrawnSoon } from '../DrawnSoon'
-import { cardStyles, useCardLayout } from '../layout'
-import { Badges } from './Badges'
-import { HotChips } from './HotChips'
-import { Meter } from './Meter'
+import { useCardLayout } from '../layout'
+import { useIsGoalNews } from './GoalLine'
+import { ClosedLines, MeterLine, OpenLines } from './LiveLines'
 import { Scoreboard } from './Scoreboard'
-import { StaleMark, useStaleMinutes } from './StaleMark'
-import { describeGame, hasMeter, meterBasis, occasion } from './wording'
+import { describeGame, occasion } from './wording'
 
-/** A game in progress keeps room for all that may appear, so the list never jumps under a thumb. */
-function LiveLines({ game, teamColors, staleMinutes, isOpen }) {
-  const { scale } = useCardLayout()
-  return (
-    <>
-      <View style={[cardStyles.line, styles.badges, { minHeight: 22 * scale }]}>
-        <Badges game={game} teamId={game.awayId} />
-        <StaleMark minutes={staleMinutes} />
-        <Badges game={game} teamId={game.homeId} />
-      </View>
-      <Meter game={game} teamColors={teamColors} />
-      {isOpen ? (
-        <CardText style={[cardStyles.muted, styles.basis, { minHeight: 16 * scale }]}>
-          {hasMeter(game) && meterBasis(game.prediction)}
-        </CardText>
-      ) : (
-        <HotChips players={game.hottest} />
-      )}
-    </>
-  )
-}
-
-export function CardHead({ gameId, isOpen, isInSight, onToggle }) {
+export function CardHead({ gameId, isInSight, ...props }) {
   const { headHeight } = useCardLayout()
   const game = useSelector((state) => selectGame(state, gameId))
   // A game that has left the day is gone from the store a moment before its cell is.
   if (!game) return null
   return (
     <DrawnSoon isUrgent={isInSight} height={headHeight}>
-      <Head game={game} isOpen={isOpen} onToggle={onToggle} />
+      <Head game={game} {...props} />
     </DrawnSoon>
   )
 }
 
-function Head({ game, isOpen, onToggle }) {
+/** A game that `wasLive` while the fan looked on keeps its height when it ends. */
+function Head({ game, isOpen, wasLive, onToggle }) {
   const teams = useSelector(selectTeamsById)
-  const teamColors = useMatchupColors(game)
-  const staleMinutes = useStaleMinutes(game)
+  const warning = useGameWarning(game.id, { showsRows: isOpen })
+  const isGoalNews = useIsGoalNews(game)
   const tag = occasion(game)
-  const hasFinalChips = game.state === 'final' && !isOpen && game.hottest.length > 0
+  const keepsRoom = isInProgress(game) || (wasLive && hasStarted(game))
+  const lines = { game, warning, isGoalNews }
 
   return (
     <CardEnd isTop isBottom={!isOpen}>
@@ -62,7 +40,7 @@ function Head({ game, isOpen, onToggle }) {
         testID={`game-${game.id}`}
         role="button"
         aria-expanded={isOpen}
-        aria-label={describeGame(game, { teams, staleMinutes })}
+        aria-label={describeGame(game, { teams, warning, hasGoal: isGoalNews || isOpen })}
         onPress={() => onToggle(game)}
         style={({ pressed }) => [styles.head, isOpen && styles.open, pressed && styles.pressed]}
       >
@@ -71,26 +49,18 @@ function Head({ game, isOpen, onToggle }) {
             {tag}
           </CardText>
         )}
-        <Scoreboard game={game} teamColors={teamColors} isStale={staleMinutes !== null} />
-        {isInProgress(game) && (
-          <LiveLines
-            game={game}
-            teamColors={teamColors}
-            staleMinutes={staleMinutes}
-            isOpen={isOpen}
-          />
-        )}
-        {hasFinalChips && <HotChips players={game.hottest} />}
+        <Scoreboard game={game} isCurrent={!warning} keepsRoom={keepsRoom} />
+        {isOpen && keepsRoom && <OpenLines {...lines} />}
+        {!isOpen && (keepsRoom || warning) && <MeterLine {...lines} />}
+        {!isOpen && (keepsRoom || game.hottest.length > 0) && <ClosedLines {...lines} />}
       </Pressable>
     </CardEnd>
   )
 }
 
 const styles = StyleSheet.create({
-  head: { padding: spacing.m },
+  head: { paddingHorizontal: spacing.m, paddingTop: 6, paddingBottom: 10 },
   open: { paddingBottom: 0 },
   pressed: { backgroundColor: colors.pressedCardBackground },
-  occasion: { marginBottom: spacing.s, color: colors.mutedText, textAlign: 'center' },
-  badges: { justifyContent: 'space-between', flexWrap: 'wrap', marginVertical: spacing.xs },
-  basis: { marginTop: spacing.xs },
+  occasion: { fontSize: 11, lineHeight: 14, color: colors.mutedText, textAlign: 'center' },
 })

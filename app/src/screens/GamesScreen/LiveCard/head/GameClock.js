@@ -1,4 +1,3 @@
-import { isInProgress } from '@hockey/rules'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../../../i18n'
 import { gameStatus, periodName } from '../../../../i18n/phrases'
@@ -24,16 +23,15 @@ function clockLines(game) {
   }
 }
 
-export function GameClock({ game, isStale, isInline }) {
+export function GameClock({ game, isLive, isInline }) {
   const [main, detail] = clockLines(game)
-  const isLive = isInProgress(game) && !isStale
   return (
     <View style={isInline ? [cardStyles.line, styles.inline] : styles.column}>
       <CardText style={styles.main}>{main}</CardText>
       {detail && (
         <View style={cardStyles.line}>
           {isLive && <View style={styles.dot} />}
-          <CardText style={isLive ? styles.live : cardStyles.muted}>{detail}</CardText>
+          <CardText style={[styles.detail, isLive && styles.live]}>{detail}</CardText>
         </View>
       )}
     </View>
@@ -41,9 +39,10 @@ export function GameClock({ game, isStale, isInline }) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '31%', alignItems: 'center' },
+  column: { minWidth: '28%', paddingHorizontal: spacing.s, alignItems: 'center' },
   inline: { justifyContent: 'center', gap: spacing.s, marginBottom: spacing.xs },
-  main: { fontSize: 17, fontWeight: '500' },
+  main: { fontSize: 16, lineHeight: 19, fontWeight: '500' },
+  detail: { lineHeight: 14, color: colors.mutedText },
   live: { color: colors.liveText },
   dot: {
     width: 6,

@@ -1,38 +1,31 @@
-import { hasStarted } from '@hockey/rules'
+import { hasStarted, isInProgress } from '@hockey/rules'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { TeamBadge } from '../../../../components'
 import { t } from '../../../../i18n'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
+import { Badges } from './Badges'
 import { GameClock } from './GameClock'
 
 const OTHER_SIDE = { away: 'home', home: 'away' }
 // The score is large to begin with, and two digits must fit at 320 px.
 const MAX_SCORE_SCALE = 1.2
 
-function Side({ game, side, color }) {
+function Side({ game, side }) {
   const isHome = side === 'home'
   const score = game[`${side}Score`]
-  const sog = game[`${side}Sog`]
-  const shots = sog === null ? null : t('tally.teamSog', { count: sog })
-  const detail = hasStarted(game) ? shots : game[`${side}Record`]
   const hasLost = game.state === 'final' && score < game[`${OTHER_SIDE[side]}Score`]
 
   return (
-    <View style={[cardStyles.line, styles.side, isHome && styles.mirrored]}>
-      <View style={[styles.bar, { backgroundColor: color }]} />
-      <View style={isHome ? styles.homeNames : styles.awayNames}>
-        <CardText style={[styles.abbrev, hasLost && cardStyles.muted]}>
-          {game[`${side}Abbrev`]}
-        </CardText>
-        {detail && <CardText style={cardStyles.muted}>{detail}</CardText>}
-      </View>
+    <View style={[cardStyles.line, styles.side, isHome && cardStyles.mirrored]}>
+      <TeamBadge abbrev={game[`${side}Abbrev`]} />
       {hasStarted(game) && (
         <CardText
           testID={`score-${game.id}-${side}`}
           maxFontSizeMultiplier={MAX_SCORE_SCALE}
-          style={[styles.score, isHome && styles.homeScore, hasLost && cardStyles.muted]}
+          style={[styles.score, hasLost && styles.lost]}
         >
           {score}
         </CardText>
@@ -41,31 +34,56 @@ function Side({ game, side, color }) {
   )
 }
 
-/** Away on the left and home on the right, with the clock between them or, in large text, above. */
-export const Scoreboard = memo(function Scoreboard({ game, teamColors, isStale }) {
-  const { isStacked } = useCardLayout()
+/** Under a team's badge: its shots or, before the game, its record. */
+function detailOf(game, side) {
+  const sog = game[`${side}Sog`]
+  if (!hasStarted(game)) return game[`${side}Record`]
+  return sog === null ? null : t('tally.teamSog', { count: sog })
+}
+
+/**
+ * Away on the left and home on the right. In large text the clock goes above them, and the PP and
+ * EN badges below.
+ */
+export const Scoreboard = memo(function Scoreboard({ game, isCurrent, keepsRoom }) {
+  const { isStacked, scale } = useCardLayout()
   const dash = hasStarted(game) && <CardText style={styles.dash}>{t('card.scoreDash')}</CardText>
-  const clock = <GameClock game={game} isStale={isStale} isInline={isStacked} />
+  const isLive = isInProgress(game) && isCurrent
+  const clock = <GameClock game={game} isLive={isLive} isInline={isStacked} />
+  const lineStyle = [cardStyles.line, styles.details, { height: 18 * scale }]
+  const badges = (
+    <>
+      <Badges game={game} teamId={game.awayId} />
+      <View style={cardStyles.grow} />
+      <View style={[cardStyles.line, styles.details, cardStyles.mirrored]}>
+        <Badges game={game} teamId={game.homeId} />
+      </View>
+    </>
+  )
+
   return (
     <>
       {isStacked && clock}
-      <View style={cardStyles.line}>
-        <Side game={game} side="away" color={teamColors.away} />
+      <View style={[cardStyles.line, !isStacked && { height: 34 * scale }]}>
+        <Side game={game} side="away" />
         {isStacked ? dash : clock}
-        <Side game={game} side="home" color={teamColors.home} />
+        <Side game={game} side="home" />
       </View>
+      <View style={lineStyle}>
+        <CardText style={styles.detail}>{detailOf(game, 'away')}</CardText>
+        {isStacked ? <View style={cardStyles.grow} /> : badges}
+        <CardText style={styles.detail}>{detailOf(game, 'home')}</CardText>
+      </View>
+      {isStacked && keepsRoom && <View style={lineStyle}>{badges}</View>}
     </>
   )
 })
 
 const styles = StyleSheet.create({
-  side: { flex: 1 },
-  mirrored: { flexDirection: 'row-reverse' },
-  bar: { width: 4, minHeight: 38, alignSelf: 'stretch', borderRadius: 2 },
-  awayNames: { marginLeft: spacing.s },
-  homeNames: { marginRight: spacing.s, alignItems: 'flex-end' },
-  abbrev: { fontSize: 19, fontWeight: '700' },
-  score: { flexGrow: 1, flexShrink: 0, fontSize: 32, fontWeight: '700', textAlign: 'right' },
-  homeScore: { textAlign: 'left' },
-  dash: { marginHorizontal: spacing.xs, fontSize: 16, color: colors.mutedText },
+  side: { flex: 1, justifyContent: 'space-between' },
+  score: { flexShrink: 0, fontSize: 30, lineHeight: 34, fontWeight: '700' },
+  lost: { color: colors.mutedText, fontWeight: '400' },
+  dash: { marginHorizontal: spacing.s, fontSize: 16, color: colors.mutedText },
+  details: { gap: spacing.xs },
+  detail: { flexShrink: 0, minWidth: 48, color: colors.mutedText, textAlign: 'center' },
 })

@@ -1,9 +1,10 @@
 import { hasStarted } from '@hockey/rules'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { Icon, useMatchupColors } from '../../../../components'
+import { Icon, TeamBadge, useGameWarning, WarningMark } from '../../../../components'
 import { t } from '../../../../i18n'
 import { gameStatus, spoken } from '../../../../i18n/phrases'
+import { warningInBrief } from '../../../../i18n/warnings'
 import { selectGame } from '../../../../redux'
 import { colors, spacing, TOUCH_TARGET } from '../../../../theme'
 import { cardListStyle } from '../CardEnd'
@@ -11,55 +12,53 @@ import { CardText } from '../CardText'
 import { cardStyles } from '../layout'
 import { ColumnHeadings } from '../rows/ColumnHeadings'
 import { Badges } from './Badges'
-import { StaleMark, useStaleMinutes } from './StaleMark'
 
 // It covers rows, so it stays low in large text.
-const MAX_SCALE = 1.15
+const LOW = { maxFontSizeMultiplier: 1.15 }
 
-function Side({ abbrev, score, color, isHome }) {
+function Side({ game, side }) {
   return (
-    <View style={[cardStyles.line, styles.side, isHome && styles.mirrored]}>
-      <View style={[styles.bar, { backgroundColor: color }]} />
-      <CardText maxFontSizeMultiplier={MAX_SCALE} style={styles.abbrev}>
-        {abbrev}
-      </CardText>
-      <CardText maxFontSizeMultiplier={MAX_SCALE} style={styles.score}>
-        {score}
+    <View style={[cardStyles.line, styles.side, side === 'home' && cardStyles.mirrored]}>
+      <TeamBadge abbrev={game[`${side}Abbrev`]} size="medium" {...LOW} />
+      <CardText {...LOW} style={styles.score}>
+        {hasStarted(game) && game[`${side}Score`]}
       </CardText>
     </View>
   )
 }
 
 function CompactHead({ game, onClose }) {
-  const teamColors = useMatchupColors(game)
-  const staleMinutes = useStaleMinutes(game)
-  const { awayAbbrev: away, homeAbbrev: home } = game
-  const [awayScore, homeScore] = hasStarted(game) ? [game.awayScore, game.homeScore] : []
-  const hasMarks = Boolean(game.ppTeamId || game.emptyNetTeamId) || staleMinutes !== null
+  const warning = useGameWarning(game.id, { showsRows: true })
+  const label = spoken(
+    t('card.spoken.close', { away: game.awayAbbrev, home: game.homeAbbrev }),
+    gameStatus(game),
+    warning && warningInBrief(warning),
+  )
 
   return (
     <Pressable
       testID={`sticky-${game.id}`}
       role="button"
-      aria-label={spoken(t('card.spoken.close', { away, home }), gameStatus(game))}
+      aria-label={label}
       onPress={() => onClose(game)}
       style={({ pressed }) => [styles.head, pressed && styles.pressed]}
     >
       <View style={cardStyles.line}>
-        <Side abbrev={away} score={awayScore} color={teamColors.away} />
-        <CardText maxFontSizeMultiplier={MAX_SCALE} style={styles.status}>
+        <Side game={game} side="away" />
+        <CardText {...LOW} style={styles.status}>
           {gameStatus(game)}
         </CardText>
         <Icon name="chevron-up" size={18} color={colors.link} />
-        <Side abbrev={home} score={homeScore} color={teamColors.home} isHome />
+        <Side game={game} side="home" />
       </View>
-      {hasMarks && (
-        <View style={[cardStyles.line, styles.marks]}>
-          <Badges game={game} teamId={game.awayId} isCompact />
-          <StaleMark minutes={staleMinutes} />
-          <Badges game={game} teamId={game.homeId} isCompact />
+      {Boolean(game.ppTeamId || game.emptyNetTeamId) && (
+        <View style={[cardStyles.line, styles.badges]}>
+          <Badges game={game} teamId={game.awayId} isRepeat {...LOW} />
+          <View style={cardStyles.grow} />
+          <Badges game={game} teamId={game.homeId} isRepeat {...LOW} />
         </View>
       )}
+      <WarningMark warning={warning} style={styles.warning} {...LOW} />
     </Pressable>
   )
 }
@@ -80,16 +79,15 @@ const styles = StyleSheet.create({
   head: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.m,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     backgroundColor: colors.stickyHeadBackground,
   },
   pressed: { backgroundColor: colors.pressedCardBackground },
-  side: { flex: 1, gap: 6 },
-  mirrored: { flexDirection: 'row-reverse' },
-  bar: { width: 4, height: 20, borderRadius: 2 },
-  abbrev: { fontSize: 15, fontWeight: '700' },
+  side: { flex: 1, gap: spacing.s },
   score: { flexShrink: 0, fontSize: 20, fontWeight: '700' },
   status: { fontSize: 14, fontWeight: '500' },
-  marks: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  badges: { gap: spacing.xs },
+  warning: { alignSelf: 'center' },
 })

@@ -1,6 +1,7 @@
 import { hasStarted, PREDICTION_WINDOW_SECONDS } from '@hockey/rules'
 import { t } from '../../../../i18n'
-import { abbrevOf, gameStatus, spoken } from '../../../../i18n/phrases'
+import { abbrevOf, dotted, gameStatus, periodName, spoken } from '../../../../i18n/phrases'
+import { warningInBrief } from '../../../../i18n/warnings'
 import { formatCountdown } from '../../../../time'
 
 const WINS_TO_TAKE_SERIES = 4
@@ -32,21 +33,41 @@ export function powerPlayDetail({ ppStrength, ppSecondsLeft }) {
   return [strength, timeLeft].filter(Boolean).join(' ')
 }
 
-export function meterBasis({ homeWeighted, awayWeighted }) {
-  return t('card.meter.basis', {
-    most: Math.max(homeWeighted, awayWeighted),
-    fewest: Math.min(homeWeighted, awayWeighted),
-    minutes: PREDICTION_WINDOW_SECONDS / 60,
-  })
+/** The weighted shots, in the order of the teams on the card. */
+export const meterBasis = ({ awayWeighted: away, homeWeighted: home }) =>
+  t('card.meter.basis', { away, home, minutes: PREDICTION_WINDOW_SECONDS / 60 })
+
+export function whyNoMeter({ state, periodType }) {
+  if (state !== 'live') return t(`card.meter.${state}`)
+  return t(periodType === 'SO' ? 'card.meter.shootout' : 'card.meter.tooFewShots')
 }
 
-export const staleness = (minutes) =>
-  minutes < 60
-    ? t('card.stale.minutes', { count: minutes })
-    : t('card.stale.hours', { count: Math.floor(minutes / 60) })
+export function whyNoChips(game, warning) {
+  if (warning) return t('card.noChips.waiting')
+  return t(game.state === 'final' ? 'card.noChips.final' : 'card.noChips.yet')
+}
+
+/** "Larkin from Seider, Kane · PP", or nothing until a play names the scorer. */
+export function goalCredit({ name, assists, strength }) {
+  if (name === null) return null
+  const helpers = spoken(...assists.map((player) => player.name))
+  return dotted(
+    helpers ? t('card.goal.assisted', { name, assists: helpers }) : name,
+    strength !== 'ev' && t(`card.goal.${strength}`),
+  )
+}
+
+/** "Last goal: Matthews from Marner · 3rd 4:10". */
+export function lastGoalInBrief(game, warning) {
+  const goal = game.lastGoal
+  if (!goal) return !warning && game.homeScore + game.awayScore === 0 && t('card.goal.none')
+  const credit = goalCredit(goal) ?? abbrevOf(game, goal.teamId)
+  const time = goal.period !== null && `${periodName(goal)} ${formatCountdown(goal.periodSeconds)}`
+  return dotted(t('card.goal.last', { credit }), time)
+}
 
 /** The whole head as one sentence, for a screen reader. */
-export function describeGame(game, { teams, staleMinutes }) {
+export function describeGame(game, { teams, warning, hasGoal }) {
   const nameOf = (teamId) => teams[teamId]?.name ?? abbrevOf(game, teamId)
   const shots = (count) => t('tally.shots', { count })
   const side = (teamId, score, sog) =>
@@ -54,6 +75,7 @@ export function describeGame(game, { teams, staleMinutes }) {
       ? t('card.spoken.teamScore', { team: nameOf(teamId), score })
       : t('card.spoken.teamScoreAndShots', { team: nameOf(teamId), score, shots: shots(sog) })
   const { teamId: favouriteId, confidence } = game.prediction
+  const goal = hasGoal && game.lastGoal
 
   return spoken(
     hasStarted(game)
@@ -63,17 +85,18 @@ export function describeGame(game, { teams, staleMinutes }) {
         )
       : t('card.spoken.matchup', { away: nameOf(game.awayId), home: nameOf(game.homeId) }),
     game.state === 'postponed' ? t('clock.postponedInFull') : gameStatus(game),
-    staleMinutes !== null && staleness(staleMinutes),
+    warning && warningInBrief(warning),
     occasion(game),
     game.ppTeamId &&
       spoken(t('card.spoken.powerPlay', { team: nameOf(game.ppTeamId) }), powerPlayDetail(game)),
     game.emptyNetTeamId && t('card.spoken.emptyNet', { team: nameOf(game.emptyNetTeamId) }),
-    hasMeter(game) &&
+    goal && spoken(t('card.spoken.lastGoal', { team: nameOf(goal.teamId) }), goalCredit(goal)),
+    !warning && hasMeter(game) &&
       t('card.spoken.prediction', {
         team: favouriteId ? nameOf(favouriteId) : t('card.meter.even'),
         confidence: t(`card.meter.${confidence}`),
       }),
-    ...game.hottest.map(({ name, heat, sog }) =>
+    ...(warning ? [] : game.hottest).map(({ name, heat, sog }) =>
       t('card.spoken.hotPlayer', { name, heat: t(`heat.${heat}`), shots: shots(sog) }),
     ),
   )

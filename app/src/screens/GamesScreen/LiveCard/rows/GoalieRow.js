@@ -10,7 +10,7 @@ import { RowFrame } from './RowFrame'
 import { useRowTeam } from './useRowTeam'
 import { describeGoalie } from './wording'
 
-function Tier({ tier }) {
+export function Tier({ tier }) {
   const color = colors[`${tier}Tier`]
   return (
     <View style={[styles.tier, { borderColor: color }]}>
@@ -33,7 +33,7 @@ export const GoalieRow = memo(function GoalieRow({ line }) {
       line={line}
       team={team}
       detail={isStacked ? tier : countsText}
-      extra={isStacked && countsText}
+      fact={isStacked && countsText}
       figures={
         <View style={styles.figures}>
           <CardText style={[styles.percentage, !line.tier && cardStyles.muted]}>

@@ -1,81 +1,102 @@
 import { StyleSheet, View } from 'react-native'
-import { HeatFrame, PlayerLink } from '../../../../components'
+import { HeatGlow, heatFrameStyle, PlayerLink } from '../../../../components'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 
 /** From the card's edge to a row's content, which the column headings match. */
 export const ROW_INSET = spacing.m
+const ROW_GAP = 4
 
-function SlotChip({ slot, color, width, isDim }) {
+export function SlotChip({ slot, color, isDim }) {
+  const { slotWidth } = useCardLayout()
   return (
-    <View style={[styles.chip, { borderLeftColor: color, minWidth: width }]}>
-      <CardText style={[styles.slot, isDim && cardStyles.muted]}>{slot}</CardText>
-    </View>
+    <CardText
+      style={[styles.slot, { borderLeftColor: color, minWidth: slotWidth }, isDim && cardStyles.muted]}
+    >
+      {slot}
+    </CardText>
   )
 }
 
-/** What every player's row shares. In large text its parts go on lines of their own. */
-export function RowFrame({ line, team, label, testID, isDim, mark, detail, extra, figures }) {
-  const { isStacked, rowHeight, plainRowHeight, slotWidth } = useCardLayout()
-  const height = extra ? rowHeight : plainRowHeight
+/**
+ * What every player's row shares. The second line runs under the `timeline`, so that the `fact`
+ * has room beside the heat. In large text those two go on a line of their own.
+ */
+export function RowFrame({ line, team, isDim, marks, detail, fact, timeline, figures, ...props }) {
+  const { isStacked, rowHeight, plainRowHeight } = useCardLayout()
+  const hasThirdLine = isStacked && Boolean(fact || timeline)
+  const height = (hasThirdLine ? rowHeight : plainRowHeight) - ROW_GAP
 
-  const chip = <SlotChip slot={line.slot} color={team.color} width={slotWidth} isDim={isDim} />
-  const name = (
-    <View style={[cardStyles.line, styles.words]}>
-      <CardText style={[styles.name, isDim && cardStyles.muted]}>{line.shortName}</CardText>
-      {mark}
-    </View>
-  )
+  const chip = <SlotChip slot={line.slot} color={team.color} isDim={isDim} />
+  const name = <CardText style={[styles.name, isDim && cardStyles.muted]}>{line.shortName}</CardText>
 
   return (
     <PlayerLink
       playerId={line.playerId}
-      label={label}
-      testID={testID}
-      style={[styles.row, { height }]}
+      style={[heatFrameStyle(line.heat), styles.row, isStacked ? styles.stacked : cardStyles.line, { height }]}
+      {...props}
     >
+      <HeatGlow heat={line.heat} />
       {isStacked ? (
-        <HeatFrame heat={line.heat} style={[styles.frame, styles.stacked]}>
+        <>
           <View style={cardStyles.line}>
-            <View style={styles.grow}>{name}</View>
+            <View style={[styles.words, cardStyles.grow]}>
+              {name}
+              {marks}
+            </View>
             {figures}
           </View>
-          <View style={[cardStyles.line, styles.words]}>
+          <View style={styles.words}>
             {chip}
             {detail}
           </View>
-          {extra}
-        </HeatFrame>
+          {hasThirdLine && (
+            <View style={styles.words}>
+              {fact}
+              {timeline}
+            </View>
+          )}
+        </>
       ) : (
-        <HeatFrame heat={line.heat} style={[styles.frame, cardStyles.line]}>
+        <>
           {chip}
-          <View style={[styles.grow, styles.middle]}>
-            {name}
-            <View style={[cardStyles.line, styles.words]}>{detail}</View>
+          <View style={styles.middle}>
+            <View style={styles.words}>
+              {name}
+              {marks}
+              {timeline}
+            </View>
+            <View style={styles.words}>
+              {detail}
+              {fact}
+            </View>
           </View>
-          {extra}
           {figures}
-        </HeatFrame>
+        </>
       )}
     </PlayerLink>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.xs, paddingVertical: 2 },
-  frame: { flex: 1, paddingHorizontal: ROW_INSET - spacing.xs - 1 },
+  row: {
+    marginHorizontal: spacing.xs,
+    marginVertical: ROW_GAP / 2,
+    paddingHorizontal: ROW_INSET - spacing.xs - 1,
+  },
   stacked: { justifyContent: 'center', gap: 2 },
-  grow: { flex: 1 },
-  middle: { marginLeft: 6, marginRight: 2, gap: 1 },
-  words: { gap: spacing.xs },
+  middle: { flex: 1, marginLeft: spacing.s, gap: 2 },
+  words: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1, fontSize: 15, fontWeight: '500' },
-  chip: {
-    alignItems: 'center',
+  slot: {
+    overflow: 'hidden',
     paddingVertical: 5,
     borderLeftWidth: 3,
     borderRadius: 5,
     backgroundColor: colors.chipBackground,
+    fontSize: 11,
+    fontWeight: '700',
+    textAlign: 'center',
   },
-  slot: { fontSize: 11, fontWeight: '700' },
 })

@@ -1,21 +1,37 @@
 import { memo } from 'react'
+import { StyleSheet } from 'react-native'
 import { HatMark, HeatLabel, ShotTimeline } from '../../../../components'
 import { colors, heatColors } from '../../../../theme'
 import { CardText } from '../CardText'
 import { MAX_FONT_SCALE, useCardLayout } from '../layout'
 import { useGameFields } from '../useGameFields'
+import { Fact, hasFact } from './Fact'
 import { Figures } from './Figures'
 import { RowFrame } from './RowFrame'
 import { useRowTeam } from './useRowTeam'
 import { describeSkater } from './wording'
 
-export const SkaterRow = memo(function SkaterRow({ line }) {
+// Apart from the row, so that a new period draws only this again.
+function RowTimeline({ line }) {
   const { timelineWidth } = useCardLayout()
-  const team = useRowTeam(line)
   const game = useGameFields(line.gameId, ['period', 'periodType', 'type'])
+  return (
+    <ShotTimeline
+      testID={`timeline-${line.gameId}-${line.playerId}`}
+      line={line}
+      game={game}
+      width={timelineWidth}
+      style={styles.timeline}
+    />
+  )
+}
+
+export const SkaterRow = memo(function SkaterRow({ line }) {
+  const { isStacked } = useCardLayout()
+  const team = useRowTeam(line)
   const heatColor = heatColors[line.heat]?.color
-  const hasPlays = line.sog > 0 || line.goals > 0
-  const isDim = !hasPlays && !heatColor
+  const isShooter = line.sog > 0 || line.goals > 0
+  const isDim = !isShooter && !heatColor
   const detailColor = heatColor ? colors.textOnHeat : colors.mutedText
 
   return (
@@ -25,14 +41,15 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
       line={line}
       team={team}
       isDim={isDim}
-      mark={<HatMark line={line} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
+      marks={<HatMark line={line} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
       detail={
         <>
-          <CardText style={{ color: detailColor, flexShrink: 0 }}>{team.abbrev}</CardText>
+          <CardText style={[styles.team, { color: detailColor }]}>{team.abbrev}</CardText>
           {heatColor && <HeatLabel heat={line.heat} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
         </>
       }
-      extra={hasPlays && <ShotTimeline line={line} game={game} width={timelineWidth} />}
+      fact={hasFact(line) && <Fact line={line} color={detailColor} lead={!isStacked && '· '} />}
+      timeline={(isShooter || line.attempts > 0) && <RowTimeline line={line} />}
       figures={
         <Figures
           line={line}
@@ -44,4 +61,9 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
       }
     />
   )
+})
+
+const styles = StyleSheet.create({
+  team: { flexShrink: 0 },
+  timeline: { flexShrink: 0, marginLeft: 'auto' },
 })

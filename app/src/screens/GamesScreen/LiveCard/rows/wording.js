@@ -2,6 +2,7 @@
 import { formatSavePercentage, hatTrickMark } from '@hockey/rules'
 import { t } from '../../../../i18n'
 import { savesOnShots, slotInWords, spoken } from '../../../../i18n/phrases'
+import { hasTellingAttempts } from './Fact'
 
 const who = (line, team) => spoken(line.name, team.name, slotInWords(line.slot))
 const drought = ({ sslg }) => sslg !== null && t('tally.sinceLastGoal', { count: sslg })
@@ -18,6 +19,9 @@ export function describeSkater(line, team) {
     hat && t(`hat.${hat}`).toLowerCase(),
     // Two goals go without saying under a hat-trick watch.
     line.goals > 0 && hat !== 'watch' && t('tally.goals', { count: line.goals }),
+    line.assists > 0 && t('tally.assists', { count: line.assists }),
+    hasTellingAttempts(line) && t('tally.attempts', { count: line.attempts }),
+    line.status && t(`card.status.${line.status}`).toLowerCase(),
   )
 }
 

@@ -1,0 +1,86 @@
+// Where the list stands. FlashList itself holds what is in sight still while cells above it grow or
+// shrink. The list is scrolled only in answer to a tap.
+import { useCallback, useLayoutEffect, useRef } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useCardLayout } from './LiveCard'
+
+export const KEEP_PLACE = { disabled: false }
+
+/** A card that opens with less room than this below its head is brought to the top. */
+const ROWS_WORTH_SEEING = 4
+
+function isReordered(before, after) {
+  const places = new Map(before.map(({ id }, index) => [id, index]))
+  const kept = after.map(({ id }) => places.get(id)).filter((place) => place !== undefined)
+  return kept.some((place, index) => place < kept[index - 1])
+}
+
+/**
+ * The list holds on to its top cell, so it is told to let go when cells change places, or a row
+ * that changed rank would drag the screen along, and at the very top, where a new card should come
+ * into sight. This must stand before the list, so that its effect runs first.
+ */
+export function LetGo({ listRef, items }) {
+  const shown = useRef(items)
+  useLayoutEffect(() => {
+    const list = listRef.current
+    if (list && (list.getAbsoluteLastScrollOffset() <= 0 || isReordered(shown.current, items))) {
+      list.prepareForLayoutAnimationRender()
+    }
+    shown.current = items
+  }, [listRef, items])
+  return null
+}
+
+function headOf(list, gameId) {
+  const index = list.props.data.findIndex((item) => item.gameId === gameId)
+  return { ...list.getLayout(index), isOpen: list.props.data[index]?.isOpen }
+}
+
+/** `places` outlives the list, and holds where the fan left each day. */
+export function useListPlace(listRef, { date, places }) {
+  const { rowHeight } = useCardLayout()
+  const isMotionReduced = useReducedMotion()
+  const hiddenId = useRef(null)
+
+  /** A card closed from deep in its rows comes back into sight, and so do the rows of one opened low. */
+  const beforeToggle = useCallback(
+    (gameId) => {
+      const list = listRef.current
+      const { y, height, isOpen } = headOf(list, gameId)
+      const top = y - list.getAbsoluteLastScrollOffset()
+      const room = list.getWindowSize().height - top - height
+      hiddenId.current = !isOpen && room < ROWS_WORTH_SEEING * rowHeight ? gameId : null
+      if (isOpen && top < 0) list.scrollToOffset({ offset: y, animated: false })
+    },
+    [listRef, rowHeight],
+  )
+
+  // Only now is there room to scroll into. Rows that were not held come with a later change.
+  function onContentSizeChange() {
+    const [list, gameId] = [listRef.current, hiddenId.current]
+    if (gameId === null) return
+    if (list.props.data.some((item) => item.gameId === gameId && item.line)) hiddenId.current = null
+    list.scrollToOffset({ offset: headOf(list, gameId).y, animated: !isMotionReduced })
+  }
+
+  const lastOffset = useRef(0)
+  function onScroll({ nativeEvent: { contentOffset } }) {
+    if (contentOffset.y < lastOffset.current) hiddenId.current = null
+    lastOffset.current = contentOffset.y
+
+    const list = listRef.current
+    const index = list?.getFirstVisibleIndex()
+    const item = list?.props.data[index]
+    if (item) places.set(date, { id: item.id, viewOffset: contentOffset.y - list.getLayout(index).y })
+  }
+
+  function onLoad() {
+    const { id, viewOffset } = places.get(date) ?? {}
+    const list = listRef.current
+    const index = list?.props.data.findIndex((item) => item.id === id)
+    if (index >= 0) list.scrollToIndex({ index, viewOffset, animated: false })
+  }
+
+  return { beforeToggle, onContentSizeChange, onScroll, onLoad }
+}
