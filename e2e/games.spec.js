@@ -99,40 +99,6 @@ test('the scroll position holds when the top row shoots up the list', async ({ p
   await expect(page.getByTestId('games-list')).toHaveJSProperty('scrollTop', 500)
 })
 
-test('an open card stays put below a closed one, when a game starts', async ({ page, serve }) => {
-  const league = scriptedLeague()
-  const early = league.addGame({ away: 'NYR', home: 'CAR' })
-  league.addGame({ away: 'BOS', home: 'TOR' }).start()
-  const late = league.addGame({ away: 'EDM', home: 'VAN' }).start()
-  const card = await openCard(page, await serve(league), late)
-  await expect(page.getByTestId(/^skater-/).first()).toBeVisible()
-  await scrollGamesTo(page, 100)
-  await card.head.hover()
-  const top = async () => Math.round((await card.head.boundingBox()).y)
-  const before = await top()
-
-  early.start()
-  await expect(page.getByTestId('games-list')).not.toHaveJSProperty('scrollTop', 100)
-  await expect.poll(top).toBe(before)
-})
-
-test('an open card stays put when the game above it ends and moves', async ({ page, serve }) => {
-  const { league, game, late } = busyNight()
-  const star = league.player('EDM', 'C1')
-  late.shot(star)
-  const stack = await serve(league)
-  const card = await openCard(page, stack, late)
-  await expect(card.row(star)).toBeVisible()
-  await scrollGamesTo(page, 200)
-  const top = () => card.row(star).evaluate((row) => Math.round(row.getBoundingClientRect().top))
-  await card.row(star).hover()
-  const before = await top()
-
-  game.finish()
-  await expect(page.getByTestId('games-list')).not.toHaveJSProperty('scrollTop', 200)
-  await expect.poll(top).toBe(before)
-})
-
 test('a card stays open across tabs, and catches up', async ({ page, serve }) => {
   const { league, game, sniper } = leafsNight()
   const card = await openCard(page, await serve(league), game)

@@ -9,6 +9,18 @@ export function leafsNight(options) {
   return { league, game, sniper: league.player('TOR', 'RW1'), rival: league.player('BOS', 'C1') }
 }
 
+const MATCHUPS = ['BOS TOR', 'EDM VAN', 'NYR CAR', 'STL BUF', 'DAL MTL', 'COL FLA', 'PIT WPG', 'LAK SJS']
+
+/** Up to eight games at the same point, with Boston at Toronto first. */
+export function liveNight(count) {
+  const league = scriptedLeague()
+  const games = MATCHUPS.slice(0, count).map((matchup) => {
+    const [away, home] = matchup.split(' ')
+    return league.addGame({ away, home }).at(1, '10:00')
+  })
+  return { league, games }
+}
+
 export function shoot(game, player, count) {
   for (let shot = 0; shot < count; shot += 1) game.shot(player)
 }
@@ -27,6 +39,7 @@ export function cardOf(page, game) {
     open: () => setOpen(true),
     close: () => setOpen(false),
     stickyHead: part('sticky'),
+    goalLine: part('goal-line'),
     meter: part('meter'),
     pp: badge('pp'),
     en: badge('en'),

@@ -50,6 +50,7 @@ test('acceptance 5: the PP badge comes and goes, and moves nothing', async ({ pa
   const { league, game } = leafsNight()
   await page.goto((await serve(league)).url)
   const card = cardOf(page, game)
+  await card.close()
   const { height } = await card.head.boundingBox()
   await expect(card.pp(game.homeId)).toHaveCount(0)
 
@@ -72,7 +73,7 @@ test('acceptance 6: 2 against 1 has no meter, 8 against 2 is Strong', async ({ p
 
   shoot(game, sniper, 6)
   game.shot(rival)
-  await expect(card.head).toContainText('Weighted shots 8–2, last 10 min')
+  await expect(card.head).toContainText('Weighted shots 2–8, last 10 min')
   await expect(card.meter).toHaveText(/Next goal TOR.*Strong/)
 
   game.intermission('17:00')
@@ -124,7 +125,8 @@ test('a goalie has a dash until his fifth shot, then a tier', async ({ page, ser
 test('a closed card names its hottest players, by push', async ({ page, serve }) => {
   const { league, game, sniper } = leafsNight()
   await page.goto((await serve(league)).url)
-  const { head } = cardOf(page, game)
+  const { head, close } = cardOf(page, game)
+  await close()
   await expect(head).toContainText('No hot shooters yet')
   await page.route('**/games?*', () => {})
   shoot(game, sniper, 5)

@@ -31,10 +31,10 @@ export function GameWarning(props) {
 }
 
 /** A `useGameWarning` in a few words, where there is no room for the notice. */
-export function WarningMark({ warning, style, ...textProps }) {
+export function WarningMark({ warning, style, testID = TEST_ID, ...textProps }) {
   if (!warning) return null
   return (
-    <View testID={TEST_ID} style={[styles.mark, style]}>
+    <View testID={testID} style={[styles.mark, style]}>
       <Icon name={ICON} size={14} color={colors.staleText} />
       <Text numberOfLines={1} {...textProps} style={styles.text}>
         {warningInBrief(warning)}

@@ -12,7 +12,7 @@ import {
 import { selectGame, selectTodayGames } from './GamesSlice'
 
 /** The moment, on the server's clock, that the figures on screen should be those of. */
-const selectFiguresNow = (state) => selectServerNow(state) - selectDelay(state) * 1000
+export const selectFiguresNow = (state) => selectServerNow(state) - selectDelay(state) * 1000
 
 /** The game has told of changes to its rows that the held card lacks. */
 export const selectAreRowsBehind = (state, gameId) =>

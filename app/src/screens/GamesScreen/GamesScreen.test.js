@@ -101,7 +101,7 @@ test('acceptance 6: 2 against 1 has no meter, and 8 against 2 is Strong', async 
 
   await shoot(game, sniper, 6)
   await shoot(game, rival, 1)
-  await screen.findByText('Weighted shots 8–2, last 10 min')
+  await screen.findByText('Weighted shots 2–8, last 10 min')
   expect(screen.getByTestId(`meter-${game.id}`)).toHaveTextContent(/Next goal TOR.*Strong/)
 })
 

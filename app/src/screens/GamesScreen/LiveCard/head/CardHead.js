@@ -10,6 +10,7 @@ import { DrawnSoon } from '../DrawnSoon'
 import { useCardLayout } from '../layout'
 import { useIsGoalNews } from './GoalLine'
 import { ClosedLines, MeterLine, OpenLines } from './LiveLines'
+import { RowsAhead } from './RowsAhead'
 import { Scoreboard } from './Scoreboard'
 import { describeGame, occasion } from './wording'
 
@@ -54,6 +55,7 @@ function Head({ game, isOpen, wasLive, onToggle }) {
         {!isOpen && (keepsRoom || warning) && <MeterLine {...lines} />}
         {!isOpen && (keepsRoom || game.hottest.length > 0) && <ClosedLines {...lines} />}
       </Pressable>
+      {!isOpen && <RowsAhead gameId={game.id} />}
     </CardEnd>
   )
 }
