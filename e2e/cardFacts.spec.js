@@ -65,7 +65,10 @@ test('nothing clips at 320 px, with PP 5-on-3 and EN together', async ({ page, s
   expect(await clippedIn(card.head)).toEqual([])
 })
 
-test('a goal takes the chips’ place for a minute: first its team, then its scorer', async ({ page, serve }) => {
+test('a goal takes the chips’ place for a minute: first its team, then its scorer', async ({
+  page,
+  serve,
+}) => {
   const { league, game, sniper, rival } = leafsNight()
   const passer = league.player('TOR', 'C1')
   shoot(game, rival, 4)
@@ -77,7 +80,9 @@ test('a goal takes the chips’ place for a minute: first its team, then its sco
   await expect(card.goalLine).toHaveText(/Goal TOR$/)
   game.catchUp()
   await expect(card.goalLine).toContainText(`${sniper.lastName} from ${passer.lastName} · PP`)
-  await expect(card.head).toHaveAccessibleName(new RegExp(`last goal Toronto Maple Leafs, ${sniper.lastName}`))
+  await expect(card.head).toHaveAccessibleName(
+    new RegExp(`last goal Toronto Maple Leafs, ${sniper.lastName}`),
+  )
   await expect(card.head).not.toContainText(rival.lastName)
   expect(await heightOf(card.head)).toBe(height)
 
@@ -92,10 +97,15 @@ test('a goal takes the chips’ place for a minute: first its team, then its sco
   await card.close()
   await expect(card.head).toContainText(`${rival.lastName}4`)
   await card.open()
-  await expect(card.head).toContainText(`Last goal: ${sniper.lastName} from ${passer.lastName} · PP · 1st 10:00`)
+  await expect(card.head).toContainText(
+    `Last goal: ${sniper.lastName} from ${passer.lastName} · PP · 1st 10:00`,
+  )
 })
 
-test('a row’s one fact goes from attempts to assists, the box and ejection', async ({ page, serve }) => {
+test('a row’s one fact goes from attempts to assists, the box and ejection', async ({
+  page,
+  serve,
+}) => {
   const { league, game, sniper } = leafsNight()
   game.shot(sniper)
   game.miss(sniper, { at: [1, '18:00'] })
@@ -114,11 +124,14 @@ test('a row’s one fact goes from attempts to assists, the box and ejection', a
   game.at(1, '09:00').penalty(sniper)
   await expect(row).toContainText('In the box')
   await expect(row).toHaveAccessibleName(/1 shot, .*1 assist, 4 attempts, in the box$/)
-  game.penalty(sniper, { type: 'GAM' })
+  game.penalty(sniper, { type: 'gameMisconduct' })
   await expect(row).toContainText('Ejected')
 })
 
-test('with the plays failing, no card passes its meter or chips off as current', async ({ page, serve }) => {
+test('with the plays failing, no card passes its meter or chips off as current', async ({
+  page,
+  serve,
+}) => {
   const { league, games } = liveNight(2)
   const sniper = league.player('TOR', 'RW1')
   shoot(games[0], sniper, 5)
@@ -128,10 +141,11 @@ test('with the plays failing, no card passes its meter or chips off as current',
   await expect(busy.meter).toBeVisible()
   await expect(quiet.head).toContainText('No hot shooters yet')
 
-  stack.standIn.failWith('serverError', { path: /play-by-play/ })
+  stack.standIn.failWith('serverError', { match: /play-by-play/ })
   games[0].shot(sniper)
   shoot(games[1], league.player('EDM', 'C1'), 4)
-  for (const card of [busy, quiet]) await expect(card.head.getByTestId('game-warning')).toBeVisible()
+  for (const card of [busy, quiet])
+    await expect(card.head.getByTestId('game-warning')).toBeVisible()
   await expect(busy.meter).toHaveCount(0)
   await expect(busy.head).not.toContainText(sniper.lastName)
   await expect(busy.head).not.toHaveAccessibleName(/next goal|On Fire/)
@@ -145,6 +159,23 @@ test('with the plays failing, no card passes its meter or chips off as current',
   await expect(page.getByTestId('game-warning')).toHaveCount(0)
 })
 
+test('a long press follows a skater, who then has a star on his row and his chip', async ({
+  page,
+  serve,
+}) => {
+  const { league, game, sniper } = leafsNight()
+  shoot(game, sniper, 3)
+  const card = await openCard(page, await serve(league), game)
+  const star = `followed-${sniper.id}`
+  await card.row(sniper).hover()
+  await page.mouse.down()
+  await expect(card.row(sniper).getByTestId(star)).toBeVisible()
+  await page.mouse.up()
+  await expect(card.row(sniper)).toHaveAccessibleName(/, followed, /i)
+  await card.close()
+  await expect(card.head.getByTestId(star)).toBeVisible()
+})
+
 test('a postponed card promises no players', async ({ page, serve }) => {
   const league = scriptedLeague()
   const game = league.addGame({ away: 'BOS', home: 'TOR' }).postpone()
@@ -155,11 +186,19 @@ test('a postponed card promises no players', async ({ page, serve }) => {
 test.describe('in Stockholm', () => {
   test.use({ timezoneId: 'Europe/Stockholm', locale: 'en-GB' })
 
-  test('a start after midnight has its weekday, and a matinee has none', async ({ page, serve }) => {
+  test('a start after midnight has its weekday, and a matinee has none', async ({
+    page,
+    serve,
+  }) => {
     const league = scriptedLeague()
     const startTime = `${league.date(2)}T00:00:00Z`
     const late = league.addGame({ away: 'BOS', home: 'TOR', day: 1, startTime })
-    const matinee = league.addGame({ away: 'NYR', home: 'CAR', day: 1, startTime: `${league.date(1)}T18:00:00Z` })
+    const matinee = league.addGame({
+      away: 'NYR',
+      home: 'CAR',
+      day: 1,
+      startTime: `${league.date(1)}T18:00:00Z`,
+    })
     await page.goto((await serve(league)).url)
     await page.getByRole('tab', { name: 'Tomorrow' }).click()
     const weekday = new Date(startTime).toUTCString().slice(0, 3)

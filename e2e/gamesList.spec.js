@@ -11,7 +11,10 @@ async function topOf(locator) {
 }
 
 for (const offset of [0, 60, 200]) {
-  test(`scrolled by ${offset}, an open card stays put when a game above it ends`, async ({ page, serve }) => {
+  test(`scrolled by ${offset}, an open card stays put when a game above it ends`, async ({
+    page,
+    serve,
+  }) => {
     const { league, games } = liveNight(4)
     const stack = await serve(league)
     const card = await openCard(page, stack, games[2])
@@ -26,7 +29,10 @@ for (const offset of [0, 60, 200]) {
   })
 }
 
-test('rows stay put when a card far above them grows, as its game starts', async ({ page, serve }) => {
+test('rows stay put when a card far above them grows, as its game starts', async ({
+  page,
+  serve,
+}) => {
   const { league } = liveNight(0)
   const early = league.addGame({ away: 'BOS', home: 'TOR' })
   const late = league.addGame({ away: 'EDM', home: 'VAN' })
@@ -43,7 +49,10 @@ test('rows stay put when a card far above them grows, as its game starts', async
   expect(await topOf(row)).toBe(before)
 })
 
-test('a finished card stays where it was closed, until the fan has been away', async ({ page, serve }) => {
+test('a finished card stays where it was closed, until the fan has been away', async ({
+  page,
+  serve,
+}) => {
   const { league, games } = liveNight(8)
   const card = await openCard(page, await serve(league), games[0])
   games[0].finish()
@@ -79,7 +88,8 @@ test('another day and back finds the list where it was left', async ({ page, ser
   await expect(page.getByText('Loading the season')).toHaveCount(0)
   await scrollGamesTo(page, 1234)
   await expect(card.stickyHead).toBeVisible()
-  const idInMiddle = () => document.elementFromPoint(150, 420).closest('[role="button"]')?.dataset.testid
+  const idInMiddle = () =>
+    document.elementFromPoint(150, 420).closest('[role="button"]')?.dataset.testid
   const row = page.getByTestId(await (await page.waitForFunction(idInMiddle)).jsonValue())
   const before = await topOf(row)
 
@@ -95,16 +105,23 @@ test('a night’s only game opens by itself, once', async ({ page, serve }) => {
   const card = cardOf(page, game)
   await expect(rowsOf(page, game).first()).toBeVisible()
   await card.head.click()
-  await page.waitForFunction(() => localStorage['cache:gamesTab']?.match(/"openCards":\{\}.*"selfOpenedId":"/))
+  await page.waitForFunction(() =>
+    localStorage['cache:gamesTab']?.match(/"openCards":\{\}.*"selfOpenedId":"/),
+  )
   await page.reload()
   await expect(card.head).toContainText('No hot shooters yet')
   await expect(card.head).toHaveAttribute('aria-expanded', 'false')
 })
 
-test('the rows of a card in sight are fetched ahead, so it opens with no wait', async ({ page, serve }) => {
+test('the rows of a card in sight are fetched ahead, so it opens with no wait', async ({
+  page,
+  serve,
+}) => {
   const { league, games } = liveNight(2)
   const stack = await serve(league)
-  const fetchedAhead = page.waitForResponse((reply) => reply.url().includes(`/games/${games[1].id}`))
+  const fetchedAhead = page.waitForResponse((reply) =>
+    reply.url().includes(`/games/${games[1].id}`),
+  )
   await page.goto(stack.url)
   await (await fetchedAhead).finished()
   await page.route('**/games/*', () => {})

@@ -9,7 +9,16 @@ export function leafsNight(options) {
   return { league, game, sniper: league.player('TOR', 'RW1'), rival: league.player('BOS', 'C1') }
 }
 
-const MATCHUPS = ['BOS TOR', 'EDM VAN', 'NYR CAR', 'STL BUF', 'DAL MTL', 'COL FLA', 'PIT WPG', 'LAK SJS']
+const MATCHUPS = [
+  'BOS TOR',
+  'EDM VAN',
+  'NYR CAR',
+  'STL BUF',
+  'DAL MTL',
+  'COL FLA',
+  'PIT WPG',
+  'LAK SJS',
+]
 
 /** Up to eight games at the same point, with Boston at Toronto first. */
 export function liveNight(count) {

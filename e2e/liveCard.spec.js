@@ -170,7 +170,7 @@ test('a server that knows only tonight says so, and a row still opens its player
   await expect(page.getByTestId('season-figures')).toBeVisible()
 })
 
-test('before the game, a card lists the best form first', async ({ page, serve }) => {
+test('before the game, a card lists the most expected shots first', async ({ page, serve }) => {
   const { league, sniper } = leafsNight()
   const game = league.addGame({ away: 'TOR', home: 'MTL', day: 1 })
   league.history(sniper, [{ sog: 4 }, { sog: 5 }, { sog: 5 }])
@@ -178,7 +178,10 @@ test('before the game, a card lists the best form first', async ({ page, serve }
   await page.getByRole('tab', { name: 'Tomorrow' }).click()
   const card = cardOf(page, game)
   await card.head.click()
-  await expect(card.row(sniper)).toContainText('4.7')
+  await expect(card.row(sniper)).toContainText(/Last 3: 4\.7\d\.\d/)
+  await expect(page.getByTestId(/^skater-/).first()).toHaveAccessibleName(
+    new RegExp(`^${sniper.name}.* shots expected`),
+  )
   await expect(page.getByRole('button', { name: 'Preview' })).toBeVisible()
   await expect(page.getByRole('button', { name: 'Share' })).toHaveCount(0)
 })

@@ -41,6 +41,13 @@ export function formatMoment(moment) {
   return time.toLocaleString({ month: 'short', day: 'numeric', ...timeFormat })
 }
 
+/** A start time, with its weekday where the phone's day is not the league's `date`: "Sun 01:00". */
+export function formatStart(startTime, date) {
+  const time = localTime(startTime)
+  if (time.toISODate() === date) return formatTime(startTime)
+  return time.toLocaleString({ weekday: 'short', ...timeFormat })
+}
+
 /** "1:12", from seconds. */
 export const formatCountdown = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`

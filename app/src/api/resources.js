@@ -34,6 +34,8 @@ const asResource = ([kind, { read, ...entry }]) => [
   },
 ]
 
+const readCard = async (get, gameId) => cardReceived(await get(gamePath(gameId)))
+
 /**
  * Everything the app reads from the server.
  *
@@ -68,11 +70,19 @@ export const RESOURCES = {
   },
   card: {
     hasId: true,
-    read: async (get, gameId) => cardReceived(await get(gamePath(gameId))),
+    read: readCard,
     select: selectCard,
     interval: () => Infinity,
     isBehind: (state, gameId) => !selectGame(state, gameId) || selectAreRowsBehind(state, gameId),
     room: (gameId) => `game:${gameId}`,
+  },
+  // A closed card's rows, to show while `card` reads them afresh. Once a period is recent enough.
+  cardAhead: {
+    hasId: true,
+    read: readCard,
+    select: selectCard,
+    interval: () => Infinity,
+    stamp: (state, gameId) => selectGame(state, gameId)?.state,
   },
   leaders: {
     read: async (get) => leadersReceived(await get('/leaders')),

@@ -59,7 +59,11 @@ export const heatFrameStyle = (heat) => [
 export function HeatGlow({ heat }) {
   if (!heatColors[heat]) return null
   return (
-    <LinearGradient colors={heatColors[heat].gradient} {...GRADIENT} style={[StyleSheet.absoluteFill, styles.gradient]} />
+    <LinearGradient
+      colors={heatColors[heat].gradient}
+      {...GRADIENT}
+      style={[StyleSheet.absoluteFill, styles.gradient]}
+    />
   )
 }
 

@@ -1,6 +1,6 @@
 // Wording that depends on a game or a player, shared by every screen.
 import { formatSavePercentage, hasStarted, REGULATION_PERIODS } from '@hockey/rules'
-import { formatDay, formatLocalDay, formatTime } from '../time'
+import { formatDay, formatLocalDay, formatStart } from '../time'
 import { t } from '.'
 
 /** "2nd", "OT", "3OT" or "SO". */
@@ -24,7 +24,7 @@ export function gameStatus(game) {
     case 'postponed':
       return t('clock.postponed')
     default:
-      return game.isStartTimeTbd ? t('clock.undecided') : formatTime(game.startTime)
+      return game.isStartTimeTbd ? t('clock.undecided') : formatStart(game.startTime, game.date)
   }
 }
 

@@ -118,7 +118,7 @@ export default {
   },
   figure: {
     player: 'PLAYER',
-    form: 'LAST 3',
+    expected: 'EXPECTED',
     gp: 'GP',
     goals: 'G',
     assists: 'A',

@@ -26,6 +26,7 @@ export default {
     },
     badge: { powerPlay: 'PP', emptyNet: 'EN' },
     status: { inBox: 'In the box', ejected: 'Ejected' },
+    form: 'Last 3: {{average}}',
     goal: {
       news: 'Goal {{team}}',
       last: 'Last goal: {{credit}}',
@@ -48,7 +49,11 @@ export default {
       final: 'The game is over',
       waiting: 'Waiting for the latest shots',
     },
-    noChips: { yet: 'No hot shooters yet', final: 'Nobody got hot', waiting: '$t(card.meter.waiting)' },
+    noChips: {
+      yet: 'No hot shooters yet',
+      final: 'Nobody got hot',
+      waiting: '$t(card.meter.waiting)',
+    },
     noPlayers: {
       scheduled: 'The players are not listed yet.',
       started: 'The players’ shots have not come in yet.',
@@ -63,7 +68,10 @@ export default {
       lastGoal: 'last goal {{team}}',
       prediction: 'next goal {{team}}, {{confidence}}',
       hotPlayer: '{{name}} {{heat}} with {{shots}}',
+      follow: 'Follow',
+      unfollow: 'Stop following',
       close: 'Close {{away}} at {{home}}',
+      expected: '{{figure}} shots expected',
       form: '{{average}} shots a game in his last 3',
       savePercentage: 'save percentage {{figure}}',
     },

@@ -12,27 +12,71 @@ export default {
     card: {
       title: 'A game’s card',
       surname: 'Name',
-      shots: { name: 'Team shots', meaning: 'Its shots on goal tonight. The visitors are on the left.' },
-      record: { name: 'Record', meaning: 'Before a game: wins, losses, and losses in overtime or a shootout.' },
-      clock: { name: 'Clock', meaning: 'Time left in the period. The green dot means that the card is up to date.' },
-      powerPlay: { name: 'Power play', meaning: 'Five skaters against three, with 2:00 left. The usual 5-on-4 shows only its time.' },
+      shots: {
+        name: 'Team shots',
+        meaning: 'Its shots on goal tonight. The visitors are on the left.',
+      },
+      record: {
+        name: 'Record',
+        meaning: 'Before a game: wins, losses, and losses in overtime or a shootout.',
+      },
+      clock: {
+        name: 'Clock',
+        meaning: 'Time left in the period. The green dot means that the card is up to date.',
+      },
+      powerPlay: {
+        name: 'Power play',
+        meaning:
+          'Five skaters against three, with 2:00 left. The usual 5-on-4 shows only its time.',
+      },
       emptyNet: { name: 'Empty net', meaning: 'This team’s goalie is off for an extra skater.' },
-      chip: { name: 'Hottest shooters', meaning: 'The flames are his heat, and the number is his shots on goal tonight.' },
-      goal: { name: 'Goal', meaning: 'Shown for a minute. The scorer and assists follow once the league names them.' },
-      stale: { name: 'Stale', meaning: 'Nothing has been heard of this game for over {{seconds}} seconds. This is the age of its figures.' },
-      behind: { name: 'Shots behind', meaning: 'The score is current, but the players’ counts may not be.' },
+      chip: {
+        name: 'Hottest shooters',
+        meaning: 'The flames are his heat, and the number is his shots on goal tonight.',
+      },
+      goal: {
+        name: 'Goal',
+        meaning: 'Shown for a minute. The scorer and assists follow once the league names them.',
+      },
+      stale: {
+        name: 'Stale',
+        meaning:
+          'Nothing has been heard of this game for over {{seconds}} seconds. This is the age of its figures.',
+      },
+      behind: {
+        name: 'Shots behind',
+        meaning: 'The score is current, but the players’ counts may not be.',
+      },
     },
     row: {
       title: 'A skater’s row',
       slot: { name: 'Slot', meaning: 'Where he lines up, edged in his team’s colour.' },
-      figures: { name: 'SOG and SSLG', meaning: 'His shots on goal tonight, then his shots since his last goal.' },
+      figures: {
+        name: 'SOG and SSLG',
+        meaning: 'His shots on goal tonight, then his shots since his last goal.',
+      },
+      expected: {
+        name: 'Expected and SSLG',
+        meaning: 'Before a game: the shots on goal to expect of him, by which the card is ranked.',
+      },
       form: { name: 'Last 3', meaning: 'Before a game: his shots a game over his last three.' },
-      timeline: { name: 'Timeline', meaning: 'A stretch for each period. A tick is a shot on goal, a green dot a goal, and a ring a shot that missed or was blocked.' },
+      timeline: {
+        name: 'Timeline',
+        meaning:
+          'A stretch for each period. A tick is a shot on goal, a green dot a goal, and a ring a shot that missed or was blocked.',
+      },
       hat: { name: 'Hat-trick watch', meaning: 'Two goals tonight.' },
       hatTrick: { name: 'Hat trick', meaning: 'Three goals or more, with the count.' },
-      attempts: { name: 'Attempts', meaning: 'His shots on goal, missed and blocked. Shown when {{misses}} or more did not get through, unless he has assists to show. They add no heat.' },
+      attempts: {
+        name: 'Attempts',
+        meaning:
+          'His shots on goal, missed and blocked. Shown when {{misses}} or more did not get through, unless he has assists to show. They add no heat.',
+      },
       inBox: { name: 'In the box', meaning: 'He is serving a penalty.' },
-      ejected: { name: 'Ejected', meaning: 'A game misconduct or match penalty has ended his night.' },
+      ejected: {
+        name: 'Ejected',
+        meaning: 'A game misconduct or match penalty has ended his night.',
+      },
     },
     slots: {
       title: 'Positions and slots',

@@ -48,7 +48,10 @@ export const SAVED_FIELDS = {
     byId: mapOf(game),
     openedIds: z.array(text),
   },
-  gamesTab: { openCards: mapOf(z.object({ date, stateWhenOpened: text })), selfOpenedId: z.nullish(text) },
+  gamesTab: {
+    openCards: mapOf(z.object({ date, stateWhenOpened: text })),
+    selfOpenedId: z.nullish(text),
+  },
   cards: recentFields(card),
   leaders: { revision: z.number(), list: z.nullable(z.array(playerRow)) },
 }

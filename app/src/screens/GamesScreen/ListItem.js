@@ -5,8 +5,7 @@ import { CardFoot, CardHead, CardToolbar, CrashedPart, Row, StickyHead } from '.
 function Part({ id, type, gameId, line, rank, catchUps, isStuck, onToggle, ...head }) {
   // A toolbar sticks as the compact head, until its card's foot pushes it away.
   if (isStuck) return type === 'toolbar' ? <StickyHead gameId={gameId} onClose={onToggle} /> : null
-  if (type === 'head')
-    return <CardHead gameId={gameId} onToggle={onToggle} {...head} />
+  if (type === 'head') return <CardHead gameId={gameId} onToggle={onToggle} {...head} />
   if (type === 'toolbar') return <CardToolbar gameId={gameId} />
   if (type === 'foot') return <CardFoot gameId={gameId} />
   return <Row motionId={`${id}-${catchUps}`} type={type} gameId={gameId} line={line} rank={rank} />

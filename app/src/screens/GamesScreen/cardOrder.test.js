@@ -11,7 +11,10 @@ const night = (states = {}) =>
 
 function orderAfter(nights, { openCards = {}, favouriteTeamId = null } = {}) {
   const place = (shown, games) => placeCards(shown, { games, openCards, favouriteTeamId })
-  return nights.reduce(place, []).map(({ id }) => id).join('')
+  return nights
+    .reduce(place, [])
+    .map(({ id }) => id)
+    .join('')
 }
 
 test('a game that ends goes below the live ones', () => {
@@ -19,7 +22,9 @@ test('a game that ends goes below the live ones', () => {
 })
 
 test('it does not pass an open card', () => {
-  expect(orderAfter([night(), night({ a: 'final' })], { openCards: { c: OPENED_LIVE } })).toBe('bacd')
+  expect(orderAfter([night(), night({ a: 'final' })], { openCards: { c: OPENED_LIVE } })).toBe(
+    'bacd',
+  )
 })
 
 test('an open card keeps its place when its game ends, after a relaunch too', () => {

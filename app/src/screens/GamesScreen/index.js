@@ -14,7 +14,9 @@ function Day({ date }) {
   const [places] = useState(() => new Map())
   return (
     <Loaded resource={day}>
-      {({ gameIds }) => (gameIds.length > 0 ? <GameList key={date} date={date} places={places} /> : <NoGames />)}
+      {({ gameIds }) =>
+        gameIds.length > 0 ? <GameList key={date} date={date} places={places} /> : <NoGames />
+      }
     </Loaded>
   )
 }

@@ -30,7 +30,8 @@ export const selectListItems = createSelector(
   (state, cards) => cards,
   selectOpenCards,
   selectCardsById,
-  (cards, openCards, rows) => cards.flatMap((card) => itemsOf(card, card.id in openCards, rows[card.id])),
+  (cards, openCards, rows) =>
+    cards.flatMap((card) => itemsOf(card, card.id in openCards, rows[card.id])),
 )
 
 /** Most pushes change a head's figures, which the head reads itself, and not the list. */

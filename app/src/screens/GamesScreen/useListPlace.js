@@ -72,7 +72,8 @@ export function useListPlace(listRef, { date, places }) {
     const list = listRef.current
     const index = list?.getFirstVisibleIndex()
     const item = list?.props.data[index]
-    if (item) places.set(date, { id: item.id, viewOffset: contentOffset.y - list.getLayout(index).y })
+    if (item)
+      places.set(date, { id: item.id, viewOffset: contentOffset.y - list.getLayout(index).y })
   }
 
   function onLoad() {

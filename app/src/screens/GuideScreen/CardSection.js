@@ -48,7 +48,7 @@ export function CardSection() {
   }
   return (
     <Section title={t('guide.card.title')}>
-<Samples group="card" marks={marks} values={{ seconds: STALE_AFTER_MS / 1000 }} />
+      <Samples group="card" marks={marks} values={{ seconds: STALE_AFTER_MS / 1000 }} />
     </Section>
   )
 }

@@ -35,7 +35,11 @@ export function Sample({ name, meaning, children }) {
 /** A `Sample` for each of `marks`, with its words from `guide.<group>.<key>`. */
 export function Samples({ group, marks, values }) {
   return Object.entries(marks).map(([key, mark]) => (
-    <Sample key={key} name={t(`guide.${group}.${key}.name`)} meaning={t(`guide.${group}.${key}.meaning`, values)}>
+    <Sample
+      key={key}
+      name={t(`guide.${group}.${key}.name`)}
+      meaning={t(`guide.${group}.${key}.meaning`, values)}
+    >
       {mark}
     </Sample>
   ))
@@ -44,7 +48,13 @@ export function Samples({ group, marks, values }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.s },
   sample: { gap: spacing.xs, paddingVertical: spacing.xs },
-  mark: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs, minHeight: 20 },
+  mark: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 20,
+  },
   beside: { flex: 1 },
   text: { fontSize: 14, lineHeight: 20, color: colors.text },
   term: { fontWeight: '500' },

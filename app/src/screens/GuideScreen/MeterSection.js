@@ -32,7 +32,9 @@ export function MeterSection() {
     <Section title={t('guide.meter.title')}>
       <Remark>{t('guide.meter.intro', RULE)}</Remark>
       {['weak', 'moderate', 'strong'].map((confidence) => (
-<Sample key={confidence} meaning={t(`guide.meter.${confidence}`, RULE)}><Confidence confidence={confidence} /></Sample>
+        <Sample key={confidence} meaning={t(`guide.meter.${confidence}`, RULE)}>
+          <Confidence confidence={confidence} />
+        </Sample>
       ))}
       <Remark>{t('guide.meter.record', METER_CHECK)}</Remark>
       <Remark>{t('guide.meter.pulledGoalie', METER_CHECK)}</Remark>

@@ -1,7 +1,14 @@
 import { HatMark, Section, Timeline } from '../../components'
 import { t } from '../../i18n'
 import { colors } from '../../theme'
-import { Fact, Figures, SlotChip, TELLING_MISSES } from '../GamesScreen/LiveCard'
+import {
+  cardStyles,
+  CardText,
+  Fact,
+  Figures,
+  SlotChip,
+  TELLING_MISSES,
+} from '../GamesScreen/LiveCard'
 import { Samples } from './Definition'
 
 const LINE = { gameId: 'guide', playerId: 'guide', sslg: 12 }
@@ -20,7 +27,8 @@ export function RowSection() {
   const marks = {
     slot: <SlotChip slot="RW1" color={colors.link} />,
     figures: <Figures line={LINE} mainName="sog" main={4} {...COLORS} />,
-    form: <Figures line={LINE} mainName="form" main="3.4" {...COLORS} />,
+    expected: <Figures line={LINE} mainName="expected" main="3.4" {...COLORS} />,
+    form: <CardText style={cardStyles.muted}>{t('card.form', { average: '4.7' })}</CardText>,
     timeline: <Timeline {...TIMELINE} width={104} />,
     hat: <HatMark line={{ ...LINE, goals: 2 }} />,
     hatTrick: <HatMark line={{ ...LINE, goals: 3 }} />,
@@ -30,7 +38,7 @@ export function RowSection() {
   }
   return (
     <Section title={t('guide.row.title')}>
-<Samples group="row" marks={marks} values={{ misses: TELLING_MISSES }} />
+      <Samples group="row" marks={marks} values={{ misses: TELLING_MISSES }} />
     </Section>
   )
 }

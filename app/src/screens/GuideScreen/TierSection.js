@@ -15,7 +15,9 @@ export function TierSection() {
     <Section title={t('guide.tiers.title')}>
       <Remark>{t('guide.tiers.intro', { shots: TIER_MIN_SHOTS })}</Remark>
       {GOALIE_TIERS.map(({ tier }, index) => (
-<Sample key={tier} meaning={rangeOf(index)}><Tier tier={tier} /></Sample>
+        <Sample key={tier} meaning={rangeOf(index)}>
+          <Tier tier={tier} />
+        </Sample>
       ))}
     </Section>
   )

@@ -14,19 +14,24 @@ export default function GuideScreen() {
 
   return (
     <Screen title={t('guide.title')}>
-      <CardLayoutProvider><Sections>
-<HeatSection />
-<CardSection />
-<DrawnSoon isUrgent={false}>
-<RowSection />
-        <Section title={t('guide.slots.title')}>
-          <Remark>{t('guide.slots.intro')}</Remark>
-          {definitions('guide.slots.terms')}
-        </Section>
-        <TierSection />
-        <MeterSection />
-        <Section title={t('guide.glossary.title')}>{definitions('guide.glossary.terms')}</Section>
-      </DrawnSoon></Sections></CardLayoutProvider>
+      <CardLayoutProvider>
+        <Sections>
+          <HeatSection />
+          <CardSection />
+          <DrawnSoon isUrgent={false}>
+            <RowSection />
+            <Section title={t('guide.slots.title')}>
+              <Remark>{t('guide.slots.intro')}</Remark>
+              {definitions('guide.slots.terms')}
+            </Section>
+            <TierSection />
+            <MeterSection />
+            <Section title={t('guide.glossary.title')}>
+              {definitions('guide.glossary.terms')}
+            </Section>
+          </DrawnSoon>
+        </Sections>
+      </CardLayoutProvider>
     </Screen>
   )
 }

@@ -27,7 +27,7 @@ function cardLayout(windowWidth, fontScale) {
     plainRowHeight: Math.ceil(18 + (isStacked ? 44 : 36) * scale),
     slotWidth: 36 * scale,
     sogWidth: 32 * scale,
-    formWidth: 46 * scale,
+    expectedWidth: 56 * scale,
     sslgWidth: 32 * scale,
     timelineWidth: isStacked ? width - STACKED_TIMELINE_INSET : Math.round(64 + (room - 320) * 0.4),
   }

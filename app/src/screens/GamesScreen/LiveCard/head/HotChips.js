@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native'
-import { Flames } from '../../../../components'
+import { Flames, FollowMark } from '../../../../components'
 import { heatColors, radius } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 
-export function HotChip({ player: { name, sog, heat } }) {
+export function HotChip({ player: { playerId, name, sog, heat } }) {
   const { border, gradient } = heatColors[heat]
   return (
     <View
       style={[cardStyles.line, styles.chip, { borderColor: border, backgroundColor: gradient[1] }]}
     >
       <Flames heat={heat} size={11} />
+      <FollowMark playerId={playerId} size={12} />
       <CardText style={styles.name}>{name}</CardText>
       <CardText style={styles.sog}>{sog}</CardText>
     </View>

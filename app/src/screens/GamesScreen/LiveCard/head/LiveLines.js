@@ -22,7 +22,11 @@ export function MeterLine({ game, warning }) {
   const { scale } = useCardLayout()
   return (
     <View style={[cardStyles.line, styles.meter, { height: 18 * scale }]}>
-      {warning ? <WarningMark warning={warning} maxFontSizeMultiplier={scale} /> : <MeterOrReason game={game} />}
+      {warning ? (
+        <WarningMark warning={warning} maxFontSizeMultiplier={scale} />
+      ) : (
+        <MeterOrReason game={game} />
+      )}
     </View>
   )
 }
@@ -55,7 +59,9 @@ export function OpenLines({ game, warning, isGoalNews }) {
           {warning ? <Note>{t('card.meter.waiting')}</Note> : <MeterOrReason game={game} />}
         </View>
         {!warning && hasMeter(game) && (
-          <CardText style={[cardStyles.muted, styles.basis]}>{meterBasis(game.prediction)}</CardText>
+          <CardText style={[cardStyles.muted, styles.basis]}>
+            {meterBasis(game.prediction)}
+          </CardText>
         )}
       </View>
       <NewsLine>

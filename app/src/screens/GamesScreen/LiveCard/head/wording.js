@@ -91,7 +91,8 @@ export function describeGame(game, { teams, warning, hasGoal }) {
       spoken(t('card.spoken.powerPlay', { team: nameOf(game.ppTeamId) }), powerPlayDetail(game)),
     game.emptyNetTeamId && t('card.spoken.emptyNet', { team: nameOf(game.emptyNetTeamId) }),
     goal && spoken(t('card.spoken.lastGoal', { team: nameOf(goal.teamId) }), goalCredit(goal)),
-    !warning && hasMeter(game) &&
+    !warning &&
+      hasMeter(game) &&
       t('card.spoken.prediction', {
         team: favouriteId ? nameOf(favouriteId) : t('card.meter.even'),
         confidence: t(`card.meter.${confidence}`),

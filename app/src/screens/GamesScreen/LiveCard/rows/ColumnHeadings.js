@@ -24,7 +24,7 @@ function Periods({ game, width }) {
 export function ColumnHeadings({ gameId }) {
   const layout = useCardLayout()
   const game = useGameFields(gameId, ['state', 'period', 'periodType', 'type'])
-  const main = hasStarted(game) ? 'sog' : 'form'
+  const main = hasStarted(game) ? 'sog' : 'expected'
   const figure = (name) => (
     <CardText style={[styles.heading, styles.figure, { width: layout[`${name}Width`] }]}>
       {t(`figure.${name}`)}

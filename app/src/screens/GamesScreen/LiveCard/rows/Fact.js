@@ -7,7 +7,8 @@ export const TELLING_MISSES = 3
 
 export const hasTellingAttempts = ({ attempts, sog }) => attempts - sog >= TELLING_MISSES
 
-export const hasFact = (line) => Boolean(line.status) || line.assists > 0 || hasTellingAttempts(line)
+export const hasFact = (line) =>
+  Boolean(line.status) || line.assists > 0 || hasTellingAttempts(line)
 
 /** The one more thing that a row has room to say. `lead` parts plain words from those before. */
 export function Fact({ line, color, lead }) {

@@ -12,7 +12,11 @@ export function SlotChip({ slot, color, isDim }) {
   const { slotWidth } = useCardLayout()
   return (
     <CardText
-      style={[styles.slot, { borderLeftColor: color, minWidth: slotWidth }, isDim && cardStyles.muted]}
+      style={[
+        styles.slot,
+        { borderLeftColor: color, minWidth: slotWidth },
+        isDim && cardStyles.muted,
+      ]}
     >
       {slot}
     </CardText>
@@ -29,12 +33,19 @@ export function RowFrame({ line, team, isDim, marks, detail, fact, timeline, fig
   const height = (hasThirdLine ? rowHeight : plainRowHeight) - ROW_GAP
 
   const chip = <SlotChip slot={line.slot} color={team.color} isDim={isDim} />
-  const name = <CardText style={[styles.name, isDim && cardStyles.muted]}>{line.shortName}</CardText>
+  const name = (
+    <CardText style={[styles.name, isDim && cardStyles.muted]}>{line.shortName}</CardText>
+  )
 
   return (
     <PlayerLink
       playerId={line.playerId}
-      style={[heatFrameStyle(line.heat), styles.row, isStacked ? styles.stacked : cardStyles.line, { height }]}
+      style={[
+        heatFrameStyle(line.heat),
+        styles.row,
+        isStacked ? styles.stacked : cardStyles.line,
+        { height },
+      ]}
       {...props}
     >
       <HeatGlow heat={line.heat} />

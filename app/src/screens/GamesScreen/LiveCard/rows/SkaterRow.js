@@ -8,6 +8,7 @@ import { useGameFields } from '../useGameFields'
 import { Fact, hasFact } from './Fact'
 import { Figures } from './Figures'
 import { RowFrame } from './RowFrame'
+import { useFollowing } from './useFollowing'
 import { useRowTeam } from './useRowTeam'
 import { describeSkater } from './wording'
 
@@ -29,6 +30,7 @@ function RowTimeline({ line }) {
 export const SkaterRow = memo(function SkaterRow({ line }) {
   const { isStacked } = useCardLayout()
   const team = useRowTeam(line)
+  const { isFollowed, star, pressProps } = useFollowing(line)
   const heatColor = heatColors[line.heat]?.color
   const isShooter = line.sog > 0 || line.goals > 0
   const isDim = !isShooter && !heatColor
@@ -37,11 +39,17 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
   return (
     <RowFrame
       testID={`skater-${line.gameId}-${line.playerId}`}
-      label={describeSkater(line, team)}
+      label={describeSkater(line, team, isFollowed)}
+      {...pressProps}
       line={line}
       team={team}
       isDim={isDim}
-      marks={<HatMark line={line} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
+      marks={
+        <>
+          {star}
+          <HatMark line={line} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+        </>
+      }
       detail={
         <>
           <CardText style={[styles.team, { color: detailColor }]}>{team.abbrev}</CardText>

@@ -4,15 +4,14 @@ import { t } from '../../../../i18n'
 import { savesOnShots, slotInWords, spoken } from '../../../../i18n/phrases'
 import { hasTellingAttempts } from './Fact'
 
-const who = (line, team) => spoken(line.name, team.name, slotInWords(line.slot))
+const who = (line, team, isFollowed) =>
+  spoken(line.name, isFollowed && t('follow.followed'), team.name, slotInWords(line.slot))
 const drought = ({ sslg }) => sslg !== null && t('tally.sinceLastGoal', { count: sslg })
 
-export const formatForm = (average) => average?.toFixed(1)
-
-export function describeSkater(line, team) {
+export function describeSkater(line, team, isFollowed) {
   const hat = hatTrickMark(line.goals)
   return spoken(
-    who(line, team),
+    who(line, team, isFollowed),
     t('tally.shots', { count: line.sog }),
     drought(line),
     line.heat !== 'none' && t(`heat.${line.heat}`).toLowerCase(),
@@ -25,10 +24,11 @@ export function describeSkater(line, team) {
   )
 }
 
-export function describeForm(line, team) {
+export function describeForm(line, team, { isFollowed, expected, average }) {
   return spoken(
-    who(line, team),
-    line.formAverage !== null && t('card.spoken.form', { average: formatForm(line.formAverage) }),
+    who(line, team, isFollowed),
+    expected && t('card.spoken.expected', { figure: expected }),
+    average && t('card.spoken.form', { average }),
     drought(line),
   )
 }
