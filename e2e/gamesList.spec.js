@@ -77,7 +77,7 @@ test('the last card opens into view', async ({ page, serve }) => {
   const card = cardOf(page, games[7])
   await card.open()
   await expect(card.row(shooter)).toBeInViewport({ ratio: 1 })
-  await expect(card.goalie(league.player('SJS', 'G1'))).toBeInViewport({ ratio: 1 })
+  await expect(card.goalie(league.player('LAK', 'G1'))).toBeInViewport({ ratio: 1 })
   await expect(card.head).toBeInViewport({ ratio: 0.99 })
 })
 

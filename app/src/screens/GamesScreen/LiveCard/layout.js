@@ -9,6 +9,7 @@ const STACK_BELOW = 310
 const THREE_CHIPS_FROM = 370
 const TWO_CHIPS_FROM = 250
 const STACKED_TIMELINE_INSET = 44
+const FACT_WIDTH = 76
 
 /** The card's measurements at a window's width and the phone's text size. */
 function cardLayout(windowWidth, fontScale) {
@@ -21,7 +22,7 @@ function cardLayout(windowWidth, fontScale) {
     isStacked,
     chipCount: 1 + Number(room >= TWO_CHIPS_FROM) + Number(room >= THREE_CHIPS_FROM),
     /** About as tall as a closed card of a game in progress. */
-    headHeight: isStacked ? 50 + 118 * scale : 38 + 86 * scale,
+    headHeight: isStacked ? 50 + 118 * scale : 44 + 86 * scale,
     rowHeight: Math.ceil(isStacked ? 38 + 44 * scale : 18 + 36 * scale),
     /** A stacked row with no timeline has one line fewer. */
     plainRowHeight: Math.ceil(18 + (isStacked ? 44 : 36) * scale),
@@ -29,7 +30,7 @@ function cardLayout(windowWidth, fontScale) {
     sogWidth: 32 * scale,
     expectedWidth: 56 * scale,
     sslgWidth: 32 * scale,
-    timelineWidth: isStacked ? width - STACKED_TIMELINE_INSET : Math.round(64 + (room - 320) * 0.4),
+    timelineWidth: isStacked ? width - STACKED_TIMELINE_INSET - FACT_WIDTH * scale : Math.round(64 + (room - 320) * 0.4),
   }
 }
 

@@ -61,8 +61,9 @@ function Head({ game, isOpen, wasLive, onToggle }) {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: spacing.m, paddingTop: 6, paddingBottom: 10 },
+  head: { paddingHorizontal: spacing.m, paddingTop: spacing.s, paddingBottom: 10 },
   open: { paddingBottom: 0 },
   pressed: { backgroundColor: colors.pressedCardBackground },
-  occasion: { fontSize: 11, lineHeight: 14, color: colors.mutedText, textAlign: 'center' },
+  // It borrows from the room around it, so that a playoff card is hardly taller.
+  occasion: { marginTop: -3, marginBottom: -2, fontSize: 11, lineHeight: 13, color: colors.mutedText, textAlign: 'center' },
 })

@@ -72,7 +72,7 @@ export function OpenLines({ game, warning, isGoalNews }) {
 }
 
 const styles = StyleSheet.create({
-  meter: { marginTop: 2 },
+  meter: { marginTop: spacing.xs },
   basis: { fontSize: 11, textAlign: 'center' },
-  news: { gap: spacing.xs, marginTop: spacing.xs },
+  news: { gap: spacing.xs, marginTop: 6 },
 })

@@ -14,7 +14,7 @@ import { describeSkater } from './wording'
 
 // Apart from the row, so that a new period draws only this again.
 function RowTimeline({ line }) {
-  const { timelineWidth } = useCardLayout()
+  const { timelineWidth, isStacked } = useCardLayout()
   const game = useGameFields(line.gameId, ['period', 'periodType', 'type'])
   return (
     <ShotTimeline
@@ -22,7 +22,7 @@ function RowTimeline({ line }) {
       line={line}
       game={game}
       width={timelineWidth}
-      style={styles.timeline}
+      style={[styles.timeline, !isStacked && styles.lowered]}
     />
   )
 }
@@ -74,4 +74,6 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
 const styles = StyleSheet.create({
   team: { flexShrink: 0 },
   timeline: { flexShrink: 0, marginLeft: 'auto' },
+  // As near the row's middle as the second line allows.
+  lowered: { transform: [{ translateY: 4 }] },
 })
