@@ -6,6 +6,8 @@ export const MAX_FONT_SCALE = 1.5
 
 /** Below this width, in units of the text's size, a row's parts no longer fit side by side. */
 const STACK_BELOW = 310
+/** Below this, a row's second line cannot hold a team, a heat and a fact. */
+const TIGHT_BELOW = 345
 const THREE_CHIPS_FROM = 370
 const TWO_CHIPS_FROM = 250
 const STACKED_TIMELINE_INSET = 44
@@ -20,6 +22,7 @@ function cardLayout(windowWidth, fontScale) {
   return {
     scale,
     isStacked,
+    isTight: !isStacked && room < TIGHT_BELOW,
     chipCount: 1 + Number(room >= TWO_CHIPS_FROM) + Number(room >= THREE_CHIPS_FROM),
     /** About as tall as a closed card of a game in progress. */
     headHeight: isStacked ? 50 + 118 * scale : 44 + 86 * scale,
@@ -30,7 +33,9 @@ function cardLayout(windowWidth, fontScale) {
     sogWidth: 32 * scale,
     expectedWidth: 56 * scale,
     sslgWidth: 32 * scale,
-    timelineWidth: isStacked ? width - STACKED_TIMELINE_INSET - FACT_WIDTH * scale : Math.round(64 + (room - 320) * 0.4),
+    timelineWidth: isStacked
+      ? width - STACKED_TIMELINE_INSET - FACT_WIDTH * scale
+      : Math.round(64 + (room - 320) * 0.4),
   }
 }
 

@@ -65,5 +65,12 @@ const styles = StyleSheet.create({
   open: { paddingBottom: 0 },
   pressed: { backgroundColor: colors.pressedCardBackground },
   // It borrows from the room around it, so that a playoff card is hardly taller.
-  occasion: { marginTop: -3, marginBottom: -2, fontSize: 11, lineHeight: 13, color: colors.mutedText, textAlign: 'center' },
+  occasion: {
+    marginTop: -3,
+    marginBottom: -2,
+    fontSize: 11,
+    lineHeight: 13,
+    color: colors.mutedText,
+    textAlign: 'center',
+  },
 })

@@ -28,12 +28,13 @@ function RowTimeline({ line }) {
 }
 
 export const SkaterRow = memo(function SkaterRow({ line }) {
-  const { isStacked } = useCardLayout()
+  const { isStacked, isTight } = useCardLayout()
   const team = useRowTeam(line)
   const { isFollowed, star, pressProps } = useFollowing(line)
   const heatColor = heatColors[line.heat]?.color
   const isShooter = line.sog > 0 || line.goals > 0
   const isDim = !isShooter && !heatColor
+  const hasRoomForTeam = !(isTight && heatColor && hasFact(line))
   const detailColor = heatColor ? colors.textOnHeat : colors.mutedText
 
   return (
@@ -52,7 +53,9 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
       }
       detail={
         <>
-          <CardText style={[styles.team, { color: detailColor }]}>{team.abbrev}</CardText>
+          {hasRoomForTeam && (
+            <CardText style={[styles.team, { color: detailColor }]}>{team.abbrev}</CardText>
+          )}
           {heatColor && <HeatLabel heat={line.heat} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
         </>
       }
