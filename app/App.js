@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { BackendProvider } from './src/BackendProvider'
-import { AppMessages } from './src/companion/AppMessages'
+import { Companion } from './src/companion'
 import { Icon, OfflineAnnouncement } from './src/components'
 import { localPushGateway } from './src/device'
 import { Navigation } from './src/navigation'
@@ -28,7 +28,7 @@ export default function App() {
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <Navigation />
             <OfflineAnnouncement />
-            <AppMessages />
+            <Companion />
           </PaperProvider>
         </BackendProvider>
       </SafeAreaProvider>

@@ -102,3 +102,10 @@ test('Division opens at its top, wherever Conference was left', async ({ page, s
   await page.getByText('Division', { exact: true }).click()
   await expect(page.getByRole('heading', { name: 'Atlantic' })).toBeInViewport()
 })
+
+test('Settings opens the privacy policy', async ({ page, serve }) => {
+  await page.goto(`${(await serve(leafsNight().league)).url}/app/settings`)
+  const opened = page.waitForEvent('popup')
+  await page.getByRole('link', { name: 'Privacy policy' }).click()
+  await expect((await opened).getByRole('heading', { name: 'Privacy policy' })).toBeVisible()
+})

@@ -84,6 +84,56 @@ test('tonight is a live strip, and becomes the newest bar once when the game end
   await expect(figure(page, 'Shots since last goal, 8')).toBeVisible()
 })
 
+test('a target draws its line, and the sentence counts the 5, 10 or 20 games shown', async ({
+  page,
+  serve,
+}) => {
+  const older = [5, 5, 4, 1, 4, 4, 0, 1, 2, 3, 3, 1, 4, 4, 4, 4, 2].map((sog) => ({ sog }))
+  const { league, sniper, games } = leagueWithSniper([...older, ...FIVE_GAMES])
+  await open(page, await serve(league), sniper)
+  await expect(figure(page, 'Games played, 22')).toBeVisible()
+  await expect(page.getByTestId('chart-target')).toHaveCount(0)
+
+  await page.getByTestId('target-4').dblclick()
+  await expect(page.getByTestId('target-4')).toBeChecked()
+  for (const [span, reached] of [
+    [5, 3],
+    [10, 7],
+    [20, 10],
+  ]) {
+    await page.getByRole('tab', { name: `Last ${span} games` }).click()
+    await expect(bars(page)).toHaveCount(span)
+    await expect(page.getByTestId('chart-record')).toHaveText(
+      `4+ shots in ${reached} of the last ${span}, and 12 of 22 this season`,
+    )
+    await expect(page.getByText('last 3: 3.7 a game')).toBeVisible()
+  }
+  const topOf = (testId) => page.getByTestId(testId).evaluate((shape) => shape.getBBox().y)
+  expect(await topOf('chart-target')).toBeCloseTo(await topOf(`shape-${games[2].id}`), 1)
+
+  await page.getByRole('button', { name: 'Earlier game' }).click()
+  await expect(page.getByTestId('selected-game')).toContainText('6 shots, 2 goals · 6 attempts')
+})
+
+test('an ejected man keeps his ticks, and is promised no more shots', async ({ page, serve }) => {
+  const { league, sniper } = leagueWithSniper()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  await open(page, await serve(league), sniper)
+  await expect(page.getByTestId('next-game')).toContainText(/Tonight vs BOS.*\d:00/)
+  await expect(page.getByTestId('target-1')).toHaveText(/^1\+\d+%$/)
+
+  game.at(2, '10:00').shot(sniper)
+  game.miss(sniper)
+  const tonight = page.getByTestId('tonight')
+  await expect(tonight).toContainText(/shot · 2 attempts.*2 more shots to Heating Up/)
+
+  game.penalty(sniper, { type: 'gameMisconduct' })
+  await expect(tonight).toContainText('Ejected')
+  await expect(tonight).not.toContainText(/more shots|%/)
+  await expect(page.getByTestId('target-1')).toHaveAccessibleName('1 or more shots, reached')
+  await expect(page.getByTestId('target-2')).toHaveAccessibleName('2 or more shots, missed')
+})
+
 test('a goalie has figures of his own, and a chart of saves with goals against', async ({
   page,
   serve,
@@ -108,6 +158,8 @@ test('playoff totals stand beside the season’s, and playoff bars are marked', 
 
   await expect(figure(page, 'Games played, 2')).toBeVisible()
   await expect(figure(page, 'Goals, 1', 'playoff-figures')).toBeVisible()
+  await expect(figure(page, 'Shots since last goal, 4', 'playoff-figures')).toBeVisible()
+  await expect(page.getByTestId('season-figures')).not.toContainText('SSLG')
   await expect(page.getByRole('radio', { name: /Playoff game$/ })).toHaveCount(1)
 })
 

@@ -42,7 +42,7 @@ export const GAME_MODEL = {
   starBias: 1.2,
 }
 
-const TARGETS = Array.from({ length: MAX_TARGET }, (_, index) => index + 1)
+export const TARGETS = Array.from({ length: MAX_TARGET }, (_, index) => index + 1)
 const ABOUT_HALF = 0.45
 const SLIMMEST_CHANCE = 0.0001
 const AVERAGE_RATE = 1.7

@@ -4,12 +4,12 @@ import { repeatAtEachDelay, typedDelay } from '../delay/steps.js'
 
 export const SOCKET_LIMITS = { rooms: 64, messageBytes: 1024, messages: 300, perMs: 10_000 }
 
-const ROOM = /^(games|leaders|game:\d{1,12})$/
+const ROOM = /^(games|leaders|(game|player):\d{1,12})$/
 
 /** Why a socket may not join or leave `room`, or undefined if it may. */
 function refusalFor(room, roomsHeld) {
   if (typeof room !== 'string' || !ROOM.test(room)) {
-    return { error: 'Bad Request', message: 'A room is games, leaders or game:<id>.' }
+    return { error: 'Bad Request', message: 'A room is games, leaders, game:<id> or player:<id>.' }
   }
   if (roomsHeld >= SOCKET_LIMITS.rooms) {
     return { error: 'Too Many Rooms', message: `A socket may be in ${SOCKET_LIMITS.rooms} rooms.` }

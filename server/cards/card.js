@@ -81,5 +81,5 @@ export function composeCard(source, { season, lineups }) {
     isCounted: season.ledger.games.has(header.id),
     lastUpdated: new Date(confirmedAt).toISOString(),
   }
-  return { header, game, rows, lineup }
+  return { header, game, rows, lineup, isRosterPending }
 }

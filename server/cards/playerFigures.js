@@ -1,4 +1,11 @@
-import { firstTarget, goalStreak, seasonInBrief, seasonSslg, seasonTotals } from '#rules'
+import {
+  firstTarget,
+  gamesWithAtLeast,
+  goalStreak,
+  seasonInBrief,
+  seasonSslg,
+  seasonTotals,
+} from '#rules'
 
 const firstTargetOf = (player, history) => (player.position === 'G' ? null : firstTarget(history))
 
@@ -15,6 +22,7 @@ export function composeStats(player, season) {
   const statsOf = (games) => ({
     playerId: player.id,
     ...seasonTotals(games),
+    gamesWithAtLeast: gamesWithAtLeast(games),
     goalStreak: goalStreak(history),
     sslg: seasonSslg(history),
     firstTarget: firstTargetOf(player, history),

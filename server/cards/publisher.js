@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 
+import { updatePlayerGames } from './playerGames.js'
 import { createRevisions } from './revisions.js'
 import { composeSlateCards } from './slateCards.js'
 
@@ -36,7 +37,7 @@ export function createPublisher({
   onChange,
 }) {
   const number = createRevisions(pace, lastRevision.get())
-  let snapshot = { cards: new Map(), archive: { storedGame, lineups } }
+  let snapshot = { cards: new Map(), playerGames: new Map(), archive: { storedGame, lineups } }
 
   function announce(changes, pushes) {
     snapshot = { ...snapshot, ...changes, status: status() }
@@ -63,8 +64,10 @@ export function createPublisher({
       faults: faults.of('cards'),
     })
     const { pushes, ...numbered } = number(composed, slate.tracker)
-    announce({ ...numbered, season: season.current() }, pushes)
-    lastRevision.note(numbered)
+    const changes = { ...numbered, season: season.current() }
+    const followed = updatePlayerGames(snapshot, changes)
+    announce({ ...changes, playerGames: followed.playerGames }, [...pushes, ...followed.pushes])
+    lastRevision.note(snapshot)
   }
 
   function publishAll() {

@@ -8,7 +8,7 @@ import {
 } from '#rules'
 
 /** The time in ms, unless that would not be a rise. */
-const nextRevision = (last) => Math.max(last + 1, Date.now())
+export const nextRevision = (last) => Math.max(last + 1, Date.now())
 
 const isEmpty = (fields) => Object.keys(fields).length === 0
 
@@ -135,10 +135,11 @@ export function keepLastRevision(store, inherited = 0) {
   const get = () => Math.max(inherited, stored.get('last') ?? 0)
   return {
     get,
-    note({ cards, leaders }) {
+    note({ cards, leaders, playerGames }) {
       const highest = Math.max(
         leaders.revision,
         ...[...cards.values()].map(({ game }) => game.revision),
+        ...[...playerGames.values()].map(({ revision }) => revision),
       )
       if (highest > get()) stored.set('last', highest)
     },

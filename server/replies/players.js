@@ -4,6 +4,7 @@ import { ascending, foldName, fullName } from '#rules'
 
 import { composeBrief, composeLog, composePlaces, composeStats } from '../cards/playerFigures.js'
 import { found } from './answers.js'
+import { playerGames } from './playerGames.js'
 import { ReadyReply } from './readyReply.js'
 import { LogReply, PlacesReply, PlayersReply, StatsReply } from './schemas/players.js'
 import { UNREAD_ROSTERS, aboutPlayer, areRostersKnown, haveFaultsChanged } from './subjects.js'
@@ -66,6 +67,8 @@ export const PLAYER_REPLIES = {
     schema: StatsReply,
     ...aboutPlayer((player, { season }) => composeStats(player, season)),
   },
+
+  playerGames,
 
   log: {
     route: '/players/:id/log',

@@ -1,6 +1,10 @@
 import * as z from 'zod/mini'
 import {
-  CHART_GAMES,
+  CHART_SPANS,
+  MOST_FOLLOWS,
+  selectIsFollowed,
+  selectPlayerGames,
+  selectUnpushedRevision,
   selectGame,
   selectGamesOn,
   selectIsSeasonLoading,
@@ -15,6 +19,8 @@ import { anyRow, namedRow, playerRow } from '../redux/copies/shapes'
 import { HOUR_MS, LIVE_MS, MINUTE_MS, QUIET_MS } from './pace'
 
 const NOT_RELEASED = { entries: [], credit: null }
+/** A followed player who has left the league stays followed, in case he returns. */
+const NO_GAMES = { games: [] }
 
 export const gamePath = (gameId) => `/games/${encodeURIComponent(gameId)}`
 const playerPath = (playerId) => `/players/${encodeURIComponent(playerId)}`
@@ -53,8 +59,15 @@ const dayLeaders = (list, gameState, shape) => ({
       .join(),
 })
 
-function notReleasedOn404(error) {
-  if (error.response?.status === 404) return NOT_RELEASED
+/** Moves when a poll shows that a push about him may have been missed, and when he is followed. */
+function unpushedNewsOf(state, playerId) {
+  const lines = selectPlayerGames(state, playerId)?.games ?? []
+  const revisions = lines.map(({ gameId }) => selectUnpushedRevision(state, gameId))
+  return `${Math.max(0, ...revisions)} ${selectIsFollowed(state, playerId)}`
+}
+
+const on404 = (reply) => (error) => {
+  if (error.response?.status === 404) return reply
   throw error
 }
 
@@ -88,7 +101,7 @@ export const PLAIN_REPLIES = {
     async read(get, playerId) {
       const [totals, { log }] = await Promise.all([
         get(`${playerPath(playerId)}/stats`),
-        get(`${playerPath(playerId)}/log?limit=${CHART_GAMES}`),
+        get(`${playerPath(playerId)}/log?limit=${Math.max(...CHART_SPANS)}`),
       ])
       return { ...totals, log }
     },
@@ -96,6 +109,19 @@ export const PLAIN_REPLIES = {
     interval: (state, playerId) =>
       selectPlayerSeason(state, playerId)?.stats.isComplete ? QUIET_MS : LIVE_MS,
     stamp: finishedGamesOf,
+  },
+  playerGames: {
+    hasId: true,
+    limit: 3 * MOST_FOLLOWS,
+    read: (get, playerId) => get(`${playerPath(playerId)}/games`).catch(on404(NO_GAMES)),
+    shape: z.object({
+      games: z.array(
+        z.object({ gameId: z.string(), sog: z.nullable(z.number()), goalIds: z.array(z.string()) }),
+      ),
+    }),
+    interval: () => QUIET_MS,
+    stamp: unpushedNewsOf,
+    room: (playerId) => `player:${playerId}`,
   },
   upcomingLeaders: dayLeaders(
     'upcoming',
@@ -132,7 +158,7 @@ export const PLAIN_REPLIES = {
   lineup: {
     hasId: true,
     limit: 16,
-    read: (get, gameId) => get(`${gamePath(gameId)}/lineup`).catch(notReleasedOn404),
+    read: (get, gameId) => get(`${gamePath(gameId)}/lineup`).catch(on404(NOT_RELEASED)),
     shape: z.object({ entries: z.array(playerRow) }),
     interval: () => QUIET_MS,
     stamp: lineupTime,

@@ -2,13 +2,14 @@ import {
   cardPushed,
   gamePushed,
   leadersPushed,
+  replyReceived,
   selectGame,
   selectMissedGamePush,
   selectMissedLeadersPush,
   socketChanged,
 } from '../redux'
 
-const ROOM_LIMIT = 40
+const ROOM_LIMIT = 64
 
 /** Feeds the socket's pushes to the store, and has the poller read whatever was missed. */
 export function listenForPushes({ socket, store, poller }) {
@@ -43,6 +44,10 @@ export function listenForPushes({ socket, store, poller }) {
     if (selectMissedLeadersPush(store.getState(), push)) poller.refresh('leaders')
     else store.dispatch(leadersPushed(push))
   })
+
+  socket.on('player:update', (reply) =>
+    store.dispatch(replyReceived({ kind: 'playerGames', id: reply.playerId, reply })),
+  )
 
   return { updateRooms }
 }

@@ -91,10 +91,10 @@ test('a socket that the server has dismissed is opened again', async () => {
   expect(socket.active).toBe(true)
 })
 
-test('a socket never asks for more than 40 rooms', async () => {
+test('a socket never asks for more than the server’s 64 rooms', async () => {
   const { socket, sync } = await withOpenCard()
-  for (let game = 0; game < 50; game += 1) sync.watch('card', `other${game}`)
-  expect(socket.rooms.size).toBe(40)
+  for (let game = 0; game < 70; game += 1) sync.watch('card', `other${game}`)
+  expect(socket.rooms.size).toBe(64)
 })
 
 test('leaders are read again only when a poll shows that a push was missed', async () => {

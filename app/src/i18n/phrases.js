@@ -71,6 +71,10 @@ export function sideOf(game, teamId) {
 export const gameInBrief = (game) =>
   t(hasStarted(game) ? 'matchup.score' : 'matchup.teams', { replace: game })
 
+/** What Settings calls a saved picture: its game, or "My players · Feb 10". */
+export const pictureName = ({ game, myPlayersDate }) =>
+  game ? gameInBrief(game) : dotted(t('mine.title'), formatDay(myPlayersDate))
+
 /** "6 shots, 2 goals, 1 assist", leaving out goals and assists that he does not have. */
 export const skaterTally = ({ sog, goals, assists }) =>
   spoken(

@@ -9,6 +9,7 @@ import {
   PlayerDetailScreen,
   PreviewScreen,
   SettingsScreen,
+  ShareMyPlayersScreen,
   ShareScreen,
   ShotsScreen,
   SummaryScreen,
@@ -51,6 +52,7 @@ export function Navigation() {
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Shots" component={ShotsScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="ShareMyPlayers" component={ShareMyPlayersScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -22,6 +22,7 @@ export const linking = {
       Summary: 'app/games/:gameId/summary',
       Shots: 'app/games/:gameId/shots',
       Share: 'app/games/:gameId/share',
+      ShareMyPlayers: 'app/my-players/:date/share',
     },
   },
 }

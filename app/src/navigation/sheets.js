@@ -1,2 +1,2 @@
 /** The screens that slide up over another. */
-export const SHEETS = ['Delay', 'Lineup', 'Preview', 'Summary', 'Shots', 'Share']
+export const SHEETS = ['Delay', 'Lineup', 'Preview', 'Summary', 'Shots', 'Share', 'ShareMyPlayers']

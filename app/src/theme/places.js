@@ -71,8 +71,7 @@ export const places = {
   // The 5-game chart
   chartShortBar: 'secondary35',
   chartTargetLine: 'primary',
-  chartBar: 'secondary48',
-  chartSelectedBar: 'secondary56',
+  chartBar: 'secondary56',
   chartSelectedBorder: 'onSurface',
   chartGridline: 'outlineVariant',
   chartBaseline: 'outline',

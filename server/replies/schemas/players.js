@@ -21,6 +21,7 @@ const SeasonStats = row({
   assists: count,
   points: count,
   sog: count,
+  gamesWithAtLeast: z.array(count),
   ppGoals: count,
   goalStreak: count.nullable(),
   sslg: count.nullable(),

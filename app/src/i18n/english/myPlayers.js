@@ -16,6 +16,8 @@ export default {
     playing_one: '{{count}} playing',
     playing_other: '{{count}} playing',
     share: 'Share My players',
+    noPicture: 'Nothing to share yet',
+    noPictureHint: 'The picture shows those of your players who have a game that day.',
     behind: 'May be behind',
     unread_one: 'Couldn’t load {{count}} of your players. Trying again.',
     unread_other: 'Couldn’t load {{count}} of your players. Trying again.',

@@ -1,4 +1,4 @@
-import { diffFields, judgePush } from '@hockey/rules'
+import { diffFields, judgePush, mayLinesDiffer } from '@hockey/rules'
 import { createSelector, createSlice, current } from '@reduxjs/toolkit'
 import { CARD_LIMIT } from './CardsSlice'
 import { datesAround, selectStripDates, selectToday } from './MetaSlice'
@@ -21,15 +21,27 @@ function takeGame(state, game) {
   }
 }
 
+/** Takes a game that was read, and notes any change to its players' lines that no push told of. */
+function takeReadGame(state, game) {
+  const held = state.byId[game.id]
+  if (held?.revision < game.revision && mayLinesDiffer(held, game)) {
+    state.unpushed[game.id] = game.revision
+  }
+  takeGame(state, game)
+}
+
 function dropUnlistedGames(state) {
   const listed = Object.values(state.days).flatMap((day) => day.gameIds)
   const kept = new Set([...listed, ...state.openedIds])
-  for (const id of Object.keys(state.byId)) if (!kept.has(id)) delete state.byId[id]
+  for (const id of Object.keys(state.byId).filter((held) => !kept.has(held))) {
+    delete state.byId[id]
+    delete state.unpushed[id]
+  }
 }
 
 const gamesSlice = createSlice({
   name: 'games',
-  initialState: { days: {}, byId: {}, openedIds: [] },
+  initialState: { days: {}, byId: {}, openedIds: [], unpushed: {} },
   reducers: {
     gamePushed(state, { payload }) {
       if (judgeGamePush(state, payload) === 'apply') takeGame(state, payload.changes)
@@ -38,7 +50,7 @@ const gamesSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(dayReceived, (state, { payload: { date, today, nextGameDate, games } }) => {
-        games.forEach((game) => takeGame(state, game))
+        games.forEach((game) => takeReadGame(state, game))
         const day = { nextGameDate, gameIds: games.map((game) => game.id) }
         state.days[date] = Object.assign(
           state.days[date] ?? {},
@@ -50,7 +62,7 @@ const gamesSlice = createSlice({
         dropUnlistedGames(state)
       })
       .addCase(cardReceived, (state, { payload: { game } }) => {
-        takeGame(state, game)
+        takeReadGame(state, game)
         state.openedIds = [...new Set([game.id, ...state.openedIds])].slice(0, CARD_LIMIT)
         dropUnlistedGames(state)
       })
@@ -86,5 +98,7 @@ export const selectStripGames = createSelector(
   selectGamesById,
   (dates, days, byId) => dates.flatMap((date) => gamesOf(days[date], byId)),
 )
+
+export const selectUnpushedRevision = (state, gameId) => state.games.unpushed[gameId] ?? 0
 
 export const selectMissedGamePush = (state, push) => judgeGamePush(state.games, push) === 'reload'

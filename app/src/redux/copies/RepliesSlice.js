@@ -4,8 +4,8 @@ import { NO_RECENT, putRecent } from './recent'
 /** The id under which a route without one is held. */
 export const SOLE_ID = 'all'
 
-/** How many games of a player's log are held, and so how many bars his chart has. */
-export const CHART_GAMES = 5
+/** How many bars a player's chart can have. His log is held as far back as the last. */
+export const CHART_SPANS = [5, 10, 20]
 
 /** `{ kind, id, reply }`, where `kind` names an entry of `api/plainReplies.js`. */
 export const replyReceived = createAction('server/replyReceived')
@@ -14,7 +14,10 @@ export const replyReceived = createAction('server/replyReceived')
 export const createReplyReducer = (kind, limit = 1) =>
   createReducer(NO_RECENT, (builder) =>
     builder.addCase(replyReceived, (state, { payload }) => {
-      if (payload.kind === kind) putRecent(state, payload.id ?? SOLE_ID, payload.reply, limit)
+      const { id = SOLE_ID, reply } = payload
+      // A slow read must not undo the push that overtook it.
+      const isOvertaken = reply?.revision < state.byId[id]?.revision
+      if (payload.kind === kind && !isOvertaken) putRecent(state, id, reply, limit)
     }),
   )
 

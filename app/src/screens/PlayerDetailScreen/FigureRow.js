@@ -1,9 +1,9 @@
 import { sum } from '@hockey/rules'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import { t } from '../../i18n'
 import { savePercentageOrDash, spoken } from '../../i18n/phrases'
 import { colors, spacing, tabular } from '../../theme'
+import { useInnerWidth } from './useInnerWidth'
 
 // Each figure's least width, so that rows of the same figures line up.
 const SKATER_FIGURES = {
@@ -16,8 +16,6 @@ const SKATER_FIGURES = {
   sslg: 42,
 }
 const GOALIE_FIGURES = { gp: 40, saves: 60, shotsAgainst: 90, svPct: 60 }
-
-const MARGINS = 2 * (spacing.s + spacing.m)
 
 function figureText(stats, name) {
   if (name === 'svPct') return savePercentageOrDash(stats.svPct)
@@ -33,21 +31,18 @@ function Figure({ name, value }) {
       aria-label={spoken(t(`figureInWords.${name}`), value)}
       style={styles.figure}
     >
-      <Text variant="titleLarge" style={styles.value}>
-        {value}
-      </Text>
-      <Text variant="bodySmall" style={styles.name}>
-        {t(`figure.${name}`)}
-      </Text>
+      <Text style={styles.value}>{value}</Text>
+      <Text style={styles.name}>{t(`figure.${name}`)}</Text>
     </View>
   )
 }
 
 /** One set of totals. The figure named by `without` leaves its place empty. */
 export function FigureRow({ stats, isGoalie, without, testID }) {
-  const { width: screenWidth, fontScale } = useWindowDimensions()
+  const { fontScale } = useWindowDimensions()
+  const room = useInnerWidth()
   const figures = Object.entries(isGoalie ? GOALIE_FIGURES : SKATER_FIGURES)
-  const fitsOneLine = sum(figures.map(([, width]) => width)) * fontScale <= screenWidth - MARGINS
+  const fitsOneLine = sum(figures.map(([, width]) => width)) * fontScale <= room
   const overTwoLines = { width: `${100 / Math.ceil(figures.length / 2)}%` }
 
   return (
@@ -64,6 +59,6 @@ export function FigureRow({ stats, isGoalie, without, testID }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.s },
   figure: { alignItems: 'center' },
-  value: { ...tabular, fontSize: 18, fontWeight: '700' },
-  name: { textAlign: 'center', color: colors.mutedText },
+  value: { ...tabular, fontSize: 18, lineHeight: 24, fontWeight: '700', color: colors.text },
+  name: { fontSize: 12, lineHeight: 16, textAlign: 'center', color: colors.mutedText },
 })

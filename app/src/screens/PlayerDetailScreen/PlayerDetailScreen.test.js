@@ -14,9 +14,6 @@ async function openChartOf(player) {
   fireEvent.press(await screen.findByText('Players'))
   fireEvent.changeText(await screen.findByPlaceholderText('Search players'), player.name)
   fireEvent.press(await screen.findByTestId(`player-${player.id}`))
-  fireEvent(await screen.findByTestId('chart-area'), 'layout', {
-    nativeEvent: { layout: { width: 350 } },
-  })
 }
 
 test('acceptance 8: five logged games are five bars that match them, with the goals marked', async () => {
@@ -52,7 +49,7 @@ test('while he plays, his SSLG is the one on his row of the card', async () => {
 
   await game.goal(sniper)
   expect(await screen.findByLabelText('Shots since last goal, 0')).toBeOnTheScreen()
-  expect(screen.getByTestId('tonight')).toHaveTextContent(/2 shots, 1 goal/)
+  expect(screen.getByLabelText('2 shots, 1 goal, 2 attempts')).toBeOnTheScreen()
 })
 
 test('opened from a sheet on iOS, it leaves no second gap for the status bar', async () => {

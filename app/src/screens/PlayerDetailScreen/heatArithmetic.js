@@ -1,6 +1,4 @@
-import { HEAT_LEVELS, formBonus } from '@hockey/rules'
-
-const roundTo = (decimals, value) => Number(value.toFixed(decimals))
+import { HEAT_LEVELS, formBonus, roundTo } from '@hockey/rules'
 
 /**
  * Form as a fan would work it out: the bonus comes from the average as shown, so the two agree.

@@ -1,55 +1,61 @@
+import { useDeferredValue } from 'react'
 import { useSelector } from 'react-redux'
 import { useResource, useWatch } from '../../api'
-import { Loaded, Screen, Sections, useIsNarrow } from '../../components'
+import { FollowButton, GameWarning, Loaded, Screen, Sections, useIsNarrow } from '../../components'
 import { t } from '../../i18n'
 import { selectPlayer } from '../../redux'
 import { RecentGames } from './chart'
-import { SeasonCard } from './SeasonCard'
-import { TonightStrip } from './TonightStrip'
-import { useTonight } from './useTonight'
+import { SeasonCard, SeasonFigures } from './SeasonCard'
+import { Tonight, useTonight } from './tonight'
+import { WhereHeShoots } from './WhereHeShoots'
 
 export default function PlayerDetailScreen({ route }) {
   const { playerId } = route.params
   useWatch('players')
   const player = useSelector((state) => selectPlayer(state, playerId))
   const season = useResource('playerSeason', playerId)
-  const tonight = useTonight(playerId)
-  const name = useIsNarrow()
-    ? (player?.lastName ?? tonight?.line.shortName)
-    : (player?.name ?? tonight?.line.name)
-  const strip = tonight && <TonightStrip {...tonight} />
+  const { game, row, line } = useTonight(playerId)
+  const isNarrow = useIsNarrow()
+  // The rink is below the fold, so it waits until the chart is on screen.
+  const isRinkDue = useDeferredValue(season.data !== undefined, false)
 
-  function renderSeason({ stats, playoffs, log }) {
-    // A goalie called up tonight can be opened before the list of players has him.
-    const isGoalie = player ? player.position === 'G' : Boolean(tonight?.isGoalie)
-    // His row's SSLG already holds the season's, so it replaces that figure and is never added.
-    const sslg = tonight && !isGoalie ? tonight.line.sslg : stats.sslg
-    return (
-      <Sections>
-        <SeasonCard
-          player={player}
-          stats={{ ...stats, sslg }}
-          playoffs={playoffs}
-          isGoalie={isGoalie}
-        />
-        {strip}
-        <RecentGames log={log} stats={stats} isGoalie={isGoalie} />
-      </Sections>
-    )
-  }
+  // A man called up tonight can be opened before the list of players has him.
+  const { name, firstTarget } = player ?? row ?? {}
+  const isGoalie = player ? player.position === 'G' : row?.saves !== undefined
+  const skater = { playerId, name, firstTarget }
+  const star = name && !isGoalie && <FollowButton testID={`follow-${playerId}`} {...skater} />
 
-  const loaded = <Loaded resource={season}>{renderSeason}</Loaded>
   return (
-    <Screen title={name ?? t('player.title')}>
-      {season.data ? (
-        loaded
-      ) : (
-        // A server that has just started knows tonight's game before it knows the season.
-        <Sections>
-          {strip}
-          {loaded}
-        </Sections>
-      )}
+    <Screen
+      title={player?.lastName ?? row?.shortName ?? t('player.title')}
+      action={!isNarrow && star}
+    >
+      <GameWarning gameId={game?.id} showsRows={Boolean(row)} />
+      <Sections>
+        {name && <Tonight player={skater} isGoalie={isGoalie} game={game} row={row} line={line} />}
+        {(name || season.data) && (
+          <SeasonCard name={name} player={player} action={isNarrow && star}>
+            {season.data && (
+              <SeasonFigures
+                stats={season.data.stats}
+                playoffs={season.data.playoffs}
+                // His row's SSLG already holds the season's, so it replaces that figure.
+                sslg={row && !isGoalie ? row.sslg : season.data.stats.sslg}
+                isPlayoffNight={Boolean(row) && game.type === 'playoffs'}
+                isGoalie={isGoalie}
+              />
+            )}
+          </SeasonCard>
+        )}
+        <Loaded resource={season}>
+          {({ stats, log }) => (
+            <RecentGames playerId={playerId} log={log} stats={stats} isGoalie={isGoalie} />
+          )}
+        </Loaded>
+        {isRinkDue && name && !isGoalie && (
+          <WhereHeShoots playerId={playerId} gameId={row?.gameId} />
+        )}
+      </Sections>
     </Screen>
   )
 }

@@ -1,27 +1,27 @@
+import { Linking } from 'react-native'
 import { List } from 'react-native-paper'
+import { findBackend } from '../../api'
 import { installedVersion } from '../../device'
 import { t } from '../../i18n'
-
-const WRAP = { titleNumberOfLines: 0, descriptionNumberOfLines: 0 }
-
-const icon = (name) =>
-  function ItemIcon(props) {
-    return <List.Icon {...props} icon={name} />
-  }
+import { Item } from './Item'
 
 export function About() {
   return (
     <List.Section title={t('settings.about')}>
-      <List.Item {...WRAP} left={icon('clipboard-list-outline')} title={t('lineup.credit')} />
-      <List.Item
-        {...WRAP}
-        left={icon('scoreboard-outline')}
+      <Item icon="clipboard-list-outline" title={t('lineup.credit')} />
+      <Item
+        icon="scoreboard-outline"
         title={t('settings.leagueCredit')}
         description={t('settings.notAffiliated')}
       />
-      <List.Item
-        {...WRAP}
-        left={icon('information-outline')}
+      <Item
+        role="link"
+        icon="shield-lock-outline"
+        title={t('settings.privacy')}
+        onPress={() => Linking.openURL(`${findBackend().url}/privacy`)}
+      />
+      <Item
+        icon="information-outline"
         title={t('settings.version', { version: installedVersion() })}
       />
     </List.Section>

@@ -1,19 +1,16 @@
 import { Dialog, Text } from 'react-native-paper'
 import { AppDialog, ThumbButton } from '../../components'
 import { t } from '../../i18n'
-import { gameInBrief } from '../../i18n/phrases'
 
-export function ConfirmRemoval({ card, onConfirm, onCancel }) {
+export function ConfirmRemoval({ title, body, action, onConfirm, onCancel }) {
   return (
-    <AppDialog title={t('settings.confirmTitle')} onDismiss={onCancel}>
+    <AppDialog title={title} onDismiss={onCancel}>
       <Dialog.Content>
-        <Text variant="bodyMedium">
-          {t('settings.confirmBody', { card: gameInBrief(card.game) })}
-        </Text>
+        <Text variant="bodyMedium">{body}</Text>
       </Dialog.Content>
       <Dialog.Actions>
         <ThumbButton onPress={onCancel}>{t('dialog.cancel')}</ThumbButton>
-        <ThumbButton onPress={onConfirm}>{t('settings.confirmDelete')}</ThumbButton>
+        <ThumbButton onPress={onConfirm}>{action}</ThumbButton>
       </Dialog.Actions>
     </AppDialog>
   )

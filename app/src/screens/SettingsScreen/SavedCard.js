@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native'
 import { Dialog, Text } from 'react-native-paper'
 import { AppDialog, Icon, Remark, RowButton, ThumbButton, ThumbIconButton } from '../../components'
 import { t } from '../../i18n'
-import { gameInBrief, spoken } from '../../i18n/phrases'
+import { pictureName, spoken } from '../../i18n/phrases'
 import { colors, radius, spacing } from '../../theme'
 import { formatMoment } from '../../time'
 import { useCardImage } from './useCardImage'
@@ -27,7 +27,7 @@ function Viewer({ name, imageUri, onClose }) {
 
 export function SavedCard({ card, onSend, onDelete }) {
   const imageUri = useCardImage(card.fileUri)
-  const name = gameInBrief(card.game)
+  const name = pictureName(card)
   const isMissing = imageUri === null
   const savedAt = t('settings.savedAt', { time: formatMoment(card.createdAt) })
   const [isViewing, setViewing] = useState(false)

@@ -3,16 +3,30 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { List } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { EmptyState, MessageBar, Screen } from '../../components'
+import { MessageBar, Screen } from '../../components'
 import { sendImage } from '../../device'
 import { t } from '../../i18n'
+import { pictureName } from '../../i18n/phrases'
 import { selectPictures } from '../../redux'
 import { deletePicture } from '../../redux/own/pictureFiles'
 import { About } from './About'
 import { ConfirmRemoval } from './ConfirmRemoval'
+import { FollowedPlayers } from './FollowedPlayers'
+import { Item } from './Item'
+import { Preferences } from './Preferences'
 import { SavedCard } from './SavedCard'
 
 const keyOf = (card) => card.id
+
+function AboveCards() {
+  return (
+    <>
+      <FollowedPlayers />
+      <Preferences />
+      <List.Subheader>{t('settings.savedCards')}</List.Subheader>
+    </>
+  )
+}
 
 export default function SettingsScreen() {
   const dispatch = useDispatch()
@@ -42,12 +56,12 @@ export default function SettingsScreen() {
           renderItem={({ item }) => (
             <SavedCard card={item} onSend={send} onDelete={setCardToDelete} />
           )}
-          ListHeaderComponent={<List.Subheader>{t('settings.savedCards')}</List.Subheader>}
+          ListHeaderComponent={AboveCards}
           ListEmptyComponent={
-            <EmptyState
+            <Item
               icon="image-multiple-outline"
               title={t('settings.noCards')}
-              body={t('settings.noCardsHint')}
+              description={t('settings.noCardsHint')}
             />
           }
           ListFooterComponent={About}
@@ -56,7 +70,9 @@ export default function SettingsScreen() {
       </View>
       {cardToDelete && (
         <ConfirmRemoval
-          card={cardToDelete}
+          title={t('settings.confirmTitle')}
+          body={t('settings.confirmBody', { card: pictureName(cardToDelete) })}
+          action={t('settings.confirmDelete')}
           onConfirm={confirmDelete}
           onCancel={() => setCardToDelete(null)}
         />

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useGameWarning, useMatchupColors } from '../../components'
 import { t } from '../../i18n'
-import { warningInFull } from '../../i18n/warnings'
-import { selectIsKnownShotless, selectSimulation } from '../../redux'
+import { selectIsKnownShotless } from '../../redux'
 import { colors } from '../../theme'
 import { CardHeadings, CardRow } from './CardRow'
-import { CARD_SIZE, scaled } from './cardScale'
+import { scaled } from './cardScale'
 import { CardScore } from './CardScore'
+import { Picture } from './Picture'
 import { PictureText } from './PictureText'
 
 const CARD_PLAYERS = 6
@@ -19,9 +19,8 @@ const featured = (skaters) =>
     .sort(byHeat)
     .slice(0, CARD_PLAYERS)
 
-/** The picture that is saved or sent. `ref` is the view to capture. */
+/** A game's hottest shooters as a picture. */
 export function ShareCard({ game, skaters, ref }) {
-  const simulation = useSelector(selectSimulation)
   const teamColors = useMatchupColors(game)
   const warning = useGameWarning(game.id, { showsRows: true })
   const isShotless = useSelector((state) => selectIsKnownShotless(state, game.id))
@@ -34,8 +33,7 @@ export function ShareCard({ game, skaters, ref }) {
   }
 
   return (
-    // Android drops a view that only lays others out, and then has nothing to capture.
-    <View ref={ref} collapsable={false} style={styles.card} testID="share-card">
+    <Picture ref={ref} warning={warning}>
       <CardScore game={game} teamColors={teamColors} />
       {lines.length > 0 ? (
         <View style={styles.rows}>
@@ -49,31 +47,11 @@ export function ShareCard({ game, skaters, ref }) {
           </PictureText>
         </View>
       )}
-      <View style={styles.footer}>
-        {warning && (
-          <PictureText testID="game-warning" size={10} color={colors.staleText}>
-            {warningInFull(warning)}
-          </PictureText>
-        )}
-        <View style={styles.credits}>
-          <PictureText size={11} isBold color={colors.link}>
-            {t('app.name')}
-          </PictureText>
-          {simulation && (
-            <PictureText size={11} color={colors.sourceLabelText}>
-              {t(`source.${simulation}.full`)}
-            </PictureText>
-          )}
-        </View>
-      </View>
-    </View>
+    </Picture>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { ...CARD_SIZE, backgroundColor: colors.shareCardBackground },
   rows: { flex: 1, gap: scaled(4), paddingTop: scaled(8), paddingHorizontal: scaled(12) },
   empty: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  footer: { justifyContent: 'center', height: scaled(36), paddingHorizontal: scaled(14) },
-  credits: { flexDirection: 'row', justifyContent: 'space-between' },
 })

@@ -1,64 +1,79 @@
-import { useState } from 'react'
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import { colors, tabular } from '../../../theme'
+import { formatDay } from '../../../time'
+import { useInnerWidth } from '../useInnerWidth'
 import { Column } from './Column'
 import { FormBracket } from './FormBracket'
-import { layOutChart, plotBaseline } from './geometry'
+import { AXIS_LINE_HEIGHT, layOutChart } from './geometry'
 import { Plot } from './Plot'
 
-const AXIS_LINE_HEIGHT = 14
-
-function AxisLabels({ gridlines, fontScale }) {
-  return gridlines.map(({ value, y }) => (
+function AxisLabels({ labels, fontScale }) {
+  return labels.map(({ value, y, isTarget }) => (
     <Text
       key={value}
       aria-hidden
-      style={[styles.axisLabel, { top: y - (AXIS_LINE_HEIGHT * fontScale) / 2 }]}
+      style={[
+        styles.axisLabel,
+        isTarget && styles.targetLabel,
+        { top: y - (AXIS_LINE_HEIGHT * fontScale) / 2 },
+      ]}
     >
-      {value}
+      {isTarget ? `${value}+` : value}
     </Text>
   ))
 }
 
-/** The shapes are SVG. The words and touch targets lie over them, so they follow the text size. */
-export function BarChart({ log, measure, average, selectedId, onSelect }) {
-  const { fontScale } = useWindowDimensions()
-  const [width, setWidth] = useState(0)
-  const entries = [...log].reverse()
-  const games = entries.map((entry) => ({ value: entry[measure.bar], goals: entry[measure.pucks] }))
-  const layout = width > 0 && layOutChart({ games, average, width, fontScale })
-
+/** Stands in for each bar's date where there is no room for it. */
+function DateRange({ entries, layout }) {
+  const [from, to] = [entries[0], entries[entries.length - 1]].map(({ date }) => formatDay(date))
   return (
     <View
-      testID="chart-area"
-      style={{ minHeight: plotBaseline(fontScale) }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      aria-hidden
+      style={[
+        styles.range,
+        { marginLeft: layout.plotLeft, minWidth: entries.length * layout.columnWidth },
+      ]}
     >
-      {layout && (
-        <>
-          <Plot
-            layout={layout}
-            entries={entries}
-            selectedId={selectedId}
-            puckColor={measure.puckColor}
+      <Text style={styles.date}>{from}</Text>
+      {from !== to && <Text style={styles.date}>{to}</Text>}
+    </View>
+  )
+}
+
+/** The shapes are SVG. The words and touch targets lie over them, so they follow the text size. */
+export function BarChart({ log, span, measure, average, target, selectedId, onSelect }) {
+  const { fontScale } = useWindowDimensions()
+  const width = useInnerWidth()
+  const entries = [...log].reverse()
+  const games = entries.map((entry) => ({ value: entry[measure.bar], goals: entry[measure.pucks] }))
+  const layout = layOutChart({ games, span, average, target, width, fontScale })
+
+  return (
+    <View testID="chart-area">
+      <Plot
+        layout={layout}
+        entries={entries}
+        selectedId={selectedId}
+        puckColor={measure.puckColor}
+      />
+      <AxisLabels labels={layout.axisLabels} fontScale={fontScale} />
+      <View role="radiogroup" style={[styles.columns, { marginLeft: layout.columnsLeft }]}>
+        {entries.map((entry, index) => (
+          <Column
+            key={entry.gameId}
+            entry={entry}
+            measure={measure}
+            detail={layout.detail}
+            width={layout.columnWidth}
+            baseline={layout.baseline}
+            top={layout.columns[index].top}
+            isSelected={entry.gameId === selectedId}
+            onSelect={onSelect}
           />
-          <AxisLabels gridlines={layout.gridlines} fontScale={fontScale} />
-          <View style={[styles.columns, { marginLeft: layout.columnsLeft }]}>
-            {entries.map((entry, index) => (
-              <Column
-                key={entry.gameId}
-                entry={entry}
-                measure={measure}
-                layout={layout}
-                top={layout.columns[index].top}
-                isSelected={entry.gameId === selectedId}
-                onPress={() => onSelect(entry.gameId)}
-              />
-            ))}
-          </View>
-          {measure.feedsHeat && <FormBracket log={log} layout={layout} />}
-        </>
-      )}
+        ))}
+      </View>
+      {!layout.detail.hasDate && <DateRange entries={entries} layout={layout} />}
+      {measure.feedsHeat && <FormBracket log={log} layout={layout} />}
     </View>
   )
 }
@@ -72,4 +87,7 @@ const styles = StyleSheet.create({
     lineHeight: AXIS_LINE_HEIGHT,
     color: colors.mutedText,
   },
+  targetLabel: { fontWeight: '700', color: colors.chartTargetLine },
+  range: { flexDirection: 'row', alignSelf: 'center', justifyContent: 'space-between', gap: 8 },
+  date: { fontSize: 12, color: colors.mutedText },
 })

@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native'
+import { memo } from 'react'
+import { Pressable, StyleSheet, Text, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Icon } from '../../../components'
 import { t } from '../../../i18n'
@@ -9,21 +10,30 @@ import { formatDay, formatLongDay } from '../../../time'
 
 // Beyond this, "MTL" no longer fits a fifth of a small phone.
 const MAX_LABEL_SCALE = 1.5
-const LABEL_WIDTH = 46
+/** Two digits are about this many times as wide as their font's size. */
+const VALUE_WIDTH = 1.25
 
-/** One game's touch target: its value above the bar, and its opponent and date below. */
-export function Column({ entry, measure, layout, top, isSelected, onPress }) {
+/** One game's touch target: its value above the bar, and below it as much `detail` as fits. */
+export const Column = memo(function Column({
+  entry,
+  measure,
+  detail,
+  width,
+  baseline,
+  top,
+  isSelected,
+  onSelect,
+}) {
   const opponent = useSelector((state) => selectTeam(state, entry.opponentId)?.name)
-  const { fontScale } = useWindowDimensions()
-  // Every label breaks if the longest would, so that the five stay level.
-  const isNarrow = layout.columnWidth < LABEL_WIDTH * fontScale
-  const fitted = (text) => (isNarrow ? text.replace(' ', '\n') : text)
+  const fitted = (text) => (detail.isBroken ? text.replace(' ', '\n') : text)
+  const fontSize = Math.min(detail.hasDate ? 16 : 14, width / VALUE_WIDTH)
   const label = spoken(
     formatLongDay(entry.date),
     t(entry.isHome ? 'matchup.homeInWords' : 'matchup.awayInWords', {
       opponent: opponent ?? entry.opponentAbbrev,
     }),
     measure.tally(entry),
+    ...measure.extras(entry),
     entry.isPlayoff && t('chart.playoffGame'),
   )
 
@@ -33,50 +43,71 @@ export function Column({ entry, measure, layout, top, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
-      onPress={onPress}
-      style={{ width: layout.columnWidth }}
+      onPress={() => onSelect(entry.gameId)}
+      style={{ width }}
     >
       {({ pressed }) => (
         <>
-          <View style={[styles.above, { height: top, marginBottom: layout.baseline - top }]}>
-            <Text style={styles.value}>{entry[measure.bar]}</Text>
+          <View style={[styles.above, { height: top, marginBottom: baseline - top }]}>
+            <Text
+              maxFontSizeMultiplier={Math.max(1, width / VALUE_WIDTH / fontSize)}
+              style={[styles.value, { fontSize }, detail.hasDate && styles.roomyValue]}
+            >
+              {entry[measure.bar]}
+            </Text>
           </View>
-          <View style={[styles.below, (isSelected || pressed) && styles.selected]}>
-            <Text style={styles.opponent} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {fitted(versus(entry))}
-            </Text>
-            <Text style={styles.date} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {fitted(formatDay(entry.date))}
-            </Text>
-            {entry.isPlayoff && <Icon name="trophy" size={14} color={colors.playoffMark} />}
+          <View
+            style={[
+              styles.below,
+              (isSelected || pressed) && (detail.hasOpponent ? styles.selected : styles.marked),
+            ]}
+          >
+            {detail.hasOpponent && (
+              <Text
+                style={[styles.opponent, !detail.hasDate && styles.small]}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {fitted(versus(entry))}
+              </Text>
+            )}
+            {detail.hasDate && (
+              <Text style={styles.date} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                {fitted(formatDay(entry.date))}
+              </Text>
+            )}
+            {entry.isPlayoff && (
+              <Icon name="trophy" size={Math.min(14, width - 2)} color={colors.playoffMark} />
+            )}
           </View>
         </>
       )}
     </Pressable>
   )
-}
+})
 
 const styles = StyleSheet.create({
   above: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.xs },
   // The card's own colour breaks any line that would run through the figure.
   value: {
     ...tabular,
-    paddingHorizontal: spacing.xs,
-    fontSize: 16,
     lineHeight: 18,
     fontWeight: '700',
     color: colors.text,
     backgroundColor: colors.cardBackground,
   },
+  roomyValue: { paddingHorizontal: spacing.xs },
   below: {
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
     marginTop: spacing.xs,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.chip,
+    paddingVertical: 2,
+    borderTopWidth: 2,
+    borderColor: colors.clear,
   },
-  selected: { backgroundColor: colors.chipBackground },
+  selected: { borderRadius: radius.chip, backgroundColor: colors.chipBackground },
+  marked: { borderColor: colors.chartSelectedBorder },
   opponent: { fontSize: 12, textAlign: 'center', color: colors.text },
+  small: { fontSize: 10 },
   date: { fontSize: 12, textAlign: 'center', color: colors.mutedText },
 })

@@ -4,17 +4,17 @@ import { colors } from '../../../theme'
 
 export const AVERAGE_STROKE = { stroke: colors.chartAverageLine, strokeDasharray: '4 4' }
 const BAR_RADIUS = 6
-const SELECTED_BORDER = 2
+const SELECTED_BORDER = 1.5
 
 /** Rounded at the top only, so that a bar stands squarely on the baseline. */
 function barPath({ x, y, width, height }) {
-  const r = Math.min(BAR_RADIUS, height / 2)
+  const r = Math.min(BAR_RADIUS, height / 2, width / 4)
   const top = `a${r} ${r} 0 0 1 ${r} ${-r}h${width - 2 * r}a${r} ${r} 0 0 1 ${r} ${r}`
   return `M${x} ${y + height}v${r - height}${top}v${height - r}z`
 }
 
 export function Plot({ layout, entries, selectedId, puckColor }) {
-  const { width, baseline, plotLeft, gridlines, columns, averageY } = layout
+  const { width, baseline, plotLeft, gridlines, columns, averageY, targetY } = layout
   const across = (y) => ({ x1: plotLeft, x2: width, y1: y, y2: y })
 
   return (
@@ -31,12 +31,20 @@ export function Plot({ layout, entries, selectedId, puckColor }) {
           key={gameId}
           testID={`shape-${gameId}`}
           d={barPath(columns[index].bar)}
-          fill={gameId === selectedId ? colors.chartSelectedBar : colors.chartBar}
+          fill={columns[index].isShort ? colors.chartShortBar : colors.chartBar}
           stroke={gameId === selectedId ? colors.chartSelectedBorder : 'none'}
           strokeWidth={SELECTED_BORDER}
         />
       ))}
       {averageY !== null && <Line {...across(averageY)} {...AVERAGE_STROKE} />}
+      {targetY !== null && (
+        <Line
+          testID="chart-target"
+          {...across(targetY)}
+          stroke={colors.chartTargetLine}
+          strokeWidth={1.5}
+        />
+      )}
       {entries.map(({ gameId }, index) => (
         <G key={gameId} fill={puckColor} stroke={colors.chartPuckBorder}>
           {columns[index].pucks.map((puck, goal) => (

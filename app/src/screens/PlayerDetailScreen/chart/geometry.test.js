@@ -1,16 +1,21 @@
 import fc from 'fast-check'
-import { PLOT_HEIGHT, STUB_HEIGHT, layOutChart, spanOfNewest } from './geometry'
+import { AXIS_LINE_HEIGHT, PLOT_HEIGHT, STUB_HEIGHT, layOutChart, spanOfNewest } from './geometry'
 
 const SLACK = 1e-6
 
 const gameUpTo = (value, goals) => fc.record({ value: fc.nat(value), goals: fc.nat(goals) })
-const gamesOf = (game) => fc.array(game, { minLength: 1, maxLength: 5 })
-const charts = fc.record({
-  games: fc.oneof(gamesOf(gameUpTo(16, 5)), gamesOf(gameUpTo(90, 12))),
-  average: fc.option(fc.double({ min: 0, max: 40, noNaN: true })),
-  width: fc.integer({ min: 260, max: 720 }),
-  fontScale: fc.constantFrom(1, 1.3, 1.5),
-})
+const gamesOf = (game, span) => fc.array(game, { minLength: 1, maxLength: span, size: 'max' })
+const chartsOf = (span) =>
+  fc.record({
+    span: fc.constant(span),
+    target: fc.option(fc.integer({ min: 1, max: 10 })),
+    games: fc.oneof(gamesOf(gameUpTo(16, 5), span), gamesOf(gameUpTo(90, 12), span)),
+    average: fc.option(fc.double({ min: 0, max: 40, noNaN: true })),
+    width: fc.integer({ min: 260, max: 720 }),
+    fontScale: fc.constantFrom(1, 1.3, 1.5),
+  })
+
+const charts = fc.constantFrom(5, 10, 20).chain(chartsOf)
 
 function forAnyChart(check) {
   const property = fc.property(charts, (chart) => check(layOutChart(chart), chart))
@@ -18,7 +23,13 @@ function forAnyChart(check) {
 }
 
 const layOut = (...values) =>
-  layOutChart({ games: values.map((value) => ({ value, goals: 0 })), average: null, width: 340 })
+  layOutChart({
+    games: values.map((value) => ({ value, goals: 0 })),
+    span: 5,
+    target: null,
+    average: null,
+    width: 340,
+  })
 const axisOf = (layout) => layout.gridlines.map((line) => line.value)
 
 test('the axis fits one shot, fourteen, or a goalie’s 44 saves', () => {
@@ -84,5 +95,18 @@ test('every goal has a puck of its own, between its bar’s sides and under its 
         expect(pucks.filter(touches)).toEqual([puck])
       }
     })
+  })
+})
+
+test('just the bars that reach the target’s line are bright, and no label touches its own', () => {
+  forAnyChart(({ columns, targetY, axisLabels, baseline }, { target, games, fontScale }) => {
+    if (target === null) return expect(columns.some((column) => column.isShort)).toBe(false)
+    expect(targetY).toBeGreaterThanOrEqual(baseline - PLOT_HEIGHT - SLACK)
+    columns.forEach(({ bar, isShort }, index) => {
+      expect(isShort).toBe(games[index].value < target)
+      if (bar.height > STUB_HEIGHT) expect(bar.y > targetY + SLACK).toBe(isShort)
+    })
+    const near = axisLabels.filter(({ y }) => Math.abs(y - targetY) < AXIS_LINE_HEIGHT * fontScale)
+    expect(near).toEqual([{ value: target, y: targetY, isTarget: true }])
   })
 })

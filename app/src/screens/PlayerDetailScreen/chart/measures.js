@@ -1,5 +1,11 @@
+import { t } from '../../../i18n'
 import { goalieTally, skaterTally } from '../../../i18n/phrases'
 import { colors } from '../../../theme'
+import { formatCountdown } from '../../../time'
+
+const attemptsOf = ({ attempts }) => attempts > 0 && t('tally.attempts', { count: attempts })
+const iceTimeOf = ({ toiSeconds }) =>
+  toiSeconds > 0 && t('chart.iceTime', { time: formatCountdown(toiSeconds) })
 
 // What a chart counts: `bar` and `pucks` name fields of a log entry, and `bar` a season total too.
 
@@ -9,6 +15,7 @@ export const SKATER_MEASURE = {
   pucks: 'goals',
   puckColor: colors.goalMark,
   tally: skaterTally,
+  extras: (entry) => [attemptsOf(entry), iceTimeOf(entry)],
   feedsHeat: true,
 }
 
@@ -18,5 +25,6 @@ export const GOALIE_MEASURE = {
   pucks: 'goalsAgainst',
   puckColor: colors.goalAgainstMark,
   tally: goalieTally,
+  extras: (entry) => [iceTimeOf(entry)],
   feedsHeat: false,
 }

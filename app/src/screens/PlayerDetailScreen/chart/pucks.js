@@ -1,12 +1,15 @@
 const GAP = 3
-const FULL_SIZE = { columns: 1, rx: 11, ry: 5.5 }
+const FULL_SIZE = { rx: 11, ry: 5.5 }
 const COMPACT_RY = 3.5
+const PAIRED_FROM_WIDTH = 24
 
 const stackHeight = (count, { columns, ry }) => Math.ceil(count / columns) * (2 * ry + GAP) + GAP
 
 function sizeFor(count, bar) {
-  const fullSize = { ...FULL_SIZE, rx: Math.min(FULL_SIZE.rx, bar.width / 2 - GAP) }
+  const rx = Math.min(FULL_SIZE.rx, bar.width / 2 - Math.min(GAP, bar.width / 8))
+  const fullSize = { columns: 1, rx, ry: Math.min(FULL_SIZE.ry, rx * 0.75) }
   if (count === 1 || stackHeight(count, fullSize) <= bar.height) return fullSize
+  if (bar.width < PAIRED_FROM_WIDTH) return { ...fullSize, ry: Math.min(fullSize.ry, COMPACT_RY) }
   return { columns: 2, rx: Math.min(FULL_SIZE.rx, (bar.width - 3 * GAP) / 4), ry: COMPACT_RY }
 }
 

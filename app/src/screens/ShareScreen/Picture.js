@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { t } from '../../i18n'
+import { warningInFull } from '../../i18n/warnings'
+import { selectSimulation } from '../../redux'
+import { colors } from '../../theme'
+import { CARD_SIZE, scaled } from './cardScale'
+import { PictureText } from './PictureText'
+
+/** What every picture has: its size, any `warning` and its credits. `ref` is the view to capture. */
+export function Picture({ warning, ref, children }) {
+  const simulation = useSelector(selectSimulation)
+  return (
+    // Android drops a view that only lays others out, and then has nothing to capture.
+    <View ref={ref} collapsable={false} style={styles.card} testID="share-card">
+      {children}
+      <View style={styles.footer}>
+        {warning && (
+          <PictureText testID="game-warning" size={10} color={colors.staleText}>
+            {warningInFull(warning)}
+          </PictureText>
+        )}
+        <View style={styles.credits}>
+          <PictureText size={11} isBold color={colors.link}>
+            {t('app.name')}
+          </PictureText>
+          {simulation && (
+            <PictureText size={11} color={colors.sourceLabelText}>
+              {t(`source.${simulation}.full`)}
+            </PictureText>
+          )}
+        </View>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { ...CARD_SIZE, backgroundColor: colors.shareCardBackground },
+  footer: { justifyContent: 'center', height: scaled(36), paddingHorizontal: scaled(14) },
+  credits: { flexDirection: 'row', justifyContent: 'space-between' },
+})
