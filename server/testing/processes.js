@@ -48,12 +48,13 @@ export function launch(program, args, env) {
 
 export const launchCommand = (args, env) => launch(process.execPath, [COMMAND, ...args], env)
 
-/** The `hockey-shots` command, once it is serving. */
-export async function launchServer(env, args = []) {
-  const server = launchCommand(args, env)
+/** A launched server, once it is serving. */
+export async function serving(server) {
   const [, url] = await server.until(/Open (http:\S+)/)
   return { ...server, url, get: async (path) => (await fetch(url + path)).json() }
 }
+
+export const launchServer = (env, args = []) => serving(launchCommand(args, env))
 
 export async function launchRedis(port, options = []) {
   const redis = launch('redis-server', [
