@@ -29,12 +29,12 @@ async function run(args, env) {
   return { code: await command.exited, output: command.output() }
 }
 
-async function leagueWithANight() {
+async function leagueWithANight(host) {
   const league = scriptedLeague()
   league.history(league.player('TOR', 'RW1'), [{ sog: 3, goals: 1 }], { endingOn: -3 })
   league.addGame({ away: 'BOS', home: 'TOR' }).start()
   league.releaseLineup('TOR')
-  const standIn = await startStandIn(league)
+  const standIn = await startStandIn(league, host)
   onTestFinished(standIn.close)
   return standIn
 }
@@ -108,9 +108,19 @@ test('check-sources passes on sound sources, and names a field that has gone', a
   const sound = await run(['check-sources'], loopbackSettings(standIn))
   expect(sound).toEqual({ code: 0, output: expect.stringMatching(/ok +PuckPedia/) })
 
-  standIn.edit(/standings/, ({ standings }) => void delete standings[0].points)
+  standIn.edit(/standings/, ({ standings }) => standings.forEach((row) => delete row.points))
   const broken = await run(['check-sources'], loopbackSettings(standIn))
   expect(broken).toEqual({ code: 1, output: expect.stringMatching(/FAIL +standings.*points/) })
+})
+
+test('check-sources reports the cache headers, and stays under the limit', async () => {
+  const standIn = await leagueWithANight({ editions: {}, limit: { burst: 3 } })
+  const { code, output } = await run(
+    ['check-sources'],
+    loopbackSettings(standIn, { LEAGUE_RATE: '' }),
+  )
+  expect(output).toMatch(/score.*max-age=19.*; age \d+; etag W[^]*read by editions/)
+  expect(code).toBe(0)
 })
 
 test('check-sources names a game of the schedule that it cannot read', async () => {

@@ -159,6 +159,18 @@ test.describe('Standings', () => {
     await expect(headings).toHaveText(['Atlantic', 'Metropolitan', 'Central', 'Pacific'])
   })
 
+  test("a game's end reaches an open table", async ({ page, serve }) => {
+    const league = scriptedLeague()
+    const game = league.addGame({ away: 'BOS', home: 'TOR' })
+    game.goal(league.player('TOR', 'C1'))
+    const { url } = await serve(league, { pace: { schedule: 3_600_000 } })
+    await page.goto(`${url}/app/standings`)
+    await expect(page.getByTestId('standings-E')).toBeVisible()
+    await expect(page.getByText('W1', { exact: true })).toHaveCount(0)
+    game.finish()
+    await expect(page.getByText('W1', { exact: true })).toBeVisible()
+  })
+
   test('a league with no standings says so', async ({ page, serve }) => {
     const { url } = await serve(scriptedLeague({ phase: 'openingDay' }))
     await page.route(`${url}/standings`, (route) => route.fulfill({ json: { standings: [] } }))

@@ -2,6 +2,7 @@ import { addsUp } from '#rules'
 
 import { addDays, gameDayAt } from './gameDay.js'
 import {
+  boxScore,
   createLeagueClient,
   playByPlay,
   roster,
@@ -28,6 +29,13 @@ const describeCache = (headers) =>
     .map((name) => `${name} ${headers.get(name) ?? 'absent'}`)
     .join('; ')
 
+function describeIceTime(iceTime) {
+  const { length } = Object.keys(iceTime)
+  return length > 0
+    ? { understood: [`the ice time of ${length} players`] }
+    : { understood: [], problems: ['it gives no ice time'] }
+}
+
 function describeRecord({ header, players, plays }) {
   const found = `${header.awayAbbrev} at ${header.homeAbbrev}: ${players.length} players, ${plays.length} shots and goals`
   const mismatch = 'they do not add up to the score and shots in the header'
@@ -43,7 +51,9 @@ export async function* checkAllSources({ leagueUrl: url, leagueRate: rate, puckp
   async function* check(endpoint, args, describe) {
     const source = endpoint.path(args)
     try {
-      const { result, headers } = await league.read(endpoint, args)
+      const { result, headers } = await league.read(endpoint, args, {
+        setsBeat: endpoint === score,
+      })
       yield { source, problems: [], ...describe(result) }
       yield { source, understood: [describeCache(headers)], problems: [] }
       return result
@@ -64,8 +74,10 @@ export async function* checkAllSources({ leagueUrl: url, leagueRate: rate, puckp
 
   const games = [...gamesOf(week), ...(day?.games ?? [])]
   const finished = games.findLast((game) => game.state === 'final')
-  if (finished) yield* check(playByPlay, { gameId: finished.id }, describeRecord)
-  else yield unchecked('play-by-play', 'no game is known to have ended this week')
+  if (finished) {
+    yield* check(playByPlay, { gameId: finished.id }, describeRecord)
+    yield* check(boxScore, { gameId: finished.id }, describeIceTime)
+  } else yield unchecked('play-by-play', 'no game is known to have ended this week')
 
   const { homeAbbrev: abbrev, seasonId } = games.at(-1) ?? {}
   const players = abbrev && (yield* check(roster, { abbrev, seasonId }, counted('players')))

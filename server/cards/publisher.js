@@ -20,6 +20,11 @@ function outlineOf(slate) {
   }
 }
 
+const standingsPushes = (before, after) =>
+  isDeepStrictEqual(before?.table, after.table)
+    ? []
+    : [{ room: 'games', event: 'standings:update', payload: {} }]
+
 /**
  * Where tonight and the season meet. Each change is kept, composed into cards and numbered, and
  * `onChange(snapshot, pushes)` gets the result. A snapshot is all that replies are made from. It
@@ -66,7 +71,8 @@ export function createPublisher({
     const { pushes, ...numbered } = number(composed, slate.tracker)
     const changes = { ...numbered, season: season.current() }
     const followed = updatePlayerGames(snapshot, changes)
-    announce({ ...changes, playerGames: followed.playerGames }, [...pushes, ...followed.pushes])
+    pushes.push(...followed.pushes, ...standingsPushes(snapshot.season, changes.season))
+    announce({ ...changes, playerGames: followed.playerGames }, pushes)
     lastRevision.note(snapshot)
   }
 

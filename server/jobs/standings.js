@@ -39,7 +39,7 @@ export function readStandings({ readsOf, slate, season, pace }) {
     reads.attempt('the table', {
       endpoint: standings,
       args: { date },
-      priority: latest ? PRIORITY.routine : PRIORITY.essential,
+      priority: latest && !isAwaited ? PRIORITY.routine : PRIORITY.essential,
       onRead(rows, readAt) {
         season.standings.set('latest', { date, readAt, rows: believedTable(rows, latest?.rows) })
         season.touch()

@@ -23,5 +23,6 @@ export const TEAM_REPLIES = {
       const toRow = ({ club, standing }) => ({ teamId: teams.get(club.abbrev).id, ...standing })
       return found({ standings: table.map(toRow), updatedAt: new Date(tableReadAt).toISOString() })
     },
+    outdatedBy: ({ before, after }) => before.season.table !== after.season.table,
   },
 }

@@ -49,5 +49,7 @@ export function listenForPushes({ socket, store, poller }) {
     store.dispatch(replyReceived({ kind: 'playerGames', id: reply.playerId, reply })),
   )
 
+  socket.on('standings:update', () => poller.refresh('standings'))
+
   return { updateRooms }
 }
