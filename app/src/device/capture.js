@@ -1,9 +1,9 @@
 import { PixelRatio, Platform } from 'react-native'
 import { captureRef, releaseCapture } from 'react-native-view-shot'
-import { CARD_PIXELS } from './cardSize'
+import { PICTURE_PIXELS } from './pictureSize'
 
-/** Laid out this wide, a card covers exactly its pixels, so the capture is never stretched. */
-export const CAPTURE_WIDTH = CARD_PIXELS.width / PixelRatio.get()
+/** Laid out this wide, a picture covers exactly its pixels, so the capture is never stretched. */
+export const CAPTURE_WIDTH = PICTURE_PIXELS.width / PixelRatio.get()
 
 // view-shot takes the image's size in points on iOS, and in pixels on Android.
 const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1
@@ -12,8 +12,8 @@ const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1
 export async function withCapture(view, deliver) {
   const location = await captureRef(view, {
     format: 'png',
-    width: CARD_PIXELS.width / pixelsPerUnit,
-    height: CARD_PIXELS.height / pixelsPerUnit,
+    width: PICTURE_PIXELS.width / pixelsPerUnit,
+    height: PICTURE_PIXELS.height / pixelsPerUnit,
   })
   try {
     // iOS answers with a bare path, and releases only that.

@@ -1,10 +1,10 @@
 import html2canvas from 'html2canvas'
-import { CARD_PIXELS } from './cardSize'
+import { PICTURE_PIXELS } from './pictureSize'
 
 const SCALE = 3
 const UNFRAMED = { transform: 'none', top: 0, left: 0 }
 
-export const CAPTURE_WIDTH = CARD_PIXELS.width / SCALE
+export const CAPTURE_WIDTH = PICTURE_PIXELS.width / SCALE
 
 /** html2canvas knows no `text-overflow`, and would cut a long name in the middle of a letter. */
 function writeEllipses(view) {
@@ -22,12 +22,12 @@ export async function withCapture(view, deliver) {
   const canvas = await html2canvas(view, {
     scale: SCALE,
     width: CAPTURE_WIDTH,
-    height: CARD_PIXELS.height / SCALE,
+    height: PICTURE_PIXELS.height / SCALE,
     logging: false,
-    // The preview's frame scales and centres the card. The picture needs it whole, on whole pixels.
-    onclone: (_page, card) => {
-      Object.assign(card.parentElement.style, UNFRAMED)
-      writeEllipses(card)
+    // The preview's frame scales and centres the picture. The capture needs it whole, on whole pixels.
+    onclone: (_page, picture) => {
+      Object.assign(picture.parentElement.style, UNFRAMED)
+      writeEllipses(picture)
     },
   })
   return deliver(canvas.toDataURL('image/png'))

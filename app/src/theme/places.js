@@ -101,6 +101,6 @@ export const places = {
   stopwatchInk: 'onPrimary',
 
   // The share card
-  shareCardBackground: 'surface',
-  shareCardBand: 'surfaceVariant',
+  pictureBackground: 'surface',
+  pictureBand: 'surfaceVariant',
 }

@@ -4,7 +4,7 @@ import { createOwnRecords } from './ownRecords'
 const file = { id: z.string(), createdAt: z.iso.datetime(), fileUri: z.string() }
 const game = z.object({ state: z.string(), awayAbbrev: z.string(), homeAbbrev: z.string() })
 
-/** The list of the pictures that the fan saved, newest first. `pictureFiles.js` changes it. */
+/** The list of the pictures that the fan saved, newest first. `savePicture.js` changes it. */
 export const pictures = createOwnRecords({
   name: 'pictures',
   key: 'shareCards',

@@ -8,17 +8,17 @@ import { sendImage } from '../../device'
 import { t } from '../../i18n'
 import { pictureName } from '../../i18n/phrases'
 import { selectPictures } from '../../redux'
-import { deletePicture } from '../../redux/own/pictureFiles'
+import { deletePicture } from '../../redux/own/savePicture'
 import { About } from './About'
 import { ConfirmRemoval } from './ConfirmRemoval'
 import { FollowedPlayers } from './FollowedPlayers'
 import { Item } from './Item'
 import { Preferences } from './Preferences'
-import { SavedCard } from './SavedCard'
+import { SavedPicture } from './SavedPicture'
 
-const keyOf = (card) => card.id
+const keyOf = (picture) => picture.id
 
-function AboveCards() {
+function AbovePictures() {
   return (
     <>
       <FollowedPlayers />
@@ -30,17 +30,17 @@ function AboveCards() {
 
 export default function SettingsScreen() {
   const dispatch = useDispatch()
-  const cards = useSelector(selectPictures)
-  const [cardToDelete, setCardToDelete] = useState(null)
+  const pictures = useSelector(selectPictures)
+  const [pictureToDelete, setPictureToDelete] = useState(null)
   const [message, setMessage] = useState(null)
 
   const send = (imageUri) =>
     sendImage(imageUri).catch(() => setMessage(t('share.outcome.sendFailed')))
 
   async function confirmDelete() {
-    setCardToDelete(null)
+    setPictureToDelete(null)
     try {
-      await dispatch(deletePicture(cardToDelete))
+      await dispatch(deletePicture(pictureToDelete))
       setMessage(t('settings.deleted'))
     } catch {
       setMessage(t('settings.deleteFailed'))
@@ -51,12 +51,12 @@ export default function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <View style={styles.body}>
         <FlashList
-          data={cards}
+          data={pictures}
           keyExtractor={keyOf}
           renderItem={({ item }) => (
-            <SavedCard card={item} onSend={send} onDelete={setCardToDelete} />
+            <SavedPicture picture={item} onSend={send} onDelete={setPictureToDelete} />
           )}
-          ListHeaderComponent={AboveCards}
+          ListHeaderComponent={AbovePictures}
           ListEmptyComponent={
             <Item
               icon="image-multiple-outline"
@@ -68,13 +68,13 @@ export default function SettingsScreen() {
         />
         <MessageBar message={message} onDismiss={() => setMessage(null)} />
       </View>
-      {cardToDelete && (
+      {pictureToDelete && (
         <ConfirmRemoval
           title={t('settings.confirmTitle')}
-          body={t('settings.confirmBody', { card: pictureName(cardToDelete) })}
+          body={t('settings.confirmBody', { card: pictureName(pictureToDelete) })}
           action={t('settings.confirmDelete')}
           onConfirm={confirmDelete}
-          onCancel={() => setCardToDelete(null)}
+          onCancel={() => setPictureToDelete(null)}
         />
       )}
     </Screen>

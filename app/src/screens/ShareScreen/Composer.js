@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native'
 import { MessageBar, ThumbButton } from '../../components'
 import { t } from '../../i18n'
 import { spacing } from '../../theme'
-import { CardFrame } from './CardFrame'
+import { PictureFrame } from './PictureFrame'
 import { useShareActions } from './useShareActions'
 
 /** Shows `children(ref)` over Save and Send. `subject` is what Settings calls the picture by. */
 export function Composer({ subject, isCatchingUp = false, children }) {
-  const { cardRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(subject)
+  const { pictureRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(subject)
 
   const renderButton = (action, props) => (
     <ThumbButton
@@ -24,7 +24,7 @@ export function Composer({ subject, isCatchingUp = false, children }) {
   return (
     <>
       <View style={styles.preview}>
-        <CardFrame>{children(cardRef)}</CardFrame>
+        <PictureFrame>{children(pictureRef)}</PictureFrame>
         <MessageBar message={outcome && t(`share.outcome.${outcome}`)} onDismiss={clearOutcome} />
       </View>
       <View style={styles.buttons}>

@@ -8,7 +8,7 @@ import { warningInBrief } from '../../i18n/warnings'
 import { selectLineWarning } from '../../redux'
 import { colors, teamKit } from '../../theme'
 import { formatLongDay } from '../../time'
-import { scaled } from './cardScale'
+import { scaled } from './pictureScale'
 import { Picture } from './Picture'
 import { PictureText } from './PictureText'
 
@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     height: scaled(72),
     paddingHorizontal: scaled(14),
-    backgroundColor: colors.shareCardBand,
+    backgroundColor: colors.pictureBand,
   },
   columns: {
     flex: 1,
@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     gap: scaled(4),
     paddingHorizontal: scaled(8),
     borderRadius: scaled(10),
-    backgroundColor: colors.shareCardBand,
+    backgroundColor: colors.pictureBand,
   },
   team: {
     width: scaled(32),

@@ -4,7 +4,7 @@ import { t } from '../../i18n'
 import { warningInFull } from '../../i18n/warnings'
 import { selectSimulation } from '../../redux'
 import { colors } from '../../theme'
-import { CARD_SIZE, scaled } from './cardScale'
+import { PICTURE_SIZE, scaled } from './pictureScale'
 import { PictureText } from './PictureText'
 
 /** What every picture has: its size, any `warning` and its credits. `ref` is the view to capture. */
@@ -12,7 +12,7 @@ export function Picture({ warning, ref, children }) {
   const simulation = useSelector(selectSimulation)
   return (
     // Android drops a view that only lays others out, and then has nothing to capture.
-    <View ref={ref} collapsable={false} style={styles.card} testID="share-card">
+    <View ref={ref} collapsable={false} style={styles.picture} testID="share-card">
       {children}
       <View style={styles.footer}>
         {warning && (
@@ -36,7 +36,7 @@ export function Picture({ warning, ref, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...CARD_SIZE, backgroundColor: colors.shareCardBackground },
+  picture: { ...PICTURE_SIZE, backgroundColor: colors.pictureBackground },
   footer: { justifyContent: 'center', height: scaled(36), paddingHorizontal: scaled(14) },
   credits: { flexDirection: 'row', justifyContent: 'space-between' },
 })

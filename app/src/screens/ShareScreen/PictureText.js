@@ -1,6 +1,6 @@
 import { Text } from 'react-native'
 import { colors, tabular } from '../../theme'
-import { scaled } from './cardScale'
+import { scaled } from './pictureScale'
 
 /** A picture's text ignores the fan's text size. The line height keeps descenders in the capture. */
 export function PictureText({ size, isBold, color = colors.text, style, testID, children }) {

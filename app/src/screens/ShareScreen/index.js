@@ -4,7 +4,7 @@ import { t } from '../../i18n'
 import { selectAreRowsCatchingUp, selectMyPlayersOn } from '../../redux'
 import { Composer } from './Composer'
 import { MyPlayersPicture } from './MyPlayersPicture'
-import { ShareCard } from './ShareCard'
+import { GamePicture } from './GamePicture'
 
 /** A picture outlives its game in the cache, so it keeps what Settings calls it by. */
 const subjectOf = ({ id, state, awayAbbrev, awayScore, homeAbbrev, homeScore }) => ({
@@ -22,7 +22,7 @@ export default function ShareScreen({ route }) {
       <Loaded resource={resource}>
         {({ game, skaters }) => (
           <Composer subject={subjectOf(game)} isCatchingUp={isCatchingUp}>
-            {(ref) => <ShareCard ref={ref} game={game} skaters={skaters} />}
+            {(ref) => <GamePicture ref={ref} game={game} skaters={skaters} />}
           </Composer>
         )}
       </Loaded>

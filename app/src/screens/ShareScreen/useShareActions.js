@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react'
 import { useDispatch } from 'react-redux'
 import { addToPhotos, sendImage, withCapture } from '../../device'
-import { savePicture } from '../../redux/own/pictureFiles'
+import { savePicture } from '../../redux/own/savePicture'
 
 /**
- * Saves or sends the view behind `cardRef` as it stands. `busyWith` is 'save' or 'send' meanwhile,
+ * Saves or sends the view behind `pictureRef` as it stands. `busyWith` is 'save' or 'send' meanwhile,
  * and afterwards `outcome` names one of the `share.outcome` messages, if there is anything to say.
  */
 export function useShareActions(subject) {
   const dispatch = useDispatch()
-  const cardRef = useRef(null)
+  const pictureRef = useRef(null)
   const [busyWith, setBusyWith] = useState(null)
   const [outcome, setOutcome] = useState(null)
 
@@ -17,7 +17,7 @@ export function useShareActions(subject) {
     setOutcome(null)
     setBusyWith(action)
     try {
-      setOutcome(await withCapture(cardRef.current, deliver))
+      setOutcome(await withCapture(pictureRef.current, deliver))
     } catch {
       setOutcome(`${action}Failed`)
     } finally {
@@ -37,5 +37,5 @@ export function useShareActions(subject) {
       (await sendImage(imageUri)) === 'downloaded' ? 'sentAsDownload' : null,
     )
 
-  return { cardRef, busyWith, outcome, save, send, clearOutcome: () => setOutcome(null) }
+  return { pictureRef, busyWith, outcome, save, send, clearOutcome: () => setOutcome(null) }
 }

@@ -22,14 +22,14 @@ async function transact(mode, makeRequest) {
   }).finally(() => database.close())
 }
 
-export async function writeCardFile(fileUri, imageUri) {
+export async function writePictureFile(fileUri, imageUri) {
   await transact('readwrite', (files) => files.put(imageUri, fileUri))
 }
 
-export async function findCardFile(fileUri) {
+export async function findPictureFile(fileUri) {
   return (await transact('readonly', (files) => files.get(fileUri))) ?? null
 }
 
-export async function deleteCardFile(fileUri) {
+export async function deletePictureFile(fileUri) {
   await transact('readwrite', (files) => files.delete(fileUri))
 }

@@ -6,7 +6,7 @@ import { t } from '../../i18n'
 import { pictureName, spoken } from '../../i18n/phrases'
 import { colors, radius, spacing } from '../../theme'
 import { formatMoment } from '../../time'
-import { useCardImage } from './useCardImage'
+import { usePictureFile } from './usePictureFile'
 
 function Viewer({ name, imageUri, onClose }) {
   return (
@@ -25,15 +25,15 @@ function Viewer({ name, imageUri, onClose }) {
   )
 }
 
-export function SavedCard({ card, onSend, onDelete }) {
-  const imageUri = useCardImage(card.fileUri)
-  const name = pictureName(card)
+export function SavedPicture({ picture, onSend, onDelete }) {
+  const imageUri = usePictureFile(picture.fileUri)
+  const name = pictureName(picture)
   const isMissing = imageUri === null
-  const savedAt = t('settings.savedAt', { time: formatMoment(card.createdAt) })
+  const savedAt = t('settings.savedAt', { time: formatMoment(picture.createdAt) })
   const [isViewing, setViewing] = useState(false)
 
   return (
-    <View style={styles.row} testID={`saved-card-${card.id}`}>
+    <View style={styles.row} testID={`saved-card-${picture.id}`}>
       <RowButton
         label={imageUri ? spoken(t('share.view', { card: name }), savedAt) : undefined}
         disabled={!imageUri}
@@ -67,7 +67,7 @@ export function SavedCard({ card, onSend, onDelete }) {
       <ThumbIconButton
         icon="delete-outline"
         label={t('settings.delete', { card: name })}
-        onPress={() => onDelete(card)}
+        onPress={() => onDelete(picture)}
       />
     </View>
   )

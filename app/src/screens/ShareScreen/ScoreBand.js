@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { t } from '../../i18n'
 import { gameDay, gameStatus } from '../../i18n/phrases'
 import { colors } from '../../theme'
-import { scaled } from './cardScale'
+import { scaled } from './pictureScale'
 import { PictureText } from './PictureText'
 
 function Side({ game, side, color }) {
@@ -32,7 +32,7 @@ function Side({ game, side, color }) {
   )
 }
 
-export function CardScore({ game, teamColors }) {
+export function ScoreBand({ game, teamColors }) {
   return (
     <View style={styles.band}>
       <Side game={game} side="away" color={teamColors.away} />
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     height: scaled(80),
     paddingHorizontal: scaled(14),
-    backgroundColor: colors.shareCardBand,
+    backgroundColor: colors.pictureBand,
   },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: scaled(8) },
   mirrored: { flexDirection: 'row-reverse' },

@@ -1,7 +1,7 @@
 // Keeps the pictures' files and their list in step: no file is ever left without its entry.
 import { getRandomBytes } from 'expo-crypto'
 import { v4 as uuid } from 'uuid'
-import { deleteCardFile, writeCardFile } from '../../device/cardFiles'
+import { deletePictureFile, writePictureFile } from '../../device/pictureFiles'
 import { pictures } from './PicturesSlice'
 
 /** `subject` is what Settings calls it by. Rejects when either file or entry cannot be written. */
@@ -9,15 +9,15 @@ export const savePicture = (subject, imageUri) => async (dispatch) => {
   const id = uuid({ random: getRandomBytes(16) })
   const fileUri = `share-cards/${id}.png`
   try {
-    await writeCardFile(fileUri, imageUri)
+    await writePictureFile(fileUri, imageUri)
     await dispatch(pictures.put({ ...subject, id, createdAt: new Date().toISOString(), fileUri }))
   } catch (error) {
-    await deleteCardFile(fileUri)
+    await deletePictureFile(fileUri)
     throw error
   }
 }
 
 export const deletePicture = (picture) => async (dispatch) => {
-  await deleteCardFile(picture.fileUri)
+  await deletePictureFile(picture.fileUri)
   await dispatch(pictures.remove([picture.id]))
 }

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react'
-import { findCardFile } from '../../device'
+import { findPictureFile } from '../../device'
 
-/** A saved card's picture: its address, null if its file is gone, or undefined while looking. */
-export function useCardImage(fileUri) {
+/** A saved picture: its address, null if its file is gone, or undefined while looking. */
+export function usePictureFile(fileUri) {
   const [found, setFound] = useState(null)
 
   useEffect(() => {
     let isCurrent = true
-    findCardFile(fileUri)
+    findPictureFile(fileUri)
       .catch(() => null)
       .then((imageUri) => isCurrent && setFound({ fileUri, imageUri }))
     return () => {
@@ -15,6 +15,6 @@ export function useCardImage(fileUri) {
     }
   }, [fileUri])
 
-  // A recycled row must not show the picture of the card that it held before.
+  // A recycled row must not show the picture that it held before.
   return found?.fileUri === fileUri ? found.imageUri : undefined
 }

@@ -1,21 +1,21 @@
 import { File, Paths } from 'expo-file-system'
 
-// A card's `fileUri` is relative, because iOS moves the documents folder when the app is updated.
+// A picture's `fileUri` is relative, because iOS moves the documents folder when the app is updated.
 const fileAt = (fileUri) => new File(Paths.document, fileUri)
 
-export async function writeCardFile(fileUri, imageUri) {
+export async function writePictureFile(fileUri, imageUri) {
   const file = fileAt(fileUri)
   file.parentDirectory.create({ idempotent: true })
   await new File(imageUri).copy(file)
 }
 
 /** Resolves to an address that can be shown or sent, or to null when the file is gone. */
-export async function findCardFile(fileUri) {
+export async function findPictureFile(fileUri) {
   const file = fileAt(fileUri)
   return file.exists ? file.uri : null
 }
 
-export async function deleteCardFile(fileUri) {
+export async function deletePictureFile(fileUri) {
   const file = fileAt(fileUri)
   if (file.exists) file.delete()
 }

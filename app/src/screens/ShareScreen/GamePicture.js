@@ -5,22 +5,22 @@ import { useGameWarning, useMatchupColors } from '../../components'
 import { t } from '../../i18n'
 import { selectIsKnownShotless } from '../../redux'
 import { colors } from '../../theme'
-import { CardHeadings, CardRow } from './CardRow'
-import { scaled } from './cardScale'
-import { CardScore } from './CardScore'
+import { ShooterHeadings, ShooterRow } from './ShooterRow'
+import { scaled } from './pictureScale'
+import { ScoreBand } from './ScoreBand'
 import { Picture } from './Picture'
 import { PictureText } from './PictureText'
 
-const CARD_PLAYERS = 6
+const MOST_SHOOTERS = 6
 
 const featured = (skaters) =>
   skaters
     .filter((line) => line.sog > 0 || line.heat !== 'none')
     .sort(byHeat)
-    .slice(0, CARD_PLAYERS)
+    .slice(0, MOST_SHOOTERS)
 
 /** A game's hottest shooters as a picture. */
-export function ShareCard({ game, skaters, ref }) {
+export function GamePicture({ game, skaters, ref }) {
   const teamColors = useMatchupColors(game)
   const warning = useGameWarning(game.id, { showsRows: true })
   const isShotless = useSelector((state) => selectIsKnownShotless(state, game.id))
@@ -29,15 +29,15 @@ export function ShareCard({ game, skaters, ref }) {
   function renderRow(line) {
     const side = line.teamId === game.homeId ? 'home' : 'away'
     const team = { abbrev: game[`${side}Abbrev`], teamColor: teamColors[side] }
-    return <CardRow key={line.playerId} line={line} {...team} />
+    return <ShooterRow key={line.playerId} line={line} {...team} />
   }
 
   return (
     <Picture ref={ref} warning={warning}>
-      <CardScore game={game} teamColors={teamColors} />
+      <ScoreBand game={game} teamColors={teamColors} />
       {lines.length > 0 ? (
         <View style={styles.rows}>
-          <CardHeadings />
+          <ShooterHeadings />
           {lines.map(renderRow)}
         </View>
       ) : (

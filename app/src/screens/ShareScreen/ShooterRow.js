@@ -4,10 +4,10 @@ import { Flames, HeatFrame } from '../../components'
 import { t } from '../../i18n'
 import { dotted } from '../../i18n/phrases'
 import { colors, heatColors } from '../../theme'
-import { scaled } from './cardScale'
+import { scaled } from './pictureScale'
 import { PictureText } from './PictureText'
 
-export function CardHeadings() {
+export function ShooterHeadings() {
   return (
     <View style={styles.headings}>
       {['sog', 'sslg'].map((figure) => (
@@ -19,7 +19,7 @@ export function CardHeadings() {
   )
 }
 
-export function CardRow({ line, abbrev, teamColor }) {
+export function ShooterRow({ line, abbrev, teamColor }) {
   const { playerId, name, slot, sog, goals, sslg, heat } = line
   const heatColor = heatColors[heat]?.color
   return (

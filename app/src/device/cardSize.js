@@ -1,1 +1,0 @@
-export const CARD_PIXELS = { width: 1080, height: 1350 }
