@@ -1,13 +1,16 @@
-import { RECENT_GAMES, ascending, descending, estimateEnd, isRecheckDue } from '#rules'
+import { FORM_GAMES, RECENT_GAMES, ascending, descending, estimateEnd, isRecheckDue } from '#rules'
 
 import { BELIEVED, REFUSED, asListed, createDoubt, judgeFinishedRecord } from '../belief.js'
 import { hasPassed, everLessOften } from '../pace.js'
 import { playByPlay } from '../sources/league/index.js'
 import { PRIORITY } from './priorities.js'
 
+// About twelve days.
+const LEAGUES_RECENT_GAMES = 90
+
 const newestFirst = descending((game) => Date.parse(game.date))
 
-/** The ids of the teams' recent games: every team's last, then every team's last but one, and so on. */
+/** The games that the teams' form rests on: every team's last, then its last but one, and so on. */
 function recentGameIds(teamIds, games) {
   const byTeam = teamIds.map((id) =>
     games.filter((game) => [game.homeId, game.awayId].includes(id)),
@@ -15,7 +18,9 @@ function recentGameIds(teamIds, games) {
   const rounds = Array.from({ length: RECENT_GAMES }, (_, back) =>
     byTeam.map((own) => own[back]?.id),
   )
-  return new Set(rounds.flat())
+  // A man who missed a game may have played for anyone meanwhile, so his form waits for the league's.
+  const leagues = games.slice(0, LEAGUES_RECENT_GAMES).map(({ id }) => id)
+  return new Set([rounds.slice(0, FORM_GAMES), leagues, rounds].flat(2))
 }
 
 /** Reads the season in the background, and reads games again that may have more to give. */

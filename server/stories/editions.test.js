@@ -110,7 +110,7 @@ test('a cold start reads in the order that a fan needs', async () => {
     game.id,
     'roster',
     tonights.at(-1).id,
-    tonights[0].id,
+    others.at(-1).id,
     others[0].id,
   ]
   const places = expected.map((part) =>
