@@ -1,10 +1,8 @@
 // A row of My players (`selectMyPlayersOn`) in words, for the card and its picture.
 import { chanceOf, formatChance, isInProgress, tallyOutcomes } from '@hockey/rules'
 import { t } from '.'
-import { abbrevOf, dotted, gameStatus, sideOf, spoken, versus } from './phrases'
+import { abbrevOf, dotted, gameStatus, hasTellingAttempts, sideOf, spoken, versus } from './phrases'
 import { warningInBrief } from './warnings'
-
-const SPARE_ATTEMPTS = 3
 
 /** "1 of 4 reached", or "4 playing" before any has begun. */
 export function reachedSoFar(rows) {
@@ -15,11 +13,11 @@ export function reachedSoFar(rows) {
 }
 
 function liveFact(game, line) {
-  if (line.status) return t(`mine.status.${line.status}`)
+  if (line.status) return t(`card.status.${line.status}`)
   if (game.ppTeamId === line.teamId)
     return t('mine.powerPlay', { team: abbrevOf(game, line.teamId) })
   if (line.goalIds.length > 0) return t('tally.goals', { count: line.goalIds.length })
-  return line.attempts - line.sog >= SPARE_ATTEMPTS && t('tally.attempts', { count: line.attempts })
+  return hasTellingAttempts(line) && t('tally.attempts', { count: line.attempts })
 }
 
 /** "8:02 · 2nd · BUF PP", "9:00 PM vs EDM" or "Final vs BOS · 2 goals". */
@@ -28,7 +26,7 @@ export function situationOf({ game, line }) {
   if (isInProgress(game)) return dotted(status, line.presence !== 'out' && liveFact(game, line))
   if (line.presence === 'unlisted') return dotted(status, t('mine.unlisted'))
   const goals = line.goalIds.length > 0 && t('tally.goals', { count: line.goalIds.length })
-  const fact = line.status ? t(`mine.status.${line.status}`) : goals
+  const fact = line.status ? t(`card.status.${line.status}`) : goals
   return dotted(`${status} ${versus(sideOf(game, line.teamId))}`, fact)
 }
 

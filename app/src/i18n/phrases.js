@@ -83,6 +83,11 @@ export const skaterTally = ({ sog, goals, assists }) =>
     assists > 0 && t('tally.assists', { count: assists }),
   )
 
+/** His attempts are news once they exceed his shots by this many. */
+export const TELLING_MISSES = 3
+
+export const hasTellingAttempts = ({ attempts, sog }) => attempts - sog >= TELLING_MISSES
+
 /** "28 saves on 31 shots". */
 export const savesOnShots = ({ saves, shotsAgainst }) =>
   t('tally.saves', { count: saves, shots: t('tally.shots', { count: shotsAgainst }) })

@@ -78,6 +78,29 @@ export default {
         meaning: 'A game misconduct or match penalty has ended his night.',
       },
     },
+    mine: {
+      star: {
+        name: 'Followed',
+        meaning:
+          'Tap a star, or hold a row on a card. His first target is the highest that he reaches in about half his games, and his page changes it.',
+      },
+      chasing: { name: '3/4', meaning: 'Three shots on goal, toward a target of four.' },
+      reached: { name: 'Reached', meaning: 'He is there, unless the league takes a shot back.' },
+      terms: [
+        { term: 'Missed', meaning: 'He was short when his game ended, or when he was ejected.' },
+        { term: 'Waiting', meaning: 'The league’s plays are not all in yet.' },
+        { term: 'Not playing', meaning: 'He did not dress. He is left out of the day’s count.' },
+      ],
+    },
+    chart: {
+      title: 'A player’s chart',
+      intro:
+        'Each bar is one finished game’s shots on goal, or a goalie’s saves, oldest first. This one is an example.',
+      terms: [
+        { term: '4+', meaning: 'His target. The bars that reach it are brighter.' },
+        { term: 'Bracket', meaning: 'The three games that feed his heat.' },
+      ],
+    },
     slots: {
       title: 'Positions and slots',
       intro:

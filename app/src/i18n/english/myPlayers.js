@@ -23,7 +23,6 @@ export default {
     unread_other: 'Couldn’t load {{count}} of your players. Trying again.',
     unlisted: 'Not in lineup',
     powerPlay: '{{team}} PP',
-    status: { inBox: 'In the box', ejected: 'Ejected' },
     outcome: {
       chasing: 'needs {{needed}}',
       uncounted: 'waiting',

@@ -40,7 +40,7 @@ export default {
     span: 'Last {{count}} games',
     older: 'Earlier game',
     newer: 'Later game',
-    iceTime: '{{time}}\u00a0on\u00a0ice',
+    iceTime: '{{time}} on\u00a0ice',
     record: {
       lead: '{{target}}+ shots in ',
       recent_one: '{{reached}} of 1 game',

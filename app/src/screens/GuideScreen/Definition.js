@@ -16,6 +16,12 @@ export function Definition({ term, meaning }) {
   )
 }
 
+/** A `Definition` for each of `guide.<group>.terms`. */
+export function Definitions({ group }) {
+  const terms = t(`guide.${group}.terms`, { returnObjects: true })
+  return terms.map((entry) => <Definition key={entry.term} {...entry} />)
+}
+
 /** A mark, drawn by the component that draws it elsewhere, beside its `meaning` and any `name`. */
 export function Sample({ name, meaning, children }) {
   const { isStacked, scale } = useCardLayout()

@@ -1,14 +1,8 @@
 import { HatMark, Section, Timeline } from '../../components'
 import { t } from '../../i18n'
+import { TELLING_MISSES } from '../../i18n/phrases'
 import { colors } from '../../theme'
-import {
-  cardStyles,
-  CardText,
-  Fact,
-  Figures,
-  SlotChip,
-  TELLING_MISSES,
-} from '../GamesScreen/LiveCard'
+import { cardStyles, CardText, Fact, Figures, SlotChip } from '../GamesScreen/LiveCard'
 import { Samples } from './Definition'
 
 const LINE = { gameId: 'guide', playerId: 'guide', sslg: 12 }

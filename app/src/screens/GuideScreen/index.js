@@ -2,16 +2,14 @@ import { Remark, Screen, Section, Sections } from '../../components'
 import { t } from '../../i18n'
 import { CardLayoutProvider, DrawnSoon } from '../GamesScreen/LiveCard'
 import { CardSection } from './CardSection'
-import { Definition } from './Definition'
+import { Definitions } from './Definition'
 import { HeatSection } from './HeatSection'
 import { MeterSection } from './MeterSection'
+import { ChartSection, MyPlayersSection } from './PlayerSections'
 import { RowSection } from './RowSection'
 import { TierSection } from './TierSection'
 
 export default function GuideScreen() {
-  const definitions = (key) =>
-    t(key, { returnObjects: true }).map((entry) => <Definition key={entry.term} {...entry} />)
-
   return (
     <Screen title={t('guide.title')}>
       <CardLayoutProvider>
@@ -20,14 +18,16 @@ export default function GuideScreen() {
           <CardSection />
           <DrawnSoon isUrgent={false}>
             <RowSection />
+            <MyPlayersSection />
+            <ChartSection />
             <Section title={t('guide.slots.title')}>
               <Remark>{t('guide.slots.intro')}</Remark>
-              {definitions('guide.slots.terms')}
+              <Definitions group="slots" />
             </Section>
             <TierSection />
             <MeterSection />
             <Section title={t('guide.glossary.title')}>
-              {definitions('guide.glossary.terms')}
+              <Definitions group="glossary" />
             </Section>
           </DrawnSoon>
         </Sections>

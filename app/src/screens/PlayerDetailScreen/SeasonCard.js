@@ -48,7 +48,7 @@ export function SeasonCard({ name, player, action, children }) {
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
-        {team && <TeamBadge abbrev={team.abbrev} size="medium" aria-hidden />}
+        {team && !action && <TeamBadge abbrev={team.abbrev} size="medium" aria-hidden />}
         <View style={styles.names}>
           <Text role="heading" style={styles.name}>
             {name ?? t('player.title')}

@@ -14,7 +14,7 @@ import { PictureText } from './PictureText'
 
 const ROWS_HEIGHT = 332
 const GAP = 4
-const TALLEST_ROW = 72
+const TALLEST_ROW = 80
 const MOST_IN_A_COLUMN = 10
 
 function Count({ line, target, size }) {
@@ -77,7 +77,7 @@ function Row({ row, height, isHalf }) {
       )}
       {isPlaying && <Count line={line} target={target} size={size * 1.5} />}
       {!isHalf && (
-        <View style={styles.verdict}>
+        <View style={[styles.verdict, { minWidth: scaled(size * 3.8) }]}>
           {chance && (
             <PictureText size={size} isBold color={colors.targetChasing}>
               {chance}
@@ -169,5 +169,5 @@ const styles = StyleSheet.create({
   },
   names: { flex: 1 },
   count: { textAlign: 'right' },
-  verdict: { minWidth: scaled(48), alignItems: 'flex-end' },
+  verdict: { alignItems: 'flex-end' },
 })

@@ -35,7 +35,7 @@ function Verdict({ row, warning }) {
   const { chance, words } = verdictOf(row, warning)
   const isReached = row.outcome === 'reached'
   return (
-    <View style={[styles.verdict, { minWidth: 56 * scale }]}>
+    <View style={[styles.verdict, { minWidth: 60 * scale }]}>
       {isReached && <Icon name="check-bold" size={18} color={colors.targetReached} />}
       {row.outcome === 'missed' && <Icon name="close" size={18} color={colors.mutedText} />}
       {chance && <CardText style={styles.chance}>{chance}</CardText>}
@@ -57,7 +57,7 @@ export const MyPlayerRow = memo(function MyPlayerRow(row) {
       label={myPlayerInWords(row, warning)}
       style={[styles.row, isStacked && styles.stackedRow]}
     >
-      <View style={isStacked ? styles.stackedNames : styles.names}>
+      <View style={isStacked && isPlaying ? styles.stackedNames : styles.names}>
         <View style={styles.nameLine}>
           <CardText style={[styles.name, !isPlaying && styles.muted]}>{shortName}</CardText>
           <TeamBadge abbrev={abbrevOf(game, line.teamId)} size="small" />
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.s,
     paddingHorizontal: spacing.m,
-    paddingTop: 3,
+    paddingTop: 5,
     paddingBottom: 9,
   },
   stackedRow: { flexWrap: 'wrap', justifyContent: 'space-between' },

@@ -7,7 +7,7 @@ import { colors, heatColors, spacing, tabular } from '../../../theme'
 import { shownHeat } from '../heatArithmetic'
 import { useInnerWidth } from '../useInnerWidth'
 
-const DIGIT_WIDTH = 32
+const DIGIT_WIDTH = 38
 const TIMELINE_ZOOM = 1.3
 
 /** A large count, and beside it the rest of its sentence and `children`. */

@@ -43,7 +43,7 @@ function Playing({ game, line, isGoalie, isInDoubt }) {
         <Text style={styles.when} aria-label={dotted(title, gameInBrief(game), gameStatus(game))}>
           {dotted(title, score, gameStatus(game))}
         </Text>
-        {line.status && <Text style={styles.status}>{t(`mine.status.${line.status}`)}</Text>}
+        {line.status && <Text style={styles.status}>{t(`card.status.${line.status}`)}</Text>}
         {isGoalie ? <Tier line={line} /> : <HeatLabel heat={line.heat} size={14} />}
       </View>
       {isGoalie ? (

@@ -1,11 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { t } from '../../../../i18n'
+import { hasTellingAttempts } from '../../../../i18n/phrases'
 import { CardText, Tag } from '../CardText'
-
-/** His attempts are news once they exceed his shots by this many. */
-export const TELLING_MISSES = 3
-
-export const hasTellingAttempts = ({ attempts, sog }) => attempts - sog >= TELLING_MISSES
 
 export const hasFact = (line) =>
   Boolean(line.status) || line.assists > 0 || hasTellingAttempts(line)

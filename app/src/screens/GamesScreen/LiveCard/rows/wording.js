@@ -1,8 +1,7 @@
 // Each row as one sentence, for a screen reader.
 import { formatSavePercentage, hatTrickMark } from '@hockey/rules'
 import { t } from '../../../../i18n'
-import { savesOnShots, slotInWords, spoken } from '../../../../i18n/phrases'
-import { hasTellingAttempts } from './Fact'
+import { savesOnShots, slotInWords, spoken, hasTellingAttempts } from '../../../../i18n/phrases'
 
 const who = (line, team, isFollowed) =>
   spoken(line.name, isFollowed && t('follow.followed'), team.name, slotInWords(line.slot))
