@@ -22,6 +22,13 @@ test('four players in three games are read with no tap or scroll, by socket and 
   const { league, game: leafs, sniper, rival } = leafsNight()
   const sabres = league.addGame({ away: 'STL', home: 'BUF' }).at(2, '08:02')
   const late = league.addGame({ away: 'EDM', home: 'COL' })
+  for (const [away, home] of [
+    ['VAN', 'DET'],
+    ['DAL', 'MTL'],
+    ['NYR', 'CHI'],
+    ['PIT', 'WPG'],
+  ])
+    league.addGame({ away, home }).start()
   const [centre, scratch] = [league.player('BUF', 'C1'), league.player('COL', 'C1')]
   const socket = await tapSocket(page)
   const stack = await serve(league)
@@ -115,7 +122,7 @@ test('a star gives his usual target, which holds on each day and through a damag
   await expect(mine(page, sniper)).toContainText(/Final.*6\/3.*reached/)
   await expect(summary(page)).toContainText('1 of 1 reached')
   await page.getByRole('tab', { name: 'Today' }).click()
-  await expect(page.getByTestId('my-players')).toBeHidden()
+  await expect(summary(page)).toBeHidden()
   await page.getByRole('tab', { name: 'Tomorrow' }).click()
   await expect(mine(page, sniper)).toContainText(/@ MTL0\/3\d+%upcoming/)
 })

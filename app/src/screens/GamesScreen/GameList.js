@@ -28,7 +28,8 @@ function CardWatcher({ gameId }) {
 export function GameList({ date, places }) {
   const dispatch = useDispatch()
   const cards = useCardOrder(date)
-  const items = useSelector((state) => selectListItems(state, cards), areSameItems)
+  const cardItems = useSelector((state) => selectListItems(state, cards), areSameItems)
+  const items = useMemo(() => [{ id: 'mine', type: 'mine', date }, ...cardItems], [date, cardItems])
   const stickyIndices = useMemo(() => stickyIndicesOf(items), [items])
   const catchUps = useCatchUps(items)
   const opening = useOpening()
@@ -55,7 +56,7 @@ export function GameList({ date, places }) {
         catchUps={catchUps}
         isInSight={
           item.type === 'head' &&
-          index < (listRef.current?.getFirstVisibleIndex() ?? 0) + HEADS_IN_SIGHT
+          index <= (listRef.current?.getFirstVisibleIndex() ?? 0) + HEADS_IN_SIGHT
         }
         isStuck={target === 'StickyHeader'}
         onToggle={onToggle}

@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { CardFoot, CardHead, CardToolbar, CrashedPart, Row, StickyHead } from './LiveCard'
+import { MyPlayers } from './MyPlayers'
 
 function Part({ id, type, gameId, line, rank, catchUps, isStuck, onToggle, ...head }) {
   // A toolbar sticks as the compact head, until its card's foot pushes it away.
@@ -15,7 +16,7 @@ function Part({ id, type, gameId, line, rank, catchUps, isStuck, onToggle, ...he
 export const ListItem = memo(function ListItem(props) {
   return (
     <ErrorBoundary FallbackComponent={CrashedPart} resetKeys={[props.id, props.line]}>
-      <Part {...props} />
+      {props.type === 'mine' ? <MyPlayers date={props.date} /> : <Part {...props} />}
     </ErrorBoundary>
   )
 })

@@ -1,4 +1,4 @@
-export { cardListStyle } from './CardEnd'
+export { CardEnd, cardListStyle } from './CardEnd'
 export { CardFoot } from './CardFoot'
 export { CardText } from './CardText'
 export { CardToolbar } from './CardToolbar'

@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { t } from '../../../i18n'
@@ -9,23 +8,23 @@ import {
   selectPreference,
   selectUnreadFollowCount,
 } from '../../../redux'
-import { colors, radius, spacing } from '../../../theme'
-import { CardText } from '../LiveCard'
+import { colors, spacing } from '../../../theme'
+import { CardEnd, CardText } from '../LiveCard'
 import { MyPlayerRow } from './MyPlayerRow'
 import { MyPlayersHead } from './MyPlayersHead'
 
 /** The card that leads a day's games when any followed player has one. */
-export const MyPlayers = memo(function MyPlayers({ date }) {
+export function MyPlayers({ date }) {
   const rows = useSelector((state) => selectMyPlayersOn(state, date))
   const isFolded = useSelector((state) => selectPreference(state, 'areMyPlayersFolded'))
   const unread = useSelector(selectUnreadFollowCount)
   const isInDoubt = useSelector((state) =>
     rows.some(({ playerId, line }) => selectLineWarning(state, playerId, line)),
   )
-  if (rows.length === 0 && unread === 0) return null
+  if (rows.length === 0 && unread === 0) return <View style={styles.absent} />
 
   return (
-    <View testID="my-players" style={styles.card}>
+    <CardEnd isTop isBottom>
       <MyPlayersHead
         date={date}
         summary={rows.length > 0 ? reachedSoFar(rows) : null}
@@ -39,16 +38,12 @@ export const MyPlayers = memo(function MyPlayers({ date }) {
           {t('mine.unread', { count: unread })}
         </CardText>
       )}
-    </View>
+    </CardEnd>
   )
-})
+}
 
 const styles = StyleSheet.create({
-  card: {
-    overflow: 'hidden',
-    marginBottom: spacing.s,
-    borderRadius: radius.card,
-    backgroundColor: colors.cardBackground,
-  },
+  // The list holds its top cell still. Were this one flat, the card would arrive out of sight.
+  absent: { height: 1, backgroundColor: colors.screenBackground },
   unread: { padding: spacing.m, paddingTop: spacing.xs, color: colors.staleText },
 })
