@@ -78,8 +78,10 @@ function rememberPowerPlay(memory, game, now) {
 }
 
 /** The feed goes on showing a power play until the faceoff after the goal that ended it. */
-function isEndedByGoal({ powerPlay, lastGoal }, game, plays) {
-  const described = plays.filter((play) => play.isGoal && isSameWhistle(game, playTime(play))).pop()
+function isEndedByGoal({ powerPlay, lastGoal }, game, shotsAndGoals) {
+  const described = shotsAndGoals
+    .filter((play) => play.isGoal && isSameWhistle(game, playTime(play)))
+    .pop()
   const goal = described ?? (powerPlay.isAtGoal ? lastGoal : null)
   if (game.isClockRunning || goal?.teamId !== powerPlay.teamId || !goal.couldEndPowerPlay)
     return false
@@ -92,11 +94,11 @@ export function observeSituation(memory, game, now) {
   return rememberPowerPlay(rememberGoal(memory, game), game, now)
 }
 
-export function badgesFor(memory, game, plays) {
+export function badgesFor(memory, game, shotsAndGoals) {
   if (!isInProgress(game) || game.periodType === 'SO') return NO_BADGES
   const emptyNetTeamId = (isEmptyNetCredible(game) && game.situation?.emptyNetTeamId) || null
   const { powerPlay } = memory
-  if (powerPlay === null || isEndedByGoal(memory, game, plays)) {
+  if (powerPlay === null || isEndedByGoal(memory, game, shotsAndGoals)) {
     return { ...NO_BADGES, emptyNetTeamId }
   }
 

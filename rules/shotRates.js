@@ -51,8 +51,9 @@ function fadedRate(games, { figureOf, lengthOf, fade, start, startingGames }) {
 }
 
 /** What rates need of a finished game, kept as its `shooting`. Its `length` is 1 without overtime. */
-export function tallyShooting({ header, plays }, lines) {
-  const end = header.periodType === 'SO' ? elapsedTime(header) : Math.max(...plays.map(playTime))
+export function tallyShooting({ header, shotsAndGoals }, lines) {
+  const end =
+    header.periodType === 'SO' ? elapsedTime(header) : Math.max(...shotsAndGoals.map(playTime))
   const skaters = lines.filter(({ player }) => player.position !== 'G')
   return {
     length: Math.max(1, end / REGULATION_SECONDS),

@@ -15,7 +15,7 @@ const benchOf = (teamId, sog) =>
   }))
 
 /** A game in which each of the home team's skaters, and each visitor, took so many shots. */
-function finished({ homeSog = 2, awaySog = 2, plays = [], ...more } = {}) {
+function finished({ homeSog = 2, awaySog = 2, shotsAndGoals = [], ...more } = {}) {
   const header = {
     type: 'regular',
     homeId: 'SEA',
@@ -25,7 +25,7 @@ function finished({ homeSog = 2, awaySog = 2, plays = [], ...more } = {}) {
     ...more,
   }
   const lines = [...benchOf(header.homeId, homeSog), ...benchOf(header.awayId, awaySog)]
-  return { ...header, shooting: tallyShooting({ header, plays }, lines) }
+  return { ...header, shooting: tallyShooting({ header, shotsAndGoals }, lines) }
 }
 
 const SEASON = times(200, () => finished())
@@ -71,11 +71,11 @@ test('a call-up in January is expected to shoot less than an unknown man on open
 
 test('overtime makes a game longer, and a shootout adds nothing to that', () => {
   const lengthOf = (game) => 60 * finished(game).shooting.length
-  expect(lengthOf({ plays: [{ period: 3, periodSeconds: 600 }] })).toBe(60)
+  expect(lengthOf({ shotsAndGoals: [{ period: 3, periodSeconds: 600 }] })).toBe(60)
   expect(lengthOf({ period: 5, periodType: 'SO' })).toBeCloseTo(65)
-  expect(lengthOf({ periodType: 'OT', plays: [{ period: 6, periodSeconds: 600 }] })).toBeCloseTo(
-    110,
-  )
+  expect(
+    lengthOf({ periodType: 'OT', shotsAndGoals: [{ period: 6, periodSeconds: 600 }] }),
+  ).toBeCloseTo(110)
 })
 
 test('his rate is unknown only while some of his last ten games are unread', () => {

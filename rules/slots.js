@@ -2,14 +2,14 @@
  * A team's lineup as the game bears it out: a listed player who did not dress is gone, one who
  * dressed unlisted has his natural position, and the goalie who faces the first shot is G1.
  */
-export function lineupAsPlayed(entries, { dressed, plays }) {
+export function lineupAsPlayed(entries, { dressed, shotsAndGoals }) {
   if (dressed.length === 0) return entries
   const dressedIds = new Set(dressed.map((player) => player.id))
   const unlisted = dressed
     .filter(({ id }) => !entries.some((entry) => entry.playerId === id))
     .map(({ id, position }) => ({ playerId: id, slot: position, isProbableStarter: false }))
   const playing = [...entries.filter((entry) => dressedIds.has(entry.playerId)), ...unlisted]
-  const starterId = plays.find((play) => dressedIds.has(play.goalieId))?.goalieId
+  const starterId = shotsAndGoals.find((play) => dressedIds.has(play.goalieId))?.goalieId
   if (starterId === undefined) return playing
 
   const goalies = dressed

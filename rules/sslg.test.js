@@ -10,8 +10,8 @@ const PLAYS = {
 }
 
 function gameOf(kinds) {
-  const plays = kinds.map((kind) => ({ ...PLAYS[kind], playerId: '1', assistIds: [] }))
-  return tallyGame({ players: [{ id: '1', position: 'C' }], plays })[0]
+  const shotsAndGoals = kinds.map((kind) => ({ ...PLAYS[kind], playerId: '1', assistIds: [] }))
+  return tallyGame({ players: [{ id: '1', position: 'C' }], shotsAndGoals })[0]
 }
 
 test('acceptance 3: from 7, two shots make 9, a goal 0 and a shot 1', () => {

@@ -19,11 +19,11 @@ function groupByPlayer(plays, idsOf) {
  * because the league edits them. A goalie who has faced nothing has not played, unless the box
  * score's `iceTime` says so. `misses` are null for a game that was stored without them.
  */
-export function tallyGame({ players, plays, misses }, iceTime = {}) {
+export function tallyGame({ players, shotsAndGoals, misses }, iceTime = {}) {
   const missedBy = groupByPlayer(misses ?? [], (miss) => [miss.playerId])
-  const takenBy = groupByPlayer(plays, (play) => [play.playerId])
-  const assistedBy = groupByPlayer(plays, (play) => play.assistIds)
-  const facedBy = groupByPlayer(plays, (play) => [play.goalieId])
+  const takenBy = groupByPlayer(shotsAndGoals, (play) => [play.playerId])
+  const assistedBy = groupByPlayer(shotsAndGoals, (play) => play.assistIds)
+  const facedBy = groupByPlayer(shotsAndGoals, (play) => [play.goalieId])
 
   return players.map((player) => {
     const taken = takenBy(player.id)

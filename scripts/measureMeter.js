@@ -31,13 +31,13 @@ function gameAt(header, time) {
 
 /** Each whole minute at which the meter named a team and another goal was still to come. */
 function picksOf(reply) {
-  const { header, plays } = playByPlay.read(reply)
+  const { header, shotsAndGoals } = playByPlay.read(reply)
   const emptyNets = emptyNetTimeline(reply, header)
   const picks = []
   for (let time = 60; ; time += 60) {
-    const nextGoal = plays.find((play) => play.isGoal && playTime(play) > time)
+    const nextGoal = shotsAndGoals.find((play) => play.isGoal && playTime(play) > time)
     if (!nextGoal) return picks
-    const shots = plays.filter((play) => play.isShot && playTime(play) <= time)
+    const shots = shotsAndGoals.filter((play) => play.isShot && playTime(play) <= time)
     const { teamId, confidence } = predictNextGoal(gameAt(header, time), shots)
     if (teamId === null) continue
     const pulledTeamId = emptyNets.findLast((moment) => moment.time <= time)?.teamId

@@ -91,10 +91,10 @@ export function judgeRoster(players, held = []) {
 /** The table is empty out of season, when the last one still stands. */
 export const believedTable = (rows, held = []) => (rows.length > 0 ? rows : held)
 
-/** How many of each side's goals, and of its shots, `header` counts and `plays` lack. */
-const shortfalls = (header, plays) =>
+/** How many of each side's goals, and of its shots, `header` counts and `shotsAndGoals` lack. */
+const shortfalls = (header, shotsAndGoals) =>
   ['home', 'away'].flatMap((side) => {
-    const own = plays.filter((play) => play.teamId === header[`${side}Id`])
+    const own = shotsAndGoals.filter((play) => play.teamId === header[`${side}Id`])
     return [
       Math.max(0, playedGoals(header, side) - own.filter((play) => play.isGoal).length),
       Math.max(0, header[`${side}Sog`] - own.filter((play) => play.isShot).length),
@@ -105,10 +105,12 @@ const shortfalls = (header, plays) =>
 const playedGoals = (header, side) =>
   header.periodType === 'SO' ? Math.min(header.homeScore, header.awayScore) : header[`${side}Score`]
 
-export const fallsShort = (header, plays) => shortfalls(header, plays).some((count) => count > 0)
+export const fallsShort = (header, shotsAndGoals) =>
+  shortfalls(header, shotsAndGoals).some((count) => count > 0)
 
 /** A finished game's record whose plays add up to its own score and shots. */
-export const isWhole = ({ header, plays }) => header.state === 'final' && addsUp(header, plays)
+export const isWhole = ({ header, shotsAndGoals }) =>
+  header.state === 'final' && addsUp(header, shotsAndGoals)
 
 /** A record as it is kept. Where it and its `listing` differ, the game belongs where it is listed. */
 export function asListed(record, listing) {
@@ -121,28 +123,31 @@ export function asListed(record, listing) {
 export function withSettledOwnGoals(record, held) {
   if (held === null || record.header.state === 'final') return record
   const wasNoShot = ({ id, teamId }) =>
-    held.plays
+    held.shotsAndGoals
       .filter((play) => play.teamId === teamId)
       .slice(0, -1)
       .some((play) => play.id === id && !play.isShot)
   const settle = (play) =>
     play.isShotAssumed && wasNoShot(play) ? { ...play, isShot: false, isShotAssumed: false } : play
-  return { ...record, plays: record.plays.map(settle) }
+  return { ...record, shotsAndGoals: record.shotsAndGoals.map(settle) }
 }
 
 /** For a game on the slate, whose scoreboard `header` says what its plays should come to. */
 export function judgeRecord(record, held, header) {
   if (held === null || (header.state === 'final' && isWhole(record))) return BELIEVED
-  if (header.state === 'final' && isWhole(held) && !addsUp(header, record.plays)) return REFUSED
-  const before = shortfalls(header, held.plays)
-  const hasLostCounted = shortfalls(header, record.plays).some((count, i) => count > before[i])
-  if (hasLostCounted) return addsUp(header, held.plays) ? REFUSED : DOUBTED
+  if (header.state === 'final' && isWhole(held) && !addsUp(header, record.shotsAndGoals))
+    return REFUSED
+  const before = shortfalls(header, held.shotsAndGoals)
+  const hasLostCounted = shortfalls(header, record.shotsAndGoals).some(
+    (count, i) => count > before[i],
+  )
+  if (hasLostCounted) return addsUp(header, held.shotsAndGoals) ? REFUSED : DOUBTED
 
-  const lost = held.plays.length - record.plays.length
-  const hasLostMany = lost > Math.min(MOST_PLAYS_CORRECTED_AT_ONCE, held.plays.length / 2)
+  const lost = held.shotsAndGoals.length - record.shotsAndGoals.length
+  const hasLostMany = lost > Math.min(MOST_PLAYS_CORRECTED_AT_ONCE, held.shotsAndGoals.length / 2)
   const isPoorer =
     (isEarlier(record.header, held.header) && isEarlier(record.header, header)) ||
-    (hasLostMany && !addsUp(header, record.plays)) ||
+    (hasLostMany && !addsUp(header, record.shotsAndGoals)) ||
     record.players.length < held.players.length / 2
   return isPoorer ? DOUBTED : BELIEVED
 }

@@ -36,10 +36,10 @@ function describeIceTime(iceTime) {
     : { understood: [], problems: ['it gives no ice time'] }
 }
 
-function describeRecord({ header, players, plays }) {
-  const found = `${header.awayAbbrev} at ${header.homeAbbrev}: ${players.length} players, ${plays.length} shots and goals`
+function describeRecord({ header, players, shotsAndGoals }) {
+  const found = `${header.awayAbbrev} at ${header.homeAbbrev}: ${players.length} players, ${shotsAndGoals.length} shots and goals`
   const mismatch = 'they do not add up to the score and shots in the header'
-  return { understood: [found], problems: addsUp(header, plays) ? [] : [mismatch] }
+  return { understood: [found], problems: addsUp(header, shotsAndGoals) ? [] : [mismatch] }
 }
 
 /** Reads each endpoint once, and yields `{ source, understood, problems }` for it. */

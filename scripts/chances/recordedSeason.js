@@ -42,11 +42,12 @@ function powerPlayAt(reply, { homeId, awayId }, time) {
   return ppSecondsLeft > 0 ? { ppTeamId, ppSecondsLeft } : NO_POWER_PLAY
 }
 
-function gameAt(reply, { header, plays }, time) {
+function gameAt(reply, { header, shotsAndGoals }, time) {
   const { type, homeId, awayId } = header
   const period = Math.ceil(time / PERIOD_SECONDS)
   const left = periodLength(period, type) - (time - (period - 1) * PERIOD_SECONDS)
-  const scoreOf = (teamId) => plays.filter((play) => play.isGoal && play.teamId === teamId).length
+  const scoreOf = (teamId) =>
+    shotsAndGoals.filter((play) => play.isGoal && play.teamId === teamId).length
   return {
     type,
     homeId,
@@ -64,7 +65,7 @@ function lookAt(reply, record, time) {
   const isPast = (play) => time > 0 && playTime(play) <= time
   const soFar = {
     ...record,
-    plays: record.plays.filter(isPast),
+    shotsAndGoals: record.shotsAndGoals.filter(isPast),
     misses: record.misses.filter(isPast),
   }
   return { time, game: gameAt(reply, soFar, time), lines: tallyGame(soFar) }

@@ -4,7 +4,7 @@ import { composeLineup, expectedPlayers } from './lineup.js'
 import { composeRows } from './rows.js'
 
 const CHIPS = 3
-const NO_RECORD = { players: [], plays: [], misses: [], penalties: [] }
+const NO_RECORD = { players: [], shotsAndGoals: [], misses: [], penalties: [] }
 
 function chipsFor(skaters, names) {
   return hottestOf(skaters, CHIPS).map(({ playerId, teamId, sog, heat }) => ({
@@ -16,10 +16,10 @@ function chipsFor(skaters, names) {
   }))
 }
 
-function composeLastGoal({ header, scoring }, { plays }, names) {
+function composeLastGoal({ header, scoring }, { shotsAndGoals }, names) {
   const goal = lastGoalOf(
     header,
-    plays.filter((play) => play.isGoal),
+    shotsAndGoals.filter((play) => play.isGoal),
     scoring,
   )
   if (!goal) return null

@@ -1,14 +1,14 @@
 import { fullName, lineupAsPlayed } from '#rules'
 
 /** Both teams' LineupEntry rows, away first. A team without a lineup has none. */
-export function composeLineup(header, { players, plays }, { lineups, season }) {
+export function composeLineup(header, { players, shotsAndGoals }, { lineups, season }) {
   return [header.awayId, header.homeId].flatMap((teamId) => {
     const released = lineups.get(header.id, teamId)
     if (!released) return []
     const dressed = players.filter((player) => player.teamId === teamId)
     const playerOf = (id) => dressed.find((player) => player.id === id) ?? season.players.get(id)
 
-    return lineupAsPlayed(released.entries, { dressed, plays })
+    return lineupAsPlayed(released.entries, { dressed, shotsAndGoals })
       .filter((entry) => playerOf(entry.playerId))
       .map((entry) => ({
         gameId: header.id,

@@ -54,8 +54,8 @@ const toEvent = ({ id, playerId, teamId, period, periodSeconds, strength, x, y }
 
 /** The lists of an open card. */
 export function composeRows(header, record, { appearances, lineup, season }) {
-  const { players, plays, misses, penalties } = record
-  const goals = plays.filter((play) => play.isGoal)
+  const { players, shotsAndGoals, misses, penalties } = record
+  const goals = shotsAndGoals.filter((play) => play.isGoal)
   const statuses = playerStatuses(header, penalties ?? [], goals)
   const slots = new Map(lineup.map(({ playerId, slot }) => [playerId, slot]))
   const names = new Map(players.map((player) => [player.id, fullName(player)]))
@@ -82,7 +82,7 @@ export function composeRows(header, record, { appearances, lineup, season }) {
     goalies: tallies
       .filter((tally) => tally.player.position === 'G' && hasPlayed(tally))
       .map((tally) => ({ ...identify(tally.player), ...toGoalieLine(tally) })),
-    shots: plays
+    shots: shotsAndGoals
       .filter((play) => play.isShot)
       .map((play) => ({ ...toEvent(play, header.id), isGoal: play.isGoal })),
     misses: misses ?? [],

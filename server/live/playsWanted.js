@@ -20,7 +20,9 @@ const isProvisional = (play) => play.playerId === null || play.isShotAssumed
 function isSettled({ header, record }) {
   if (record === null) return false
   const isAsFinal = header.state !== 'final' || record.header.state === 'final'
-  return isAsFinal && addsUp(header, record.plays) && !record.plays.some(isProvisional)
+  return (
+    isAsFinal && addsUp(header, record.shotsAndGoals) && !record.shotsAndGoals.some(isProvisional)
+  )
 }
 
 /** `game` is the tracker. A stored record that already matches its header is no change. */

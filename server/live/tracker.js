@@ -116,24 +116,25 @@ export class Tracker {
   }
 
   get badges() {
-    return badgesFor(this.#badgeMemory, this.header, this.record?.plays ?? [])
+    return badgesFor(this.#badgeMemory, this.header, this.record?.shotsAndGoals ?? [])
   }
 
   #noteMissingPlays() {
     const { header, record } = this
-    const plays = record?.plays ?? []
-    if (!fallsShort(header, plays)) this.#unmet = null
-    else if (!this.#unmet || !fallsShort(this.#unmet.header, plays)) {
+    const shotsAndGoals = record?.shotsAndGoals ?? []
+    if (!fallsShort(header, shotsAndGoals)) this.#unmet = null
+    else if (!this.#unmet || !fallsShort(this.#unmet.header, shotsAndGoals)) {
       this.#unmet = { header, since: Date.now() }
     }
   }
 
   #hasLastPlays(now) {
     if (this.record === null) return false
-    const { header, plays } = this.record
-    if (addsUp(this.header, plays)) return true
+    const { header, shotsAndGoals } = this.record
+    if (addsUp(this.header, shotsAndGoals)) return true
     return (
-      header.state === 'final' && (addsUp(header, plays) || !this.playsWanted.isChangeRecent(now))
+      header.state === 'final' &&
+      (addsUp(header, shotsAndGoals) || !this.playsWanted.isChangeRecent(now))
     )
   }
 }

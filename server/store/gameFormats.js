@@ -7,7 +7,7 @@ const UPGRADES = [
   ({ header, players, plays }) => ({
     header,
     players,
-    plays: plays.map((play) => ({ ...play, x: null, y: null })),
+    shotsAndGoals: plays.map((play) => ({ ...play, x: null, y: null })),
     misses: null,
     penalties: null,
   }),

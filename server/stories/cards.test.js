@@ -9,7 +9,8 @@ const buggyGames = vi.hoisted(() => new Set())
 vi.mock('../cards/rows.js', async (original) => {
   const real = await original()
   function composeRows(header, record, ...others) {
-    if (buggyGames.has(header.id) && record.plays.length > 1) throw new Error('a planted bug')
+    if (buggyGames.has(header.id) && record.shotsAndGoals.length > 1)
+      throw new Error('a planted bug')
     return real.composeRows(header, record, ...others)
   }
   return { ...real, composeRows }

@@ -25,7 +25,11 @@ function watch(replies) {
     tracker ??= new Tracker(record.header, at, { pace: PACE })
     tracker.offerHeader(record.header, at)
     tracker.offerRecord(record, at)
-    return { ...tracker.badges, plays: tracker.record.plays, header: tracker.header }
+    return {
+      ...tracker.badges,
+      shotsAndGoals: tracker.record.shotsAndGoals,
+      header: tracker.header,
+    }
   })
 }
 
@@ -37,7 +41,7 @@ describe.skipIf(!hasRecordings)('real power plays', () => {
       return poll >= 48 ? HURRICANES : null
     }
     const rangersShots = (poll) =>
-      polls[poll].plays.filter((play) => play.teamId === RANGERS).length
+      polls[poll].shotsAndGoals.filter((play) => play.teamId === RANGERS).length
 
     expect(polls).toHaveLength(68)
     expect(polls.filter((shown) => shown.emptyNetTeamId !== null)).toEqual([])
@@ -46,7 +50,7 @@ describe.skipIf(!hasRecordings)('real power plays', () => {
     )
     expect(polls[50].ppStrength).toBe('5-on-4')
     expect([rangersShots(52), rangersShots(53)]).toEqual([5, 4])
-    expect(polls[67].plays.at(-1)).toMatchObject({ teamId: HURRICANES, playerId: null })
+    expect(polls[67].shotsAndGoals.at(-1)).toMatchObject({ teamId: HURRICANES, playerId: null })
   })
 
   test.each([
@@ -67,8 +71,8 @@ describe.skipIf(!hasRecordings)('real power plays', () => {
     const polls = watch(replies)
 
     // The whistle of each power-play goal after which the feed's power play goes on.
-    const surviving = polls.filter(({ plays, header }) => {
-      const goal = plays.at(-1)
+    const surviving = polls.filter(({ shotsAndGoals, header }) => {
+      const goal = shotsAndGoals.at(-1)
       const isItsWhistle =
         goal?.isGoal && !header.isClockRunning && elapsedTime(header) === playTime(goal)
       return (
@@ -79,7 +83,7 @@ describe.skipIf(!hasRecordings)('real power plays', () => {
     })
     expect(surviving.length).toBeGreaterThan(0)
     expect(surviving.map((shown) => shown.ppTeamId)).toEqual(
-      surviving.map(({ plays }) => plays.at(-1).teamId),
+      surviving.map(({ shotsAndGoals }) => shotsAndGoals.at(-1).teamId),
     )
   })
 })

@@ -97,8 +97,8 @@ const toMiss = ({ eventId, typeDescKey, teamId, playerId, moment }, place) => ({
  * A goal without a shot type is an own goal, or else its type has not been entered yet. It is a
  * shot if the header has room for it.
  */
-function assumeShots(plays, teamId, teamSog) {
-  const own = plays.filter((play) => play.teamId === teamId)
+function assumeShots(shotsAndGoals, teamId, teamSog) {
+  const own = shotsAndGoals.filter((play) => play.teamId === teamId)
   const room = teamSog - own.filter((play) => play.isShot).length
   own
     .filter((play) => !play.isShot)
@@ -133,11 +133,11 @@ export function readAttempts(allPlays, { header, cast, penalties }) {
   const misses = credited
     .filter(isMiss)
     .map((play) => toMiss(play, isBlocked(play) ? NO_PLACE : placeOf(play)))
-  const plays = credited
+  const shotsAndGoals = credited
     .filter(isOnGoal)
     .map((play) => toShotOrGoal(play, placeOf(play), { header, cast, penalties }))
 
-  assumeShots(plays, header.homeId, header.homeSog)
-  assumeShots(plays, header.awayId, header.awaySog)
-  return { plays, misses }
+  assumeShots(shotsAndGoals, header.homeId, header.homeSog)
+  assumeShots(shotsAndGoals, header.awayId, header.awaySog)
+  return { shotsAndGoals, misses }
 }

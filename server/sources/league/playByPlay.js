@@ -33,7 +33,7 @@ function readPlayers({ rosterSpots, plays }) {
   })
 }
 
-/** A game's record: `{ header, players, plays, misses, penalties }`. `plays` are shots and goals. */
+/** A game's record: `{ header, players, shotsAndGoals, misses, penalties }`. */
 export const playByPlay = {
   path: ({ gameId }) => `gamecenter/${gameId}/play-by-play`,
 
@@ -48,13 +48,13 @@ export const playByPlay = {
     }
     const cast = createCast(header, players)
     const penalties = readPenalties(game.plays, { header, cast })
-    const { plays, misses } = readAttempts(game.plays, { header, cast, penalties })
-    if (plays.length > 0 && players.length === 0) throw new Error('rosterSpots is empty')
+    const { shotsAndGoals, misses } = readAttempts(game.plays, { header, cast, penalties })
+    if (shotsAndGoals.length > 0 && players.length === 0) throw new Error('rosterSpots is empty')
 
     const teamShots = header.homeSog + header.awaySog
-    if (teamShots - plays.length > Math.max(MOST_TRAILING_SHOTS, teamShots / 2)) {
+    if (teamShots - shotsAndGoals.length > Math.max(MOST_TRAILING_SHOTS, teamShots / 2)) {
       throw new Error('most of the shots in the header are missing from the plays')
     }
-    return { header, players, plays, misses, penalties }
+    return { header, players, shotsAndGoals, misses, penalties }
   },
 }

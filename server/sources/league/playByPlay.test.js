@@ -44,8 +44,10 @@ test('whichever field the league renames, the reply is refused or its shots stil
   const json = JSON.stringify(replyOfABusyGame())
   const wronglyRead = [...new Set(json.match(/"\w+":/g))].filter((field) => {
     try {
-      const { header, plays } = playByPlay.read(JSON.parse(json.replaceAll(field, '"renamed":')))
-      return !addsUp(header, plays) || plays.some((play) => play.playerId === null)
+      const { header, shotsAndGoals } = playByPlay.read(
+        JSON.parse(json.replaceAll(field, '"renamed":')),
+      )
+      return !addsUp(header, shotsAndGoals) || shotsAndGoals.some((play) => play.playerId === null)
     } catch {
       return false
     }
@@ -81,8 +83,8 @@ test.each([
 ])('every shooter attacks the same net when homeTeamDefendingSide is %s', (_, change) => {
   const reply = replyWithPlaces()
   for (const play of reply.plays) play.homeTeamDefendingSide = change(play.homeTeamDefendingSide)
-  const { plays, misses } = playByPlay.read(reply)
-  expect(placesIn(plays)).toEqual(['70 -12', '-60 0', '65 0'])
+  const { shotsAndGoals, misses } = playByPlay.read(reply)
+  expect(placesIn(shotsAndGoals)).toEqual(['70 -12', '-60 0', '65 0'])
   expect(placesIn(misses)).toEqual(['40 30', 'null null'])
 })
 
@@ -99,9 +101,9 @@ test('a lone shot from the neutral zone is placed by homeTeamDefendingSide, or n
   const game = league.addGame({ away: 'BOS', home: 'TOR' })
   game.shot(league.player('TOR', 'C1'), { x: -10, y: 5 })
   const reply = game.playByPlay()
-  expect(playByPlay.read(reply).plays).toMatchObject([{ x: -10, y: 5 }])
+  expect(playByPlay.read(reply).shotsAndGoals).toMatchObject([{ x: -10, y: 5 }])
   delete reply.plays[0].homeTeamDefendingSide
-  expect(playByPlay.read(reply).plays).toMatchObject([{ x: null, y: null }])
+  expect(playByPlay.read(reply).shotsAndGoals).toMatchObject([{ x: null, y: null }])
 })
 
 test('one odd field in a play or a roster spot costs at most its row, and credits nobody', () => {
@@ -109,7 +111,7 @@ test('one odd field in a play or a roster spot costs at most its row, and credit
   const sound = playByPlay.read(whole)
   const soundLines = new Map(tallyGame(sound).map((line) => [line.player.id, line]))
   const rowCount = (record) =>
-    sum(['players', 'plays', 'misses', 'penalties'].map((list) => record[list].length))
+    sum(['players', 'shotsAndGoals', 'misses', 'penalties'].map((list) => record[list].length))
   const holdersIn = ({ plays, rosterSpots }) => [
     ...rosterSpots.slice(0, 3),
     ...plays.flatMap((play) => [play, play.details, play.periodDescriptor]),

@@ -74,10 +74,10 @@ describe.skipIf(!hasRecordings)('real replies', () => {
 
   test.each(samples('live/play-by-play', 'gamecenter-play-by-play'))('%s', (path) => {
     const reply = readRecording(path)
-    const { header, players, plays } = playByPlay.read(reply)
+    const { header, players, shotsAndGoals } = playByPlay.read(reply)
     expect([header]).toMatchObject(expectedGames([reply]))
     expect(players).toHaveLength(reply.rosterSpots.length)
-    expect(addsUp(header, plays)).toBe(true)
+    expect(addsUp(header, shotsAndGoals)).toBe(true)
   })
 
   test.each(samples('season/20242025/roster', 'roster'))('%s', (path) => {
