@@ -10,7 +10,11 @@ async function chooseDelay(page, seconds) {
   await button(page, 'Close').click()
 }
 
-test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on all', async ({ page, context, serve }) => {
+test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on all', async ({
+  page,
+  context,
+  serve,
+}) => {
   test.slow()
   const { league, game, sniper } = leafsNight()
   // With a second game, the first is not opened for the fan.
@@ -32,7 +36,11 @@ test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on
     {
       path: '/',
       before: text(score, '0'),
-      spoilers: [text(score, '1'), text(`mine-${sniper.id}`, 'reached'), text('app-message', sniper.name)],
+      spoilers: [
+        text(score, '1'),
+        text(`mine-${sniper.id}`, 'reached'),
+        text('app-message', sniper.name),
+      ],
     },
     {
       path: '/',
@@ -52,7 +60,11 @@ test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on
     {
       path: his,
       before: text('season-figures', /^1GP0G/),
-      spoilers: [text('tonight-count', '2'), text('season-figures', /^2GP1G/), (tab) => tab.getByTestId(`bar-${game.id}`)],
+      spoilers: [
+        text('tonight-count', '2'),
+        text('season-figures', /^2GP1G/),
+        (tab) => tab.getByTestId(`bar-${game.id}`),
+      ],
     },
     { path: '/app/standings', before: text(standing, 'W1'), spoilers: [text(standing, 'W2')] },
     {
@@ -86,7 +98,10 @@ test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on
   )
 })
 
-test('raising the delay goes back in time, and lowering it catches up with no message', async ({ page, serve }) => {
+test('raising the delay goes back in time, and lowering it catches up with no message', async ({
+  page,
+  serve,
+}) => {
   const { league, game, sniper } = leafsNight()
   const { url } = await serve(league)
   await page.goto(`${url}/app/players/${sniper.id}`)
