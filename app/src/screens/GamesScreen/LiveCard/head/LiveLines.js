@@ -1,7 +1,6 @@
 // The lines under a scoreboard. Each has a set height, so the list never jumps under a thumb.
 import { StyleSheet, View } from 'react-native'
 import { useMatchupColors, WarningMark } from '../../../../components'
-import { t } from '../../../../i18n'
 import { spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
@@ -49,14 +48,18 @@ export function ClosedLines({ game, warning, isGoalNews }) {
   )
 }
 
-/** An open card's toolbar has the warning in full, so its head only goes without the meter. */
+/** An open card's notice is in its toolbar. Its head keeps the mark in the meter's place. */
 export function OpenLines({ game, warning, isGoalNews }) {
   const { scale } = useCardLayout()
   return (
     <>
       <View style={[styles.meter, { height: 34 * scale }]}>
         <View style={[cardStyles.line, { height: 18 * scale }]}>
-          {warning ? <Note>{t('card.meter.waiting')}</Note> : <MeterOrReason game={game} />}
+          {warning ? (
+            <WarningMark testID={null} warning={warning} maxFontSizeMultiplier={scale} />
+          ) : (
+            <MeterOrReason game={game} />
+          )}
         </View>
         {!warning && hasMeter(game) && (
           <CardText style={[cardStyles.muted, styles.basis]}>
