@@ -158,3 +158,14 @@ test('at 1-0 with the plays failing, no list says that nobody has shot', async (
   await expect(rowOf(page, game, centre)).toBeVisible()
   await expect(page.getByTestId('game-warning')).toHaveCount(0)
 })
+
+test('the Guide says how well chances held, and that a long wait brings no goal nearer', async ({
+  page,
+  serve,
+}) => {
+  const { url } = await serve(scriptedLeague())
+  await page.goto(`${url}/app/leaders`)
+  await page.getByRole('button', { name: 'Guide' }).click()
+  await expect(page.getByText(/When it said about \d+%, he got there \d+%/)).toBeVisible()
+  await expect(page.getByText(/SSLG of 30 or more scored on [\d.]+% of their shots/)).toBeVisible()
+})

@@ -1,3 +1,4 @@
+import chances from './chances'
 import common from './common'
 import delay from './delay'
 import games from './games'
@@ -10,6 +11,7 @@ import sheets from './sheets'
 import shots from './shots'
 
 export default {
+  ...chances,
   ...common,
   ...delay,
   ...games,

@@ -3,6 +3,8 @@ import { t } from '../../i18n'
 import { CardLayoutProvider, DrawnSoon } from '../GamesScreen/LiveCard'
 import { CardSection } from './CardSection'
 import { Definitions } from './Definition'
+import { ChancesSection, DroughtSection } from './ChancesSection'
+import { Definition } from './Definition'
 import { HeatSection } from './HeatSection'
 import { MeterSection } from './MeterSection'
 import { ChartSection, MyPlayersSection } from './PlayerSections'
@@ -26,6 +28,8 @@ export default function GuideScreen() {
             </Section>
             <TierSection />
             <MeterSection />
+            <ChancesSection />
+            <DroughtSection />
             <Section title={t('guide.glossary.title')}>
               <Definitions group="glossary" />
             </Section>

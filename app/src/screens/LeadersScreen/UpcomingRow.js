@@ -1,33 +1,13 @@
-import { chanceOf, formatChance, RECENT_GAMES } from '@hockey/rules'
+import { chanceOf, formatChance } from '@hockey/rules'
 import { memo } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
 import { shallowEqual, useSelector } from 'react-redux'
-import { NameWithTeam } from '../../components'
+import { NameWithTeam, RecentPips } from '../../components'
 import { t } from '../../i18n'
 import { abbrevOf, dotted, gameStatus, sideOf, spoken, versus } from '../../i18n/phrases'
 import { selectGame } from '../../redux'
 import { colors, tabular } from '../../theme'
 import { RankedRow } from './RankedRow'
-
-const PIP = { width: 4, step: 6, height: 9, missedHeight: 4 }
-
-/** His last games, oldest first. One that fell short is lower as well as dimmer. */
-function RecentPips({ recentSog, target }) {
-  const pipsWhere = (test, height) =>
-    recentSog
-      .map((sog, age) => {
-        const x = (RECENT_GAMES - age) * PIP.step - PIP.width
-        return test(sog) ? `M${x} ${PIP.height}v-${height}h${PIP.width}v${height}z` : ''
-      })
-      .join('')
-  return (
-    <Svg width={RECENT_GAMES * PIP.step} height={PIP.height} aria-hidden>
-      <Path d={pipsWhere((sog) => sog >= target, PIP.height)} fill={colors.targetChasing} />
-      <Path d={pipsWhere((sog) => sog < target, PIP.missedHeight)} fill={colors.targetOpenPip} />
-    </Svg>
-  )
-}
 
 function selectWording(state, line, target) {
   const game = selectGame(state, line.gameId)
