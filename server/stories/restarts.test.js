@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import Database from 'better-sqlite3'
 import { expect, onTestFinished, test, vi } from 'vitest'
 
-import { PLAYS, bostonAtToronto, scratchFolder } from '../testing/stories.js'
+import { PLAYS, bostonAtToronto, scratchFolder, travelTo } from '../testing/stories.js'
 
 async function nightOnDisk() {
   const folder = scratchFolder()
@@ -41,6 +41,18 @@ test('after a restart settled games are not read again, and revisions still rise
   await stack.asksAgain(PLAYS)
 
   expect(pastReads()).toHaveLength(2)
+  expect((await stack.game(game)).revision).toBeGreaterThan(revision)
+})
+
+test('a restart with the clock set back keeps the cards live, and their revisions rising', async () => {
+  const { stack, game, winger } = await nightOnDisk()
+  const { revision } = await stack.game(game)
+  await stack.stop()
+  travelTo(Date.now() - 5 * 60_000)
+  game.shot(winger)
+  await stack.start()
+
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ sog: 2 })
   expect((await stack.game(game)).revision).toBeGreaterThan(revision)
 })
 
