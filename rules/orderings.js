@@ -1,8 +1,10 @@
 import { heatRank } from './heat.js'
 import { foldName } from './names.js'
 
+const compare = (a, b) => Number(a > b) - Number(a < b)
+
 /** Plain code-point order, so the server and every phone agree whatever their locale. */
-export const ascending = (key) => (a, b) => Number(key(a) > key(b)) - Number(key(a) < key(b))
+export const ascending = (key) => (a, b) => compare(key(a), key(b))
 
 /** An unknown figure sorts last. */
 export const descending = (key) => (a, b) => (key(b) ?? -1) - (key(a) ?? -1)
@@ -10,7 +12,7 @@ export const descending = (key) => (a, b) => (key(b) ?? -1) - (key(a) ?? -1)
 export const inTurn =
   (...comparisons) =>
   (a, b) =>
-    comparisons.reduce((order, compare) => order || compare(a, b), 0)
+    comparisons.reduce((order, comparison) => order || comparison(a, b), 0)
 
 export const byName = inTurn(
   ascending((line) => foldName(line.name)),

@@ -20,7 +20,15 @@ const CARD_LISTS = {
   misses: { key: eventKey, order: () => byGameTime },
 }
 
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b)
+const hasFields = (value) => typeof value === 'object' && value !== null
+
+/** For plain data. A game's end compares thousands of rows, too many to serialise. */
+function isSame(a, b) {
+  if (a === b || !hasFields(a) || !hasFields(b)) return a === b
+  for (const field in a) if (!isSame(a[field], b[field])) return false
+  for (const field in b) if (!(field in a)) return false
+  return true
+}
 
 const forEachList = (make) =>
   Object.fromEntries(Object.entries(CARD_LISTS).map(([name, list]) => [name, make(name, list)]))

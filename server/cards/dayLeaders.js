@@ -5,7 +5,7 @@ import { RECENT_GAMES, byExpectedShots, orderLeaders, seasonInBrief } from '#rul
 function likelyPlayers({ header, rows, lineup }, season) {
   return rows.skaters.filter(({ playerId, teamId }) => {
     if (lineup.some((entry) => entry.playerId === playerId)) return true
-    return season.rates.teamGameBefore(header, teamId)?.playerIds.includes(playerId) ?? true
+    return season.form.teamGameBefore(header, teamId)?.playerIds.includes(playerId) ?? true
   })
 }
 

@@ -7,12 +7,19 @@ import {
   seasonTotals,
 } from '#rules'
 
+// A log is replaced only when its player has played, so a game's end spares nearly all of these.
+const briefs = new WeakMap()
+
 const firstTargetOf = (player, history) => (player.position === 'G' ? null : firstTarget(history))
 
 /** What a row of the list of players shows of his season. */
 export function composeBrief(player, season) {
   const history = season.histories.soFar(player)
-  return { ...seasonInBrief(history), firstTarget: firstTargetOf(player, history) }
+  const kept = briefs.get(history.log)
+  if (history.isComplete && kept?.position === player.position) return kept.brief
+  const brief = { ...seasonInBrief(history), firstTarget: firstTargetOf(player, history) }
+  if (history.isComplete) briefs.set(history.log, { position: player.position, brief })
+  return brief
 }
 
 /** Totals are the regular season's, with the playoffs' beside them. SSLG and streaks run on. */

@@ -30,7 +30,7 @@ function composeLine({ card, row }, player, season) {
     attempts,
     status,
     goalIds: rows.goals.filter((goal) => goal.playerId === player.id).map((goal) => goal.id),
-    rate: presence === 'unlisted' ? season.rates.before(header, player) : (row?.rate ?? null),
+    rate: presence === 'unlisted' ? season.form.before(header, player).rate : (row?.rate ?? null),
     isSettled: game.state === 'final' && areLastPlaysIn,
   }
 }

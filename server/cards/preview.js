@@ -1,4 +1,4 @@
-import { descending, fullName, goalStreak, inTurn, seasonTotals, topGoalStreaks } from '#rules'
+import { descending, fullName, inTurn, seasonTotals, topGoalStreaks } from '#rules'
 
 /** Each team's goal streaks going into the game, and its goalies with the likely starter first. */
 export function composePreview(header, lineup, season) {
@@ -13,7 +13,7 @@ export function composePreview(header, lineup, season) {
 
     const streaks = squad.map((player) => ({
       ...identify(player),
-      goalStreak: goalStreak(season.histories.before(header, player)),
+      goalStreak: season.form.before(header, player).goalStreak,
     }))
     const goalies = squad
       .filter((player) => player.position === 'G')

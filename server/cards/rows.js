@@ -1,34 +1,30 @@
 import {
-  firstTarget,
   fullName,
   goalieTier,
   hasStarted,
   heatLevel,
-  knownFormAverage,
   orderCardRows,
   playerStatuses,
   rowNames,
   savePercentage,
-  seasonSslg,
   sslgAfter,
   tallyGame,
 } from '#rules'
 
 const UNKNOWN_SLOT = '?'
 
-function toSkaterLine(tally, header, { histories, rates }) {
-  const history = histories.before(header, tally.player)
-  const formAverage = knownFormAverage(history)
+function toSkaterLine(tally, header, { form }) {
+  const { formAverage, sslg, rate, firstTarget } = form.before(header, tally.player)
   return {
     sog: tally.sog,
     goals: tally.goals,
     assists: tally.assists,
     attempts: tally.attempts,
     heat: hasStarted(header) ? heatLevel(tally.sog, formAverage) : 'none',
-    sslg: sslgAfter(seasonSslg(history), tally),
+    sslg: sslgAfter(sslg, tally),
     formAverage,
-    rate: rates.before(header, tally.player, history),
-    firstTarget: firstTarget(history),
+    rate,
+    firstTarget,
   }
 }
 
@@ -74,11 +70,15 @@ export function composeRows(header, record, { appearances, lineup, season }) {
   return orderCardRows(header, {
     skaters: tallies
       .filter((tally) => tally.player.position !== 'G' && hasPlayed(tally))
-      .map((tally) => ({
-        ...identify(tally.player),
-        status: statuses.get(tally.player.id) ?? null,
-        ...toSkaterLine(tally, header, season),
-      })),
+      .map((tally) => {
+        const status = statuses.get(tally.player.id) ?? null
+        // Several times quicker than spreading, and there are a thousand of these at a game's end.
+        return Object.assign(
+          identify(tally.player),
+          { status },
+          toSkaterLine(tally, header, season),
+        )
+      }),
     goalies: tallies
       .filter((tally) => tally.player.position === 'G' && hasPlayed(tally))
       .map((tally) => ({ ...identify(tally.player), ...toGoalieLine(tally) })),

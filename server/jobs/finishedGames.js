@@ -1,4 +1,4 @@
-import { FORM_GAMES, RECENT_GAMES, ascending, descending, estimateEnd, isRecheckDue } from '#rules'
+import { FORM_GAMES, RECENT_GAMES, ascending, estimateEnd, isRecheckDue } from '#rules'
 
 import { BELIEVED, REFUSED, asListed, createDoubt, judgeFinishedRecord } from '../belief.js'
 import { hasPassed, everLessOften } from '../pace.js'
@@ -8,15 +8,18 @@ import { PRIORITY } from './priorities.js'
 // About twelve days.
 const LEAGUES_RECENT_GAMES = 90
 
-const newestFirst = descending((game) => Date.parse(game.date))
+const oldestFirst = ascending((game) => game.date)
+const newestFirst = (a, b) => oldestFirst(b, a)
 
 /** The games that the teams' form rests on: every team's last, then its last but one, and so on. */
 function recentGameIds(teamIds, games) {
-  const byTeam = teamIds.map((id) =>
-    games.filter((game) => [game.homeId, game.awayId].includes(id)),
-  )
+  const byTeam = new Map(teamIds.map((id) => [id, []]))
+  for (const { id, homeId, awayId } of games) {
+    byTeam.get(homeId)?.push(id)
+    byTeam.get(awayId)?.push(id)
+  }
   const rounds = Array.from({ length: RECENT_GAMES }, (_, back) =>
-    byTeam.map((own) => own[back]?.id),
+    [...byTeam.values()].map((own) => own[back]),
   )
   // A man who missed a game may have played for anyone meanwhile, so his form waits for the league's.
   const leagues = games.slice(0, LEAGUES_RECENT_GAMES).map(({ id }) => id)

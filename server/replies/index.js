@@ -37,10 +37,17 @@ export function buildReply(snapshot, key) {
   return id === MISSING ? REPLIES[kind].missing(snapshot) : REPLIES[kind].build(snapshot, id)
 }
 
-export const allKeys = (snapshot) =>
-  Object.entries(REPLIES).flatMap(([kind, { ids }]) =>
-    ids ? [MISSING, ...ids(snapshot)].map((id) => keyOf(kind, id)) : kind,
-  )
+/** The keys of one id come together, since their replies are made from the same things. */
+export function allKeys(snapshot) {
+  const keysById = new Map()
+  for (const [kind, { ids }] of Object.entries(REPLIES)) {
+    for (const id of ids ? [MISSING, ...ids(snapshot)] : [undefined]) {
+      if (!keysById.has(id)) keysById.set(id, [])
+      keysById.get(id).push(keyOf(kind, id))
+    }
+  }
+  return [...keysById.values()].flat()
+}
 
 export function outdatedKeys(before, after) {
   const cards = [...after.cards.values()].filter((card) => card !== before.cards.get(card.game.id))

@@ -21,12 +21,22 @@ export function areRostersKnown(snapshot) {
   return areStandingsTried(snapshot) && clubs.length > 0 && clubs.every(isTried)
 }
 
+// A game's replies are asked for one after another, by a sheet and by the relay.
+const lastArchivedCards = new WeakMap()
+
+function archivedCard(snapshot, gameId) {
+  const listing = snapshot.season.listings.byId.get(gameId)
+  if (listing && lastArchivedCards.get(snapshot)?.game.id !== gameId) {
+    lastArchivedCards.set(snapshot, composeArchivedCard(listing, snapshot))
+  }
+  return listing && lastArchivedCards.get(snapshot)
+}
+
 /** `answer(card, snapshot)` gives the reply, for a game on the slate or off it. */
 export const aboutGame = (answer) => ({
   ids: ({ season }) => [...season.listings.byId.keys()],
   build(snapshot, gameId) {
-    const listing = snapshot.season.listings.byId.get(gameId)
-    const card = snapshot.cards.get(gameId) ?? (listing && composeArchivedCard(listing, snapshot))
+    const card = snapshot.cards.get(gameId) ?? archivedCard(snapshot, gameId)
     return card && answer(card, snapshot)
   },
   missing: ({ season }) =>

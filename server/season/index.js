@@ -38,6 +38,7 @@ export function createSeason({ store, pace }) {
       table,
       tableReadAt,
       rosters: rosters.values(),
+      previous: snapshot,
     })
   }
 

@@ -1,3 +1,5 @@
+import { ascending } from '#rules'
+
 import { addDays, datesBetween } from '../gameDay.js'
 
 const isPlayable = (game) => game.state !== 'postponed'
@@ -27,7 +29,7 @@ export function listGames({ calendar, nearby, span }) {
   const on = (date) => days.get(date)?.filter((game) => byId.get(game.id).date === date)
 
   return {
-    all: [...byId.values()].sort((a, b) => Date.parse(a.date) - Date.parse(b.date)),
+    all: [...byId.values()].sort(ascending((game) => game.date)),
     byId,
     on,
     readAt: (date) => scheduled.get(date).readAt,

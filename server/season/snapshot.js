@@ -1,9 +1,10 @@
 import { hasStarted } from '#rules'
 
 import { addDays } from '../gameDay.js'
+import { createForm } from './form.js'
 import { createHistories } from './histories.js'
+import { keepPastFigures } from './pastFigures.js'
 import { listPlayers } from './players.js'
-import { createRates } from './rates.js'
 import { listClubs, listTeams } from './teams.js'
 
 const counts = (game) => game.type !== 'preseason'
@@ -22,6 +23,7 @@ export function snapshotSeason({
   table,
   tableReadAt,
   rosters,
+  previous,
 }) {
   const { today } = nearby
   const ownGames = listings.all.filter((game) => counts(game) && game.seasonId === ledger.seasonId)
@@ -46,6 +48,7 @@ export function snapshotSeason({
     [...teams.values()].map(({ id }) => [id, rostered.filter((player) => player.teamId === id)]),
   )
   const histories = createHistories({ ledger, finished, unread })
+  const pastFigures = keepPastFigures({ ledger, finished, unread }, previous?.pastFigures)
 
   return {
     today,
@@ -60,7 +63,8 @@ export function snapshotSeason({
     teams,
     players,
     histories,
-    rates: createRates({ ledger, histories }),
+    pastFigures,
+    form: createForm({ ledger, histories, pastFigures }),
     progress: { gamesRead: ledger.games.size, gamesToRead: unread?.length ?? null },
     rosterSeasonId,
     clubs: listClubs(rosterSeasonId, { listings, table: span?.isLastSeason ? [] : table, today }),
