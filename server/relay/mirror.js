@@ -65,7 +65,8 @@ export function mirrorToRedis({ reader, redis, holder, faults }) {
     const write = { holder, previousMark, mark, replies, pushes }
     const refusal = await writeCopy(redis.client(), write).catch(describeFailure)
     // One lost write makes all the later ones fail, and it is the first that says why.
-    if (refusal && (isIntact || previousMark === null)) faults.report('writes', refusal)
+    const isNews = (isIntact || previousMark === null) && !faults.reasonFor('Redis')
+    if (refusal && isNews && !isClosed) faults.report('writes', refusal)
     if (!refusal) faults.clear('writes')
     isIntact = !refusal
   }

@@ -1,9 +1,9 @@
 import { z } from 'zod'
 
-import { found, notFound } from './answers.js'
+import { found } from './answers.js'
 import { count, id, row } from './schemas/fields.js'
 import { SkaterGameLine } from './schemas/games.js'
-import { UNREAD_ROSTERS, areRostersKnown } from './subjects.js'
+import { noSuch } from './subjects.js'
 
 const { attempts, status, rate, firstTarget, shortName } = SkaterGameLine.shape
 
@@ -35,8 +35,7 @@ export const playerGames = {
     const reply = snapshot.playerGames.get(playerId)
     return reply && found(reply)
   },
-  missing: (snapshot) =>
-    areRostersKnown(snapshot) ? notFound('No skater has that id.') : UNREAD_ROSTERS,
+  missing: noSuch('skater'),
   outdatedBy: ({ before, after }) =>
     before.playerGames !== after.playerGames &&
     [...after.playerGames.keys()].filter(

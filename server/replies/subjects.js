@@ -52,6 +52,14 @@ function playersRecounted({ before, after, cards }) {
     .flatMap(({ rows }) => [...rows.skaters, ...rows.goalies].map((line) => line.playerId))
 }
 
+/** A man who has left every roster is known only from his games, so they must all be read first. */
+export const noSuch = (noun) => (snapshot) => {
+  if (!areRostersKnown(snapshot)) return UNREAD_ROSTERS
+  return snapshot.season.unread?.length === 0
+    ? notFound(`No ${noun} has that id.`)
+    : notYet(`No ${noun} has that id so far, but some of the season's games are unread.`)
+}
+
 /** `compose(player, snapshot)` gives the body. */
 export const aboutPlayer = (compose) => ({
   ids: ({ season }) => [...season.players.keys()],
@@ -59,12 +67,6 @@ export const aboutPlayer = (compose) => ({
     const player = snapshot.season.players.get(playerId)
     return player && found(compose(player, snapshot))
   },
-  missing(snapshot) {
-    if (!areRostersKnown(snapshot)) return UNREAD_ROSTERS
-    // A man who has left every roster is known only from his games.
-    return snapshot.season.unread?.length === 0
-      ? notFound('No player has that id.')
-      : notYet("No player has that id so far, but some of the season's games are unread.")
-  },
+  missing: noSuch('player'),
   outdatedBy: playersRecounted,
 })
