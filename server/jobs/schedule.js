@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import { ascending } from '#rules'
 
 import { addDays, datesBetween } from '../gameDay.js'
@@ -18,15 +20,25 @@ export function readSchedule({ readsOf, slate, season, faults, pace }) {
   let thisWeekRead = { date: null, at: -Infinity }
   let planned = { from: null, weeks: [] }
 
+  const knownFrom = (firstDate) => [
+    calendar.currentSpan(),
+    calendar.previousSpan(),
+    datesBetween(firstDate, addDays(firstDate, WEEK_DAYS - 1))
+      .map(calendar.day)
+      .map((day) => day && [day.games, day.readsSinceOver > 0]),
+  ]
+
   const read = (date, priority, onSaved) => ({
     endpoint: schedule,
     args: { date },
     priority,
     onRead(week, readAt) {
+      const before = knownFrom(date)
       calendar.saveWeek(date, week, readAt)
       reportUnreadable(faults, 'the schedule', week.unreadable)
       onSaved?.(week, readAt)
-      season.touch()
+      // Most readings bring no news, and a new snapshot of the season is an idle server's main cost.
+      if (!isDeepStrictEqual(before, knownFrom(date))) season.touch()
     },
   })
 

@@ -12,7 +12,10 @@ async function readText(body, maxBytes) {
 }
 
 /** One GET, bounded in time and in unzipped size. Its errors read as the end of a sentence. */
-export async function download(url, { userAgent, timeoutMs, maxBytes, signal, redirect }) {
+export async function download(
+  url,
+  { userAgent, timeoutMs, maxBytes, signal, redirect, dispatcher },
+) {
   const request = new AbortController()
   const cancel = () => request.abort(new Error('the request was cancelled'))
   const timer = setTimeout(
@@ -25,7 +28,7 @@ export async function download(url, { userAgent, timeoutMs, maxBytes, signal, re
     signal?.throwIfAborted()
     const headers = { 'user-agent': userAgent }
     const sentAt = performance.now()
-    const reply = await fetch(url, { headers, redirect, signal: request.signal })
+    const reply = await fetch(url, { headers, redirect, dispatcher, signal: request.signal })
     const answeredAt = performance.now()
     const text = await readText(reply.body, maxBytes)
     return { status: reply.status, headers: reply.headers, text, sentAt, answeredAt }

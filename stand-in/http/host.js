@@ -76,9 +76,11 @@ export async function startStandIn(league, options = {}) {
       const entry = { path: request.url, at: Date.now(), userAgent: request.headers['user-agent'] }
       requests.push(entry)
       if (requests.length > REQUESTS_KEPT) requests.shift()
+      // A real cache has its copy ready, so making ours counts toward the way back.
+      const wayBack = travel()
       const { status, type, headers = {}, body, edition } = await answer(request, route)
       Object.assign(entry, { status, edition })
-      await travel()
+      await wayBack
       return response.code(status).type(type).headers(headers).send(body)
     })
   }

@@ -1,3 +1,5 @@
+import { Agent } from 'undici'
+
 import { download, retryAfterMs } from '../download.js'
 import { USER_AGENT } from '../../product.js'
 import { createAllowance } from './allowance.js'
@@ -6,6 +8,8 @@ import { createQueue } from './queue.js'
 
 // The largest real reply is about 220 KB.
 const MAX_REPLY_BYTES = 5_000_000
+// The usual 4 s would cost every edition's requests a new handshake.
+const KEEP_ALIVE_MS = 45_000
 const UNHURRIED = { rank: 0, isUrgent: false }
 
 function parseJson(text) {
@@ -22,6 +26,8 @@ export function createLeagueClient({ url, rate, memory = new Map(), pace, signal
   const queue = createQueue({ allowance, signal })
   const editions = createEditions(pace)
   const timeoutMs = pace.requestTimeout
+  const dispatcher = new Agent({ keepAliveTimeout: KEEP_ALIVE_MS })
+  signal.addEventListener('abort', () => dispatcher.destroy())
   const limits = { userAgent: USER_AGENT, maxBytes: MAX_REPLY_BYTES, timeoutMs, signal }
 
   return {
@@ -39,7 +45,7 @@ export function createLeagueClient({ url, rate, memory = new Map(), pace, signal
     async read(endpoint, args, { priority = UNHURRIED, setsBeat = false, onSent } = {}) {
       await queue.turn(priority)
       onSent?.()
-      const reply = await download(`${url}/${endpoint.path(args)}`, limits)
+      const reply = await download(`${url}/${endpoint.path(args)}`, { ...limits, dispatcher })
       const { status, headers, text } = reply
       if (status === 429) allowance.noteRefusal(retryAfterMs(headers) / 1000)
       const isMissing = status === 404 && endpoint.ifMissing
