@@ -60,7 +60,9 @@ function tamperWithPushes(socket, mishaps) {
 
 const comparable = ({ game = {}, skaters, goalies, shots, goals }, leaders) => {
   const { revision, rowsRevision, lastUpdated, ...shown } = game
-  return { game: shown, skaters, goalies, shots, goals, leaders }
+  // A server that has just started saw no goal go in.
+  const lastGoal = shown.lastGoal && { ...shown.lastGoal, seenAt: null }
+  return { game: { ...shown, lastGoal }, skaters, goalies, shots, goals, leaders }
 }
 
 async function freshRead(league, game) {
