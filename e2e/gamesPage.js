@@ -98,6 +98,20 @@ export async function tapSocket(page) {
 export const isApi = ({ pathname }) =>
   /^\/(meta|teams|games|leaders|players|standings)\b/.test(pathname)
 
+/** No installed clock reaches a request's own timeout, so that is cut to a twentieth. */
+export async function hangRequests(page) {
+  function shortenTimeouts() {
+    const { send } = XMLHttpRequest.prototype
+    XMLHttpRequest.prototype.send = function (body) {
+      this.timeout /= 20
+      send.call(this, body)
+    }
+  }
+  await page.route(isApi, () => {})
+  await page.addInitScript(shortenTimeouts)
+  await page.evaluate(shortenTimeouts)
+}
+
 /** Winds an installed clock on in steps, so that each timer can set the next, until `locator` shows. */
 export const windOnUntil = (page, locator) =>
   expect(async () => {

@@ -1,6 +1,15 @@
 import { scriptedLeague } from '../stand-in/index.js'
 import { expect, test } from './fixtures.js'
-import { cardOf, isApi, leafsNight, openCard, shoot, tapSocket, windOnUntil } from './gamesPage.js'
+import {
+  cardOf,
+  hangRequests,
+  isApi,
+  leafsNight,
+  openCard,
+  shoot,
+  tapSocket,
+  windOnUntil,
+} from './gamesPage.js'
 
 const tab = (page, name) => page.getByRole('tab', { name, exact: true })
 const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true }).last()
@@ -40,7 +49,8 @@ for (const [trouble, begin] of [
     const socket = await tapSocket(page)
     const card = await openCard(page, await serve(league), game)
     await expect(card.sog(sniper)).toHaveText('6')
-    await card.head.click()
+    // A closed card has its rows fetched once more, for the next tap.
+    await Promise.all([page.waitForResponse(`**/games/${game.id}`), card.close()])
     await socket.joined('leave')
     shoot(game, sniper, 6)
     await expect(card.head).toHaveAccessibleName(/with 12 shots/)
@@ -62,12 +72,13 @@ test('hanging requests bring the offline bar, after a restart too', async ({ pag
   const { head } = cardOf(page, game)
   await expect(head).toBeVisible()
 
-  await page.route(isApi, () => {})
+  await hangRequests(page)
   await socket.cut()
   await windOnUntil(page, shown(page, 'offline-bar'))
   await page.reload()
   await windOnUntil(page, shown(page, 'offline-bar'))
-  await windOnUntil(page, head.getByText('May have started'))
+  await page.clock.fastForward(2 * MINUTE_MS)
+  await expect(shown(page, 'game-warning')).toContainText(/may have started/i)
 })
 
 test('the reason comes with the stale mark, in a fan’s words', async ({ page, serve }) => {

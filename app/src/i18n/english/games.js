@@ -47,12 +47,11 @@ export default {
       intermission: 'No prediction during the break',
       shootout: 'No prediction in a shootout',
       final: 'The game is over',
-      waiting: 'Waiting for the latest shots',
     },
     noChips: {
       yet: 'No hot shooters yet',
       final: 'Nobody got hot',
-      waiting: '$t(card.meter.waiting)',
+      waiting: 'Waiting for the latest shots',
     },
     noPlayers: {
       scheduled: 'The players are not listed yet.',
