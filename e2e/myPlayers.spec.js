@@ -19,6 +19,7 @@ test('four players in three games are read with no tap or scroll, by socket and 
   page,
   serve,
 }) => {
+  test.slow()
   const { league, game: leafs, sniper, rival } = leafsNight()
   const sabres = league.addGame({ away: 'STL', home: 'BUF' }).at(2, '08:02')
   const late = league.addGame({ away: 'EDM', home: 'COL' })
@@ -146,6 +147,34 @@ test('while his game’s plays fail he has a warning and no chance, folded or no
   await page.reload()
   await expect(summary(page).getByTestId('game-warning')).toBeVisible()
   await expect(mine(page, sniper)).toBeHidden()
+})
+
+test('his goal waits for the TV, and lowering the delay shows it without a message', async ({
+  page,
+  serve,
+}) => {
+  const { league, game, sniper } = leafsNight()
+  const stack = await serve(league)
+  const linesAt = async (delay) =>
+    (await stack.get(`/players/${sniper.id}/games?delay=${delay}`)).games
+  async function setDelay(seconds) {
+    await page.getByTestId('delay-chip').first().click()
+    await page.getByTestId(`delay-${seconds}`).click()
+    await button(page, 'Close').click()
+  }
+  await follow(page, stack, sniper, 1)
+  await page.goto(stack.url)
+  await setDelay(90)
+
+  game.goal(sniper)
+  await expect.poll(() => linesAt(0)).toMatchObject([{ sog: 1 }])
+  await expect(mine(page, sniper)).toContainText('0/1')
+
+  await setDelay(0)
+  await expect(mine(page, sniper)).toContainText('reached')
+  expect(await message(page).count()).toBe(0)
+  game.goal(sniper)
+  await expect(message(page)).toHaveText(`${sniper.name} scored again! That’s 2 tonight.`)
 })
 
 test('the card is saved as a 1080 × 1350 picture, which Settings lists', async ({

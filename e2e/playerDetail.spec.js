@@ -38,7 +38,9 @@ test('acceptance 8: five logged games are five bars that match them, with the go
     if (sog > 0) expect(await heightOf(games[index])).toBeCloseTo(sog * perShot, 1)
     await expect(page.getByTestId(`puck-${games[index].id}`)).toHaveCount(goals)
   }
-  await expect(bars(page).nth(3)).toHaveAccessibleName(/Seattle Kraken, 6 shots, 2 goals$/)
+  await expect(bars(page).nth(3)).toHaveAccessibleName(
+    /Seattle Kraken, 6 shots, 2 goals, 6 attempts, 15:00 on\sice$/,
+  )
   await expect(page.getByText('last 3: 3.7 a game, +0.6 heat')).toBeVisible()
   await expect(page.getByText('Season average 3.4')).toBeVisible()
   await expect(figure(page, 'Shots since last goal, 5')).toBeVisible()
@@ -141,7 +143,9 @@ test('a goalie has figures of his own, and a chart of saves with goals against',
   const { league, games } = leagueWithSniper([{ sog: 10, goals: 2 }])
   await open(page, await serve(league), league.player('SEA', 'G1'))
 
-  await expect(bars(page)).toHaveAccessibleName(/8 saves on 10 shots, 2 goals against$/)
+  await expect(bars(page)).toHaveAccessibleName(
+    /8 saves on 10 shots, 2 goals against, 60:00 on\sice$/,
+  )
   await expect(page.getByTestId(`puck-${games[0].id}`)).toHaveCount(2)
   await expect(figure(page, 'Save percentage, .800')).toBeVisible()
 })

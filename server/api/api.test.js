@@ -27,6 +27,7 @@ test('every route of a busy night answers in its documented shape', async () => 
       ['preview', `games/${id}/preview`],
     ]),
     ['lineup', `games/${games[0].id}/lineup`],
+    ['playerGames', `players/${skaters[0].playerId}/games`],
     ...[skaters[0], goalies[0]].flatMap(({ playerId }) => [
       ['stats', `players/${playerId}/stats`],
       ['log', `players/${playerId}/log`],

@@ -27,10 +27,12 @@ function Tier({ line: { tier, svPct } }) {
   )
 }
 
-/** While his figures are in doubt, a tick stands and a chance does not. */
+/** While his figures are in doubt, or the last plays are due, a tick stands and a chance does not. */
 function chancesOf(game, line, isInDoubt) {
   const { atLeast } = forecastShots(game, line)
-  return isInDoubt ? atLeast.map((chance) => (chance === 1 ? 1 : null)) : atLeast
+  return isInDoubt || game.state === 'final'
+    ? atLeast.map((chance) => (chance === 1 ? 1 : null))
+    : atLeast
 }
 
 function Playing({ game, line, isGoalie, isInDoubt }) {
@@ -58,6 +60,7 @@ function Playing({ game, line, isGoalie, isInDoubt }) {
 function outlookOf(game, line) {
   if (game.state === 'postponed') return t('clock.postponedInFull')
   if (line.presence === 'out') return t('tonight.out')
+  if (line.presence === 'dressed') return t('tally.shots', { count: line.sog })
   if (hasStarted(game)) return t('tonight.uncounted')
   if (line.presence === 'unlisted') return t('tonight.unlisted')
   const { expectedSog } = forecastShots(game, line)
@@ -86,7 +89,7 @@ function Waiting({ game, line }) {
 export function Tonight({ player, isGoalie, game, row, line }) {
   const isInDoubt = useGameWarning(game?.id, { showsRows: Boolean(row) }) !== null
   if (isGoalie && !row) return null
-  const forecastLine = row ?? (game?.state === 'scheduled' ? line : null)
+  const forecastLine = row ?? (line?.sog === null ? null : line)
 
   return (
     <HeatFrame heat={row?.heat} style={styles.card} testID={row ? 'tonight' : 'next-game'}>

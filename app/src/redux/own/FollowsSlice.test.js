@@ -1,0 +1,24 @@
+import { configureStore } from '@reduxjs/toolkit'
+import { fillInTarget, follow, MOST_FOLLOWS, selectFollows, selectTarget } from '..'
+import { reducers } from '../reducers'
+
+const player = (playerId) => ({ playerId, name: `Player ${playerId}` })
+
+test('a first target that comes late replaces no choice, and follows nobody', async () => {
+  const { dispatch, getState } = configureStore({ reducer: reducers })
+  await dispatch(follow(player('starred'), null))
+  await dispatch(follow(player('chosen'), 5))
+  for (const id of ['starred', 'chosen', 'stranger']) await dispatch(fillInTarget(id, 3))
+  expect(selectFollows(getState())).toMatchObject([
+    { id: 'starred', target: 3 },
+    { id: 'chosen', target: 5 },
+  ])
+})
+
+test('a full list refuses a newcomer, and still takes a new target', async () => {
+  const { dispatch, getState } = configureStore({ reducer: reducers })
+  for (let id = 0; id < MOST_FOLLOWS; id += 1) await dispatch(follow(player(String(id)), 2))
+  expect(await dispatch(follow(player('late'), 2))).toBe(false)
+  expect(await dispatch(follow(player('0'), 6))).toBe(true)
+  expect(['late', '0'].map((id) => selectTarget(getState(), id))).toEqual([null, 6])
+})
