@@ -66,7 +66,7 @@ test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on
         (tab) => tab.getByTestId(`bar-${game.id}`),
       ],
     },
-    { path: '/app/standings', before: text(standing, 'W1'), spoilers: [text(standing, 'W2')] },
+    { path: '/app/standings', before: text(standing, 'L1'), spoilers: [text(standing, 'W1')] },
     {
       path: `/app/games/${game.id}/share`,
       meanwhile: (tab) => tab.reload(),
@@ -87,7 +87,7 @@ test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on
   game.goal(sniper)
   game.finish()
   async function expectToWait(spoiler) {
-    await spoiler.waitFor({ timeout: 90_000 })
+    await spoiler.waitFor({ state: 'attached', timeout: 90_000 })
     expect(performance.now() - scoredAt, String(spoiler)).toBeGreaterThanOrEqual(30_000)
   }
   await Promise.all(
@@ -103,17 +103,18 @@ test('raising the delay goes back in time, and lowering it catches up with no me
   serve,
 }) => {
   const { league, game, sniper } = leafsNight()
+  game.shot(sniper)
   const { url } = await serve(league)
   await page.goto(`${url}/app/players/${sniper.id}`)
-  await page.getByTestId('target-1').click()
+  await page.getByTestId('target-2').click()
   await page.goto(url)
   const card = cardOf(page, game)
-  await expect(card.sog(sniper)).toHaveText('0')
+  await expect(card.sog(sniper)).toHaveText('1')
   await expect(chip(page)).toHaveAccessibleName('Match my TV, no delay')
   game.goal(sniper)
-  await expect(card.sog(sniper)).toHaveText('1')
-  await expect(page.getByTestId('app-message')).toBeVisible()
-  await expect(page.getByTestId('app-message')).toBeHidden()
+  await expect(card.sog(sniper)).toHaveText('2')
+  await expect(page.getByTestId('app-message')).toContainText(sniper.name)
+  await expect(page.getByTestId('app-message')).toHaveCount(0)
 
   await chip(page).click()
   await expect(button(page, '5 seconds shorter')).toBeDisabled()
@@ -121,10 +122,10 @@ test('raising the delay goes back in time, and lowering it catches up with no me
   await button(page, '5 seconds longer').click()
   await button(page, 'Close').click()
   await expect(chip(page)).toContainText('95 s')
-  await expect(card.sog(sniper)).toHaveText('0')
+  await expect(card.sog(sniper)).toHaveText('1')
 
   await chooseDelay(page, 0)
-  await expect(card.sog(sniper)).toHaveText('1')
+  await expect(card.sog(sniper)).toHaveText('2')
   await expect(page.getByTestId(`mine-${sniper.id}`)).toContainText('reached')
   expect(await page.getByTestId('app-message').count()).toBe(0)
 })
