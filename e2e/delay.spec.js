@@ -55,7 +55,7 @@ test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on
       path: '/app/leaders',
       meanwhile: (tab) => tab.getByRole('tab', { name: 'Today' }).click(),
       before: (tab) => tab.getByTestId(row('leader')),
-      spoilers: [(tab) => tab.getByTestId(row('leader')).and(tab.getByLabel('1 goal'))],
+      spoilers: [(tab) => tab.getByTestId(row('leader')).and(tab.getByLabel('2 shots'))],
     },
     {
       path: his,
