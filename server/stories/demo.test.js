@@ -1,11 +1,16 @@
 import { expect, test } from 'vitest'
 
 import { simulatedLeague } from '../../stand-in/index.js'
+import { paceFor } from '../index.js'
 import { serve } from '../testing/stories.js'
 
 test('the demo opens with attempts, places, a man in the box, an ejection and ice time', async () => {
-  const league = simulatedLeague({ weeks: 0, speed: 0.01 })
-  const stack = await serve(league, { source: 'demo' })
+  const league = simulatedLeague({ weeks: 0, speed: 0.01, games: 8 })
+  const stack = await serve(league, {
+    source: 'demo',
+    settings: { PUCKPEDIA_URL: '' },
+    pace: paceFor(5),
+  })
   const [, onPowerPlay, , atIntermission, , , , finished] = league.tonight
   const statusesIn = async (game) => (await stack.card(game)).skaters?.map(({ status }) => status)
   await expect.poll(() => statusesIn(onPowerPlay)).toContain('inBox')
