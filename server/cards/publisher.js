@@ -46,6 +46,7 @@ export function createPublisher({
 
   function announce(changes, pushes) {
     snapshot = { ...snapshot, ...changes, status: status() }
+    lastRevision.note(snapshot)
     onChange(snapshot, pushes)
   }
 
@@ -73,7 +74,6 @@ export function createPublisher({
     const followed = updatePlayerGames(snapshot, changes)
     pushes.push(...followed.pushes, ...standingsPushes(snapshot.season, changes.season))
     announce({ ...changes, playerGames: followed.playerGames }, pushes)
-    lastRevision.note(snapshot)
   }
 
   function publishAll() {
