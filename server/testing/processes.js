@@ -18,6 +18,7 @@ export function launch(program, args, env) {
   const child = spawn(program, args, { env: { ...process.env, NO_COLOR: '1', ...env } })
   const exited = once(child, 'close').then(([code]) => code)
   let output = ''
+  child.setMaxListeners(0)
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => {
       output += chunk
