@@ -15,7 +15,9 @@ export function AppMessages() {
   if (!message) return null
   return (
     <View testID="app-message" style={[styles.layer, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      <MessageBar message={message} onDismiss={() => dispatch(messagesDismissed())} />
+      <View style={styles.column}>
+        <MessageBar message={message} onDismiss={() => dispatch(messagesDismissed())} />
+      </View>
     </View>
   )
 }
@@ -24,9 +26,10 @@ const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
     top: 0,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
     pointerEvents: 'none',
   },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
 })

@@ -18,7 +18,10 @@ const SNIPER = { playerId: 'sniper', name: 'A Sniper' }
 
 /** A phone that follows the sniper to 3. `cached` is his line from before the launch. */
 async function phone({ cached } = {}) {
-  const store = configureStore({ reducer: reducers })
+  const store = configureStore({
+    reducer: reducers,
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+  })
   const told = []
   let setStatus
   let revision = 0

@@ -12,7 +12,7 @@ const drawn = (testID) => screen.queryAllByTestId(testID, { includeHiddenElement
 
 async function openChartOf(player) {
   fireEvent.press(await screen.findByText('Players'))
-  fireEvent.changeText(await screen.findByPlaceholderText('Search players'), player.name)
+  fireEvent.changeText(await screen.findByLabelText('Search players'), player.name)
   fireEvent.press(await screen.findByTestId(`player-${player.id}`))
 }
 
