@@ -1,8 +1,8 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react'
+import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useWatch } from '../../api'
 import { RowList } from '../../components'
-import { cardToggled, openOnlyGame } from '../../redux'
+import { cardToggled, openOnlyGame, selectCard } from '../../redux'
 import { useCardOrder } from './cardOrder'
 import { ListItem } from './ListItem'
 import { areSameItems, selectListItems } from './listItems'
@@ -21,7 +21,9 @@ const stickyIndicesOf = (items) =>
 
 // Outside the list, so that a card stays live while it is scrolled out of sight.
 function CardWatcher({ gameId }) {
-  useWatch('card', gameId)
+  // Rows that are held are drawn first, and then read afresh.
+  const lacksRows = useSelector((state) => !selectCard(state, gameId))
+  useWatch('card', useDeferredValue(gameId, lacksRows ? gameId : null))
   return null
 }
 

@@ -17,16 +17,13 @@ function isReordered(before, after) {
 
 /**
  * The list holds on to its top cell, so it is told to let go when cells change places, or a row
- * that changed rank would drag the screen along, and at the very top, where a new card should come
- * into sight. This must stand before the list, so that its effect runs first.
+ * that changed rank would drag the screen along. This must stand before the list, so that its
+ * effect runs first.
  */
 export function LetGo({ listRef, items }) {
   const shown = useRef(items)
   useLayoutEffect(() => {
-    const list = listRef.current
-    if (list && (list.getAbsoluteLastScrollOffset() <= 0 || isReordered(shown.current, items))) {
-      list.prepareForLayoutAnimationRender()
-    }
+    if (isReordered(shown.current, items)) listRef.current?.prepareForLayoutAnimationRender()
     shown.current = items
   }, [listRef, items])
   return null
@@ -34,12 +31,22 @@ export function LetGo({ listRef, items }) {
 
 function headOf(list, gameId) {
   const index = list.props.data.findIndex((item) => item.gameId === gameId)
-  return { ...list.getLayout(index), isOpen: list.props.data[index]?.isOpen }
+  return { ...list.getLayout(index), index, isOpen: list.props.data[index]?.isOpen }
+}
+
+/**
+ * The list keeps heights by index, so it would take a card's new rows for the heads that stood
+ * there, and draw and measure five times to fill the screen. It still measures what it draws.
+ */
+function expectCells(list, { from, top, height }) {
+  for (let index = from; list.getLayout(index); index += 1) {
+    Object.assign(list.getLayout(index), { y: top + (index - from) * height, height })
+  }
 }
 
 /** `places` outlives the list, and holds where the fan left each day. */
 export function useListPlace(listRef, { date, places }) {
-  const { rowHeight } = useCardLayout()
+  const { headHeight, rowHeight } = useCardLayout()
   const isMotionReduced = useReducedMotion()
   const hiddenId = useRef(null)
 
@@ -47,13 +54,18 @@ export function useListPlace(listRef, { date, places }) {
   const beforeToggle = useCallback(
     (gameId) => {
       const list = listRef.current
-      const { y, height, isOpen } = headOf(list, gameId)
+      const { index, y, height, isOpen } = headOf(list, gameId)
       const top = y - list.getAbsoluteLastScrollOffset()
       const room = list.getWindowSize().height - top - height
       hiddenId.current = !isOpen && room < ROWS_WORTH_SEEING * rowHeight ? gameId : null
+      expectCells(list, {
+        from: index + 1,
+        top: y + height,
+        height: isOpen ? headHeight : rowHeight,
+      })
       if (isOpen && top < 0) list.scrollToOffset({ offset: y, animated: false })
     },
-    [listRef, rowHeight],
+    [listRef, headHeight, rowHeight],
   )
 
   // Only now is there room to scroll into. Rows that were not held come with a later change.

@@ -9,7 +9,7 @@ import { CardText } from '../CardText'
 import { DrawnSoon } from '../DrawnSoon'
 import { useCardLayout } from '../layout'
 import { useIsGoalNews } from './GoalLine'
-import { ClosedLines, MeterLine, OpenLines } from './LiveLines'
+import { MeterLine, NewsLine } from './LiveLines'
 import { RowsAhead } from './RowsAhead'
 import { Scoreboard } from './Scoreboard'
 import { describeGame, occasion } from './wording'
@@ -33,7 +33,8 @@ function Head({ game, isOpen, wasLive, onToggle }) {
   const isGoalNews = useIsGoalNews(game)
   const tag = occasion(game)
   const keepsRoom = isInProgress(game) || (wasLive && hasStarted(game))
-  const lines = { game, warning, isGoalNews }
+  const hasNews = isOpen ? Boolean(game.lastGoal) : game.hottest.length > 0
+  const lines = { game, warning, isOpen, isGoalNews }
 
   return (
     <CardEnd isTop isBottom={!isOpen}>
@@ -51,9 +52,8 @@ function Head({ game, isOpen, wasLive, onToggle }) {
           </CardText>
         )}
         <Scoreboard game={game} isCurrent={!warning} keepsRoom={keepsRoom} />
-        {isOpen && keepsRoom && <OpenLines {...lines} />}
-        {!isOpen && (keepsRoom || warning) && <MeterLine {...lines} />}
-        {!isOpen && (keepsRoom || game.hottest.length > 0) && <ClosedLines {...lines} />}
+        {(keepsRoom || (warning && !isOpen)) && <MeterLine {...lines} />}
+        {(keepsRoom || hasNews) && <NewsLine {...lines} />}
       </Pressable>
       {!isOpen && <RowsAhead gameId={game.id} />}
     </CardEnd>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useMatchupColors, WarningMark } from '../../../../components'
 import { spacing } from '../../../../theme'
 import { CardText } from '../CardText'
-import { cardStyles, useCardLayout } from '../layout'
+import { cardStyles, MAX_FONT_SCALE, useCardLayout } from '../layout'
 import { GoalLine } from './GoalLine'
 import { HotChips } from './HotChips'
 import { Meter } from './Meter'
@@ -11,66 +11,48 @@ import { hasMeter, lastGoalInBrief, meterBasis, whyNoChips, whyNoMeter } from '.
 
 const Note = (props) => <CardText style={[cardStyles.muted, cardStyles.grow]} {...props} />
 
-function MeterOrReason({ game }) {
+function Momentum({ game, warning, isOpen }) {
   const teamColors = useMatchupColors(game)
+  if (warning) {
+    // An open card's own notice is in its toolbar.
+    const testID = isOpen ? null : undefined
+    return <WarningMark testID={testID} warning={warning} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+  }
   if (hasMeter(game)) return <Meter game={game} teamColors={teamColors} />
   return <Note>{whyNoMeter(game)}</Note>
 }
 
-export function MeterLine({ game, warning }) {
+/** The meter or what stands in its way, and on an open card the shots behind it. */
+export function MeterLine({ game, warning, isOpen }) {
   const { scale } = useCardLayout()
   return (
-    <View style={[cardStyles.line, styles.meter, { height: 18 * scale }]}>
-      {warning ? (
-        <WarningMark warning={warning} maxFontSizeMultiplier={scale} />
-      ) : (
-        <MeterOrReason game={game} />
+    <>
+      <View style={[cardStyles.line, styles.meter, { height: 18 * scale }]}>
+        <Momentum game={game} warning={warning} isOpen={isOpen} />
+      </View>
+      {isOpen && (
+        <CardText style={[cardStyles.muted, styles.basis, { height: 16 * scale }]}>
+          {!warning && hasMeter(game) && meterBasis(game.prediction)}
+        </CardText>
       )}
-    </View>
+    </>
   )
 }
 
-function NewsLine({ children }) {
-  const { scale } = useCardLayout()
-  return <View style={[cardStyles.line, styles.news, { height: 8 + 16 * scale }]}>{children}</View>
-}
-
-function Chips({ game, warning }) {
+function News({ game, warning, isOpen, isGoalNews }) {
+  if (isGoalNews) return <GoalLine game={game} />
+  if (isOpen) return <Note>{lastGoalInBrief(game, warning)}</Note>
   if (warning || game.hottest.length === 0) return <Note>{whyNoChips(game, warning)}</Note>
   return <HotChips players={game.hottest} />
 }
 
-export function ClosedLines({ game, warning, isGoalNews }) {
-  return (
-    <NewsLine>
-      {isGoalNews ? <GoalLine game={game} /> : <Chips game={game} warning={warning} />}
-    </NewsLine>
-  )
-}
-
-/** An open card's notice is in its toolbar. Its head keeps the mark in the meter's place. */
-export function OpenLines({ game, warning, isGoalNews }) {
+/** A goal for a minute. Otherwise the hottest players or, on an open card, the last goal. */
+export function NewsLine(props) {
   const { scale } = useCardLayout()
   return (
-    <>
-      <View style={[styles.meter, { height: 34 * scale }]}>
-        <View style={[cardStyles.line, { height: 18 * scale }]}>
-          {warning ? (
-            <WarningMark testID={null} warning={warning} maxFontSizeMultiplier={scale} />
-          ) : (
-            <MeterOrReason game={game} />
-          )}
-        </View>
-        {!warning && hasMeter(game) && (
-          <CardText style={[cardStyles.muted, styles.basis]}>
-            {meterBasis(game.prediction)}
-          </CardText>
-        )}
-      </View>
-      <NewsLine>
-        {isGoalNews ? <GoalLine game={game} /> : <Note>{lastGoalInBrief(game, warning)}</Note>}
-      </NewsLine>
-    </>
+    <View style={[cardStyles.line, styles.news, { height: 8 + 16 * scale }]}>
+      <News {...props} />
+    </View>
   )
 }
 
