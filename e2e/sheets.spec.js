@@ -105,9 +105,32 @@ test('the Guide opens from a header, with the thresholds, slots and acronyms', a
     await expect(page.getByText(text, { exact: true })).toBeVisible()
   }
   for (const term of ['RW1', '.930 or better', 'SOG', 'SSLG', 'PP', 'EN', 'SV%', 'PPG']) {
-    await expect(page.getByText(term, { exact: true })).toBeVisible()
+    await expect(page.getByText(term, { exact: true }).last()).toBeVisible()
   }
   await expect(page.getByText('It shows who is pressing')).toBeVisible()
+})
+
+test('the Guide has each of a card’s marks beside its meaning', async ({ page, serve }) => {
+  await page.goto((await serve(scriptedLeague())).url)
+  await page.getByRole('button', { name: 'Guide' }).click()
+  const sample = (hasText) => page.getByTestId('guide-sample').filter({ hasText })
+  for (const markAndMeaning of [
+    /TOR26-15-8.*wins, losses/,
+    /PP 5-on-3 2:00.*Five skaters against three/,
+    /Name4.*the number is his shots/,
+    /Goal TOR.*for a minute/,
+    /Stale · 3 min.*over 60 seconds/,
+    /Last 3: 4\.7.*his last three/,
+    /7 attempts.*missed and blocked/,
+    /In the box.*a penalty/,
+    /Ejected.*game misconduct/,
+  ]) {
+    await expect(sample(markAndMeaning)).toBeVisible()
+  }
+  // The periods, and a path for each of its three kinds of mark.
+  await expect(sample(/A tick.*dot.*ring/).locator('path')).toHaveCount(4)
+  await expect(page.getByTestId('rink')).toHaveAccessibleName(/1 goal, 2 saved, 1 missed/)
+  await expect(page.getByTestId('game-warning')).toHaveCount(0)
 })
 
 test("the Preview counts no goalie's games and denies no streak until the games are read", async ({

@@ -101,6 +101,11 @@ export default {
         { term: 'Bracket', meaning: 'The three games that feed his heat.' },
       ],
     },
+    rink: {
+      title: 'The rink',
+      intro:
+        'Each mark is where a shot was taken. A blocked shot is not drawn, because the league records where it was blocked. On a game’s Shots sheet, each team has one end.',
+    },
     slots: {
       title: 'Positions and slots',
       intro:

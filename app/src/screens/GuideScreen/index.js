@@ -7,6 +7,7 @@ import { Definitions } from './Definition'
 import { HeatSection } from './HeatSection'
 import { MeterSection } from './MeterSection'
 import { ChartSection, MyPlayersSection } from './PlayerSections'
+import { RinkSection } from './RinkSection'
 import { RowSection } from './RowSection'
 import { TierSection } from './TierSection'
 
@@ -21,6 +22,7 @@ export default function GuideScreen() {
             <RowSection />
             <MyPlayersSection />
             <ChartSection />
+            <RinkSection />
             <Section title={t('guide.slots.title')}>
               <Remark>{t('guide.slots.intro')}</Remark>
               <Definitions group="slots" />
