@@ -2,12 +2,11 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../../../i18n'
 import { abbrevOf } from '../../../../i18n/phrases'
-import { colors, onCard, spacing } from '../../../../theme'
+import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 
 const STEPS = ['weak', 'moderate', 'strong']
-const BAR_OPACITY = 0.8
 
 /** Weak, Moderate or Strong, as one to three steps and the word. */
 export function Confidence({ confidence, style }) {
@@ -26,9 +25,7 @@ export function Confidence({ confidence, style }) {
 
 function Share({ weight, color }) {
   if (weight === 0) return null
-  return (
-    <View style={[styles.share, { flex: weight, backgroundColor: onCard(color, BAR_OPACITY) }]} />
-  )
+  return <View style={[styles.share, { flex: weight, backgroundColor: color }]} />
 }
 
 /** Who is pressing. The words have set widths, so that the bars of all cards line up. */
@@ -62,5 +59,5 @@ const styles = StyleSheet.create({
   strong: { height: 11 },
   lit: { backgroundColor: colors.meterStep },
   bar: { flex: 1, flexDirection: 'row', gap: 2, marginHorizontal: spacing.xs },
-  share: { height: 4, borderRadius: 2 },
+  share: { height: 4, borderRadius: 2, opacity: 0.8 },
 })
