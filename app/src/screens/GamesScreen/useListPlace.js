@@ -1,7 +1,9 @@
 // Where the list stands. FlashList itself holds what is in sight still while cells above it grow or
-// shrink. The list is scrolled only in answer to a tap.
+// shrink. The list is scrolled only in answer to a tap on a card or a day.
 import { useCallback, useLayoutEffect, useRef } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
+import { useStore } from 'react-redux'
+import { selectCard } from '../../redux'
 import { useCardLayout } from './LiveCard'
 
 export const KEEP_PLACE = { disabled: false }
@@ -48,6 +50,7 @@ function expectCells(list, { from, top, height }) {
 export function useListPlace(listRef, { date, places }) {
   const { headHeight, rowHeight } = useCardLayout()
   const isMotionReduced = useReducedMotion()
+  const store = useStore()
   const hiddenId = useRef(null)
 
   /** A card closed from deep in its rows comes back into sight, and so do the rows of one opened low. */
@@ -72,15 +75,15 @@ export function useListPlace(listRef, { date, places }) {
   function onContentSizeChange() {
     const [list, gameId] = [listRef.current, hiddenId.current]
     if (gameId === null) return
-    if (list.props.data.some((item) => item.gameId === gameId && item.line)) hiddenId.current = null
+    if (selectCard(store.getState(), gameId)) hiddenId.current = null
     list.scrollToOffset({ offset: headOf(list, gameId).y, animated: !isMotionReduced })
   }
 
-  const lastOffset = useRef(0)
-  function onScroll({ nativeEvent: { contentOffset } }) {
-    if (contentOffset.y < lastOffset.current) hiddenId.current = null
-    lastOffset.current = contentOffset.y
+  function onScrollBeginDrag() {
+    hiddenId.current = null
+  }
 
+  function onScroll({ nativeEvent: { contentOffset } }) {
     const list = listRef.current
     const index = list?.getFirstVisibleIndex()
     const item = list?.props.data[index]
@@ -95,5 +98,5 @@ export function useListPlace(listRef, { date, places }) {
     if (index >= 0) list.scrollToIndex({ index, viewOffset, animated: false })
   }
 
-  return { beforeToggle, onContentSizeChange, onScroll, onLoad }
+  return { beforeToggle, onContentSizeChange, onScrollBeginDrag, onScroll, onLoad }
 }

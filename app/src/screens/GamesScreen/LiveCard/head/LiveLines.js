@@ -57,7 +57,7 @@ export function NewsLine(props) {
 }
 
 const styles = StyleSheet.create({
-  meter: { marginTop: spacing.xs },
+  meter: { marginTop: 3 },
   basis: { fontSize: 11, textAlign: 'center' },
   news: { gap: spacing.xs, marginTop: 6 },
 })

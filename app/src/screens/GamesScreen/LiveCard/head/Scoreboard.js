@@ -50,7 +50,7 @@ export const Scoreboard = memo(function Scoreboard({ game, isCurrent, keepsRoom 
   const dash = hasStarted(game) && <CardText style={styles.dash}>{t('card.scoreDash')}</CardText>
   const isLive = isInProgress(game) && isCurrent
   const clock = <GameClock game={game} isLive={isLive} isInline={isStacked} />
-  const lineStyle = [cardStyles.line, styles.details, { height: 18 * scale }]
+  const lineStyle = [cardStyles.line, styles.details, styles.apart, { height: 16 * scale }]
   const badges = (
     <>
       <Badges game={game} teamId={game.awayId} />
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   score: { flexShrink: 0, fontSize: 30, lineHeight: 34, fontWeight: '700' },
   lost: { color: colors.mutedText, fontWeight: '400' },
   dash: { marginHorizontal: spacing.s, fontSize: 16, color: colors.mutedText },
+  apart: { marginTop: 3 },
   details: { gap: spacing.xs },
   detail: { flexShrink: 0, minWidth: 48, color: colors.mutedText, textAlign: 'center' },
 })

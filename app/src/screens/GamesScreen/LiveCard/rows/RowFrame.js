@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_INSET - spacing.xs - 1,
   },
   stacked: { justifyContent: 'center', gap: 2 },
-  middle: { flex: 1, marginLeft: spacing.s, gap: 2 },
+  middle: { flex: 1, marginLeft: spacing.s, gap: 3 },
   words: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1, fontSize: 15, fontWeight: '500' },
   slot: {

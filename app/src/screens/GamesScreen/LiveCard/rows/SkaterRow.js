@@ -18,7 +18,6 @@ function RowTimeline({ line }) {
   const game = useGameFields(line.gameId, ['period', 'periodType', 'type'])
   return (
     <ShotTimeline
-      testID={`timeline-${line.gameId}-${line.playerId}`}
       line={line}
       game={game}
       width={timelineWidth}
@@ -78,5 +77,5 @@ const styles = StyleSheet.create({
   team: { flexShrink: 0 },
   timeline: { flexShrink: 0, marginLeft: 'auto' },
   // As near the row's middle as the second line allows.
-  lowered: { transform: [{ translateY: 4 }] },
+  lowered: { transform: [{ translateY: 2 }] },
 })
