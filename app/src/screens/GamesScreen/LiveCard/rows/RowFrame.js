@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { HeatGlow, heatFrameStyle, PlayerLink } from '../../../../components'
-import { colors, spacing } from '../../../../theme'
+import { colors, heatColors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, useCardLayout } from '../layout'
 
@@ -44,6 +44,7 @@ export function RowFrame({ line, team, isDim, marks, detail, fact, timeline, fig
         heatFrameStyle(line.heat),
         styles.row,
         isStacked ? styles.stacked : cardStyles.line,
+        isStacked && !heatColors[line.heat] && styles.outlined,
         { height },
       ]}
       {...props}
@@ -97,6 +98,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_INSET - spacing.xs - 1,
   },
   stacked: { justifyContent: 'center', gap: 2 },
+  // Or a timeline could be taken for the next man's.
+  outlined: { borderColor: colors.divider },
   middle: { flex: 1, marginLeft: spacing.s, gap: 3 },
   words: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1, fontSize: 15, fontWeight: '500' },
