@@ -29,23 +29,25 @@ for (const offset of [0, 60, 200]) {
   })
 }
 
-test('rows stay put when a card far above them grows, as its game starts', async ({
+test('rows stay put when a card just out of sight grows, as its game starts', async ({
   page,
   serve,
 }) => {
   const { league } = liveNight(0)
   const early = league.addGame({ away: 'BOS', home: 'TOR' })
   const late = league.addGame({ away: 'EDM', home: 'VAN' })
-  const card = await openCard(page, await serve(league), late)
+  await openCard(page, await serve(league), late)
   await expect(rowsOf(page, late).first()).toBeVisible()
   await expect(page.getByText('Loading the season')).toHaveCount(0)
   const row = page.getByTestId(await rowsOf(page, late).nth(7).getAttribute('data-testid'))
-  await scrollGamesTo(page, 400)
-  await expect(card.stickyHead).toBeVisible()
+  await scrollGamesTo(page, 100)
+  await expect(cardOf(page, early).head).not.toBeInViewport()
+  // The list takes hold of its top cell once a scroll has rested for 100 ms.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 200)))
   const before = await topOf(row)
 
   early.start()
-  await expect(page.getByTestId('games-list')).not.toHaveJSProperty('scrollTop', 400)
+  await expect(page.getByTestId('games-list')).not.toHaveJSProperty('scrollTop', 100)
   expect(await topOf(row)).toBe(before)
 })
 
