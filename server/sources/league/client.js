@@ -30,6 +30,18 @@ export function createLeagueClient({ url, rate, memory = new Map(), pace, signal
   signal.addEventListener('abort', () => dispatcher.destroy())
   const limits = { userAgent: USER_AGENT, maxBytes: MAX_REPLY_BYTES, timeoutMs, signal }
 
+  async function ask(path, priority, onSent) {
+    const endTurn = await queue.turn(priority)
+    try {
+      onSent?.()
+      const reply = await download(`${url}/${path}`, { ...limits, dispatcher })
+      if (reply.status === 429) allowance.noteRefusal(retryAfterMs(reply.headers) / 1000)
+      return reply
+    } finally {
+      endTurn()
+    }
+  }
+
   return {
     editions,
     gap: queue.gap,
@@ -43,11 +55,8 @@ export function createLeagueClient({ url, rate, memory = new Map(), pace, signal
      * `setsBeat` marks the one reply whose editions the others follow.
      */
     async read(endpoint, args, { priority = UNHURRIED, setsBeat = false, onSent } = {}) {
-      await queue.turn(priority)
-      onSent?.()
-      const reply = await download(`${url}/${endpoint.path(args)}`, { ...limits, dispatcher })
+      const reply = await ask(endpoint.path(args), priority, onSent)
       const { status, headers, text } = reply
-      if (status === 429) allowance.noteRefusal(retryAfterMs(headers) / 1000)
       const isMissing = status === 404 && endpoint.ifMissing
       if (status !== 200 && !isMissing) throw new Error(`the league answered ${status}`)
       const result = isMissing ? endpoint.ifMissing : endpoint.read(parseJson(text), args)

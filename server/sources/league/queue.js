@@ -12,13 +12,28 @@ export function createQueue({ allowance, signal }) {
   let bucket = { turns: allowance.burst(), at: performance.now() }
   let background = { lastTurnAt: -Infinity, passedOver: 0 }
   let editionAt = null
+  let unanswered = 0
   let timer
 
   const gap = () => 1000 / allowance.rate()
   const timeOfHaving = (turns) => bucket.at + (turns - bucket.turns) * gap()
   const isBackgroundOwed = () => background.passedOver >= MOST_URGENT_IN_A_ROW
 
+  // Requests held up on the way arrive together, so with the bucket they make two bursts at most.
+  const capacity = () => Math.min(allowance.burst(), 2 * allowance.burst() - unanswered)
+
+  function refill(now) {
+    bucket = { turns: Math.min(capacity(), bucket.turns + (now - bucket.at) / gap()), at: now }
+  }
+
+  function endTurn() {
+    refill(performance.now())
+    unanswered -= 1
+    advance()
+  }
+
   function timeFor({ isUrgent }, now) {
+    if (capacity() < 1) return Infinity
     if (isUrgent) return timeOfHaving(1)
     const refilledAt = Math.max(now, timeOfHaving(allowance.burst())) + gap()
     if (editionAt !== null && refilledAt > editionAt && !isBackgroundOwed()) return Infinity
@@ -34,11 +49,12 @@ export function createQueue({ allowance, signal }) {
 
   function grant(request, now) {
     waiting.splice(waiting.indexOf(request), 1)
-    const turns = Math.min(allowance.burst(), bucket.turns + (now - bucket.at) / gap())
-    bucket = { turns: turns - 1, at: now }
+    refill(now)
+    bucket.turns -= 1
+    unanswered += 1
     if (!request.isUrgent) background = { lastTurnAt: now, passedOver: 0 }
     else if (waiting.some((other) => !other.isUrgent)) background.passedOver += 1
-    request.resolve()
+    request.resolve(endTurn)
   }
 
   function advance() {
@@ -60,6 +76,7 @@ export function createQueue({ allowance, signal }) {
   return {
     gap,
 
+    /** Resolves to a function to call once the request has been answered, or has failed. */
     turn: ({ rank, isUrgent }) =>
       new Promise((resolve) => {
         waiting.push({ rank, isUrgent, resolve })

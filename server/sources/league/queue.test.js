@@ -19,11 +19,13 @@ function queueAt(ceiling, memory = new Map()) {
   return { allowance, queue: createQueue({ allowance, signal: new AbortController().signal }) }
 }
 
+const takeTurn = (queue, priority) => queue.turn(priority).then((end) => end())
+
 async function turnTimes(queue, priorities) {
   const start = performance.now()
   const times = priorities.map(() => null)
   priorities.forEach((priority, index) =>
-    queue.turn(priority).then(() => (times[index] = performance.now() - start)),
+    takeTurn(queue, priority).then(() => (times[index] = performance.now() - start)),
   )
   await vi.advanceTimersByTimeAsync(600_000)
   return times
@@ -54,7 +56,7 @@ test("no pattern of requests at the default rate empties the league's bucket", a
     const limit = createLimit({ second: 1000, burst: 13 })
     let blocks = 0
     const ask = (priority) =>
-      queue.turn(priority).then(() => (blocks += limit.secondsBlocked(performance.now())))
+      takeTurn(queue, priority).then(() => (blocks += limit.secondsBlocked(performance.now())))
     for (const { wait, urgent, background } of steps) {
       Array(urgent).fill(URGENT).concat(Array(background).fill(BACKGROUND)).forEach(ask)
       await vi.advanceTimersByTimeAsync(wait)
@@ -63,6 +65,18 @@ test("no pattern of requests at the default rate empties the league's bucket", a
     expect(blocks).toBe(0)
   })
   await fc.assert(property, { seed: 1, numRuns: 30 })
+})
+
+test('a stall on the way lets no more than two bursts arrive together', async () => {
+  const { queue } = queueAt(0.9)
+  const ends = []
+  for (let count = 0; count < 60; count += 1) queue.turn(URGENT).then((end) => ends.push(end))
+  await vi.advanceTimersByTimeAsync(60_000)
+  ends.forEach((end) => end())
+  await vi.advanceTimersByTimeAsync(1000)
+  expect(ends).toHaveLength(24)
+  await vi.advanceTimersByTimeAsync(200)
+  expect(ends).toHaveLength(25)
 })
 
 test('429s that come together pause everything and slow it once, and a restart remembers', async () => {
