@@ -9,15 +9,23 @@ function likelyPlayers({ header, rows, lineup }, season) {
   })
 }
 
-function toUpcomingLine(
-  { gameId, playerId, teamId, name, sog, rate, firstTarget },
-  header,
-  season,
-) {
+function toUpcomingLine(line, header, season) {
+  const { gameId, playerId, teamId, name, shortName, sog, rate, firstTarget } = line
   const history = season.histories.before(header, { id: playerId, teamId })
   const recentSog = history.log.slice(0, RECENT_GAMES).map((game) => game.sog)
   const { sogPerGame } = seasonInBrief(history)
-  return { gameId, playerId, teamId, name, sog, rate, firstTarget, sogPerGame, recentSog }
+  return {
+    gameId,
+    playerId,
+    teamId,
+    name,
+    shortName,
+    sog,
+    rate,
+    firstTarget,
+    sogPerGame,
+    recentSog,
+  }
 }
 
 export function composeUpcoming(cards, season) {

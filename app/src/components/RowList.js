@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { useDeferredValue } from 'react'
 import { RowCell } from './RowCell'
 
 // By default the list holds on to its top row, and is dragged along when that row changes rank.
@@ -18,6 +19,21 @@ export function RowList(props) {
       CellRendererComponent={RowCell}
       drawDistance={DRAW_DISTANCE}
       maxItemsInRecyclePool={SPARE_CELLS}
+      {...props}
+    />
+  )
+}
+
+const FIRST_ROWS = 4
+const IN_ONE_PASS = { initialDrawBatchSize: FIRST_ROWS }
+
+/** Opens with its first rows and draws the rest just after, so that a tap need not wait for them. */
+export function GradualList({ data, ...props }) {
+  const isWhole = useDeferredValue(true, false)
+  return (
+    <RowList
+      data={isWhole ? data : data.slice(0, FIRST_ROWS)}
+      overrideProps={IN_ONE_PASS}
       {...props}
     />
   )

@@ -166,6 +166,7 @@ const UpcomingLine = row({
   gameId: id,
   ...named,
   teamId: id,
+  shortName: z.string(),
   sog: count,
   rate: SkaterGameLine.shape.rate.unwrap(),
   firstTarget,

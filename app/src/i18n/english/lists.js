@@ -34,7 +34,6 @@ export default {
   players: {
     title: 'Players',
     search: 'Search players',
-    searchHint: 'Search players, teams, numbers',
     orders: 'Sort by',
     order: { name: 'Name', shots: 'Shots', points: 'Points' },
     orderInWords: { name: 'Sort by name', shots: 'Sort by shots a game', points: 'Sort by points' },

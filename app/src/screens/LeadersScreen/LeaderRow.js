@@ -2,7 +2,7 @@ import { hatTrickMark } from '@hockey/rules'
 import { memo } from 'react'
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { HatMark, HeatLabel, NameWithTeam } from '../../components'
+import { HatMark, HeatLabel, NameWithTeam, useIsNarrow } from '../../components'
 import { t } from '../../i18n'
 import { dotted, gameStatus, sideOf, spoken, versus } from '../../i18n/phrases'
 import { warningInBrief } from '../../i18n/warnings'
@@ -47,7 +47,8 @@ function selectGameText(state, { gameId, teamId }) {
 }
 
 export const LeaderRow = memo(function LeaderRow({ line, rank }) {
-  const { gameId, playerId, teamId, name, sog, sslg, goals, heat } = line
+  const { gameId, playerId, teamId, sog, sslg, goals, heat } = line
+  const name = useIsNarrow() ? line.shortName : line.name
   const abbrev = useSelector((state) => selectTeam(state, teamId)?.abbrev)
   const gameText = useSelector((state) => selectGameText(state, line))
   const heatColor = heatColors[heat]?.color

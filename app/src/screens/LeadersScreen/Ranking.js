@@ -1,6 +1,6 @@
 import { leaderKey } from '@hockey/rules'
 import { useMemo } from 'react'
-import { RowList } from '../../components'
+import { GradualList } from '../../components'
 
 const keyOf = ({ line }) => leaderKey(line)
 const renderRow = ({ item: { Row, ...props } }) => <Row {...props} />
@@ -13,5 +13,5 @@ export function Ranking({ lines, Row, target }) {
     [Row, lines, target],
   )
 
-  return <RowList data={items} renderItem={renderRow} keyExtractor={keyOf} />
+  return <GradualList data={items} renderItem={renderRow} keyExtractor={keyOf} />
 }

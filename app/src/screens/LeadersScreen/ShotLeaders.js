@@ -4,19 +4,23 @@ import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
 import { EmptyState, GameWarning, Loaded, Notice } from '../../components'
 import { t } from '../../i18n'
-import { selectIsKnownShotless } from '../../redux'
+import { selectGamesOn, selectGameWarning, selectIsKnownShotless } from '../../redux'
 import { DayKnown, useGameIds } from './day'
 import { LeaderHeadings, LeaderRow } from './LeaderRow'
 import { Ranking } from './Ranking'
 
 const isFinal = (game) => game.state === 'final'
 
-function NoShooters({ gameIds, noGames }) {
-  const areShotless = useSelector((state) =>
-    gameIds.every((id) => selectIsKnownShotless(state, id)),
-  )
-  const noShots = areShotless ? 'noShots' : 'shotsUnknown'
-  const reason = gameIds.length === 0 ? noGames : noShots
+/** "None" is said only when it is known: a game in doubt may be well under way. */
+function selectWhyEmpty(state, { date, gameIds, noGames }) {
+  const isInDoubt = (game) => !isFinal(game) && selectGameWarning(state, game.id)
+  if (selectGamesOn(state, date).some(isInDoubt)) return 'shotsUnknown'
+  if (gameIds.length === 0) return noGames
+  return gameIds.every((id) => selectIsKnownShotless(state, id)) ? 'noShots' : 'shotsUnknown'
+}
+
+function NoShooters(props) {
+  const reason = useSelector((state) => selectWhyEmpty(state, props))
   return (
     <EmptyState icon="podium" title={t(`leaders.${reason}`)} body={t(`leaders.${reason}Hint`)} />
   )

@@ -2,7 +2,7 @@ import { chanceOf, formatChance } from '@hockey/rules'
 import { memo } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
-import { NameWithTeam, RecentPips } from '../../components'
+import { NameWithTeam, RecentPips, useIsNarrow } from '../../components'
 import { t } from '../../i18n'
 import { abbrevOf, dotted, gameStatus, sideOf, spoken, versus } from '../../i18n/phrases'
 import { selectGame } from '../../redux'
@@ -20,7 +20,8 @@ function selectWording(state, line, target) {
 }
 
 export const UpcomingRow = memo(function UpcomingRow({ line, rank, target }) {
-  const { gameId, playerId, name, sogPerGame, recentSog } = line
+  const { gameId, playerId, name, shortName, sogPerGame, recentSog } = line
+  const isNarrow = useIsNarrow()
   const { abbrev, gameText, chance } = useSelector(
     (state) => selectWording(state, line, target),
     shallowEqual,
@@ -35,8 +36,10 @@ export const UpcomingRow = memo(function UpcomingRow({ line, rank, target }) {
   )
   const names = (
     <>
-      <NameWithTeam name={name} abbrev={abbrev} />
-      <Text style={styles.detail}>{dotted(gameText, shots && t('leaders.aGame', { shots }))}</Text>
+      <NameWithTeam name={isNarrow ? shortName : name} abbrev={abbrev} />
+      <Text style={styles.detail}>
+        {dotted(gameText, !isNarrow && shots && t('leaders.aGame', { shots }))}
+      </Text>
     </>
   )
 

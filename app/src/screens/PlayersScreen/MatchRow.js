@@ -1,9 +1,9 @@
 // A key changes every row in sight. So a row stands for a rank, and only what is inside it follows
 // the search: the list's cell is not drawn again.
-import { createContext, memo, useContext } from 'react'
+import { createContext, memo, useContext, useDeferredValue } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { FollowButton, NameWithTeam, PlayerLink } from '../../components'
+import { FollowButton, NameWithTeam, PlayerLink, useIsNarrow } from '../../components'
 import { t } from '../../i18n'
 import { playerInBrief, spoken } from '../../i18n/phrases'
 import { selectTeam } from '../../redux'
@@ -11,7 +11,20 @@ import { colors, radius, spacing, tabular, TOUCH_TARGET } from '../../theme'
 
 const FIGURE_SCALE = 1.2
 
-export const MatchesContext = createContext([])
+/** About as many rows as show above the keyboard. The rest follow a key just after these. */
+const TOP_ROWS = 5
+
+const TopMatches = createContext([])
+const LowerMatches = createContext([])
+
+export function MatchesProvider({ matches, children }) {
+  const lateMatches = useDeferredValue(matches)
+  return (
+    <TopMatches value={matches}>
+      <LowerMatches value={lateMatches}>{children}</LowerMatches>
+    </TopMatches>
+  )
+}
 
 export const MatchHeadings = memo(function MatchHeadings() {
   const heading = (text, column) => (
@@ -32,21 +45,22 @@ const Match = memo(function Match({ player }) {
   const { id, name, position, firstTarget, sogPerGame, points = null } = player
   const team = useSelector((state) => selectTeam(state, player.teamId))
   const detail = playerInBrief(player, team)
-  const shots = sogPerGame?.toFixed(1)
+  const isGoalie = position === 'G'
+  const shots = isGoalie ? undefined : sogPerGame?.toFixed(1)
   const label = spoken(
     name,
     detail,
     shots && t('players.shotsAGame', { shots }),
     points !== null && t('players.points', { count: points }),
   )
-  const isGoalie = position === 'G'
+  const isNarrow = useIsNarrow()
 
   return (
     <View style={[styles.row, isGoalie && styles.withoutStar]}>
       <PlayerLink playerId={id} label={label} style={styles.link}>
         <View style={styles.names}>
           <NameWithTeam testID={`player-${id}`} name={name} abbrev={team?.abbrev} />
-          <Text style={styles.detail}>{detail}</Text>
+          <Text style={styles.detail}>{isNarrow ? playerInBrief(player) : detail}</Text>
         </View>
         <Text maxFontSizeMultiplier={FIGURE_SCALE} style={styles.figure}>
           {shots ?? t('unknown.figure')}
@@ -61,7 +75,7 @@ const Match = memo(function Match({ player }) {
 })
 
 export function MatchRow({ rank }) {
-  const player = useContext(MatchesContext)[rank]
+  const player = useContext(rank < TOP_ROWS ? TopMatches : LowerMatches)[rank]
   return player ? <Match player={player} /> : <View style={styles.vacant} />
 }
 

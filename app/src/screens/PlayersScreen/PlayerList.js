@@ -1,10 +1,10 @@
 import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react'
 import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
-import { EmptyState, RowList, ThumbButton } from '../../components'
+import { EmptyState, GradualList, ThumbButton } from '../../components'
 import { t } from '../../i18n'
 import { selectTeam, selectTeams } from '../../redux'
-import { MatchesContext, MatchHeadings, MatchRow } from './MatchRow'
+import { MatchesProvider, MatchHeadings, MatchRow } from './MatchRow'
 import { indexPlayers, searchPlayers } from './playerSearch'
 
 /** More rows than a phone shows. */
@@ -64,9 +64,9 @@ export const PlayerList = memo(function PlayerList({
     )
   }
   return (
-    <MatchesContext value={matches}>
+    <MatchesProvider matches={matches}>
       {matches.length > 0 && <MatchHeadings />}
-      <RowList
+      <GradualList
         ref={list}
         data={ranks}
         renderItem={renderRow}
@@ -75,6 +75,6 @@ export const PlayerList = memo(function PlayerList({
         onScrollBeginDrag={Keyboard.dismiss}
         ListEmptyComponent={noMatch}
       />
-    </MatchesContext>
+    </MatchesProvider>
   )
 })

@@ -22,7 +22,7 @@ export function SearchField({ value, onChange }) {
         onChangeText={onChange}
         role="searchbox"
         aria-label={t('players.search')}
-        placeholder={t('players.searchHint')}
+        placeholder={t('players.search')}
         placeholderTextColor={colors.mutedText}
         selectionColor={colors.link}
         keyboardAppearance="dark"
