@@ -86,8 +86,10 @@ test.describe('Players', () => {
       .first()
       .getAttribute('data-testid')
     await page.mouse.move(200, 500)
-    await page.mouse.wheel(0, 300)
-    await expect(page.getByTestId(topId)).not.toBeInViewport()
+    await expect(async () => {
+      await page.mouse.wheel(0, 300)
+      await expect(page.getByTestId(topId)).not.toBeInViewport({ timeout: 1000 })
+    }).toPass()
 
     await page.getByRole('searchbox').click()
     await page.keyboard.type('matthews', { delay: 120 })
