@@ -41,7 +41,10 @@ export function readStandings({ readsOf, slate, season, pace }) {
       args: { date },
       priority: latest && !isAwaited ? PRIORITY.routine : PRIORITY.essential,
       onRead(rows, readAt) {
-        season.standings.set('latest', { date, readAt, rows: believedTable(rows, latest?.rows) })
+        const believed = believedTable(rows, latest?.rows)
+        const isKept = believed.length > 0 && believed !== rows
+        const keptFrom = isKept ? (latest.keptFrom ?? latest.readAt) : null
+        season.standings.set('latest', { date, readAt, keptFrom, rows: believed })
         season.touch()
       },
     })

@@ -28,7 +28,7 @@ export function createSeason({ store, pace }) {
     const listings = listGames({ calendar, nearby, span })
     const seasonId = span && seasonIdOf(span, listings)
     if (seasonId !== ledger.seasonId) ledger = createLedger(store, seasonId)
-    const { rows: table, readAt: tableReadAt } = standings.get('latest') ?? {}
+    const { rows: table, readAt, keptFrom } = standings.get('latest') ?? {}
     snapshot = snapshotSeason({
       span,
       lastScheduledDate: calendar.currentSpan()?.end,
@@ -36,7 +36,7 @@ export function createSeason({ store, pace }) {
       ledger: ledger.frozen(),
       nearby,
       table,
-      tableReadAt,
+      tableReadAt: keptFrom ?? readAt,
       rosters: rosters.values(),
       previous: snapshot,
     })

@@ -139,3 +139,17 @@ test('a name with markup and quotes comes back as the same text', async () => {
   const stack = await serve(league)
   await expect.poll(async () => (await stack.row(past, winger))?.name).toContain(lastName)
 })
+
+test('standings that outlive an empty reply keep their own time', async () => {
+  const stack = await serve(scriptedLeague())
+  const { standIn } = stack
+  await expect.poll(() => stack.status('/standings')).toBe(200)
+  standIn.serve(/standings/, { standings: [] })
+  const emptiedAt = Date.now()
+  const isLaterRead = ({ path, at }) => path.includes('standings') && at > emptiedAt
+  await expect.poll(() => standIn.requests.filter(isLaterRead).length).toBeGreaterThan(3)
+
+  const { standings, updatedAt } = await stack.get('/standings')
+  expect(standings).toHaveLength(32)
+  expect(Date.parse(updatedAt)).toBeLessThanOrEqual(emptiedAt)
+})
