@@ -18,20 +18,20 @@ export const selectFiguresNow = (state) => selectServerNow(state) - selectDelay(
 export const selectAreRowsBehind = (state, gameId) =>
   selectGame(state, gameId)?.rowsRevision > selectCard(state, gameId)?.rowsRevision
 
-export const selectAreRowsCatchingUp = (state, gameId) =>
-  selectAreRowsBehind(state, gameId) && !selectIsHeldUp(state, resourceKey('card', gameId))
-
 /**
  * `{ kind, since, minutes }`, or null when a game's figures are current. `kind` is one of
  * `doubtAbout`'s or, for a caller that `showsRows` of the held card, `oldRows`. Rows that are
- * about to catch up get no warning, which would only flash.
+ * about to catch up get no warning, which would only flash, unless the caller `isPicture` and may
+ * be kept as it stands.
  */
-export function selectGameWarning(state, gameId, { showsRows = false } = {}) {
+export function selectGameWarning(state, gameId, { showsRows = false, isPicture = false } = {}) {
   const game = selectGame(state, gameId)
   if (!game) return null
   const now = selectFiguresNow(state)
   const hasOldRows =
-    showsRows && selectAreRowsBehind(state, gameId) && !selectAreRowsCatchingUp(state, gameId)
+    showsRows &&
+    selectAreRowsBehind(state, gameId) &&
+    (isPicture || selectIsHeldUp(state, resourceKey('card', gameId)))
   const kind = hasOldRows ? 'oldRows' : doubtAbout(game, now)
   if (!kind) return null
   const since = (hasOldRows ? selectCard(state, gameId) : game).lastUpdated

@@ -6,7 +6,7 @@ import { PictureFrame } from './PictureFrame'
 import { useShareActions } from './useShareActions'
 
 /** Shows `children(ref)` over Save and Send. `subject` is what Settings calls the picture by. */
-export function Composer({ subject, isCatchingUp = false, children }) {
+export function Composer({ subject, children }) {
   const { pictureRef, busyWith, outcome, save, send, clearOutcome } = useShareActions(subject)
 
   const renderButton = (action, props) => (
@@ -14,7 +14,7 @@ export function Composer({ subject, isCatchingUp = false, children }) {
       {...props}
       accessibilityLabel={t(`share.${action}`)}
       loading={busyWith === action}
-      disabled={busyWith !== null || isCatchingUp}
+      disabled={busyWith !== null}
       style={styles.button}
     >
       {t(`share.${action}`)}

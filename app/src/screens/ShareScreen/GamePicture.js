@@ -22,7 +22,7 @@ const featured = (skaters) =>
 /** A game's hottest shooters as a picture. */
 export function GamePicture({ game, skaters, ref }) {
   const teamColors = useMatchupColors(game)
-  const warning = useGameWarning(game.id, { showsRows: true })
+  const warning = useGameWarning(game.id, { showsRows: true, isPicture: true })
   const isShotless = useSelector((state) => selectIsKnownShotless(state, game.id))
   const lines = featured(skaters)
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 import { EmptyState, Loaded, Screen, useSheetCard } from '../../components'
 import { t } from '../../i18n'
-import { selectAreRowsCatchingUp, selectMyPlayersOn } from '../../redux'
+import { selectMyPlayersOn } from '../../redux'
 import { Composer } from './Composer'
 import { MyPlayersPicture } from './MyPlayersPicture'
 import { GamePicture } from './GamePicture'
@@ -15,13 +15,11 @@ const subjectOf = ({ id, state, awayAbbrev, awayScore, homeAbbrev, homeScore }) 
 export default function ShareScreen({ route }) {
   const { gameId } = route.params
   const resource = useSheetCard(gameId)
-  // A picture taken now would keep old rows under a new score, with no warning.
-  const isCatchingUp = useSelector((state) => selectAreRowsCatchingUp(state, gameId))
   return (
     <Screen title={t('share.title')}>
       <Loaded resource={resource}>
         {({ game, skaters }) => (
-          <Composer subject={subjectOf(game)} isCatchingUp={isCatchingUp}>
+          <Composer subject={subjectOf(game)}>
             {(ref) => <GamePicture ref={ref} game={game} skaters={skaters} />}
           </Composer>
         )}
