@@ -39,7 +39,8 @@ const EVENTS = {
     night.minutesLeft = Math.max(1, night.minutesLeft - 1)
     night.game.at(1, `${String(night.minutesLeft).padStart(2, '0')}:00`, { running: true })
   },
-  powerPlay: ({ game }, pick) => (pick % 2 ? game.powerPlay('TOR') : game.evenStrength()),
+  // It ends in four on four, since a power play that simply vanishes is held for a whole edition.
+  powerPlay: ({ game }, pick) => (pick % 2 ? game.powerPlay('TOR') : game.evenStrength(4)),
   staleReplies: ({ stack }, pick) =>
     stack.standIn.failWith('stale', { match: /^\/v1\/(score|game)/, times: 1 + pick }),
   droppedPushes: ({ mishaps }, pick) => mishaps.push(...Array(1 + pick).fill('drop')),
