@@ -7,7 +7,15 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
 import { EXPO_ENV, ROOT, run } from './run.js'
 
 const WEB_SOURCES = ['app/src', 'app/assets', 'app/public', 'rules']
-const WEB_SOURCE_FILES = ['app/index.js', 'app/App.js', 'app/app.json', 'package-lock.json']
+const WEB_SOURCE_FILES = [
+  'app/index.js',
+  'app/App.js',
+  'app/app.json',
+  'app/babel.config.js',
+  'app/metro.config.js',
+  'app/cutIconSet.js',
+  'package-lock.json',
+]
 const BUILT_FROM = join(ROOT, 'web/.built-from')
 const COMPRESSIBLE = /\.(js|html|ttf|css|ico)$/
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }
