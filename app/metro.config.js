@@ -8,6 +8,7 @@ module.exports = async () => {
   const config = getDefaultConfig(__dirname)
   const cutIconFiles = await cutIconSet()
 
+  config.resolver.assetExts.push('woff2')
   config.resolver.resolveRequest = (context, name, platform) => {
     const found = context.resolveRequest(context, name, platform)
     const path = found.filePath ?? found.filePaths?.[0]

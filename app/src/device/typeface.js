@@ -1,0 +1,2 @@
+/** A phone has a typeface of its own. */
+export function installTypeface() {}
