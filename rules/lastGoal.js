@@ -1,12 +1,16 @@
-export const GOAL_NEWS_MS = 60_000
+const GOAL_NEWS_MS = 60_000
 
 const SIDES = ['home', 'away']
 const UNNAMED = { playerId: null, assistIds: [], strength: null, period: null, periodSeconds: null }
 
-/** The latest rise of a game's score that was seen to happen: `{ teamId, score, seenAt }` or null. */
-export function noteScoring(scoring, before, after, now) {
-  const side = SIDES.find((each) => after[`${each}Score`] > before[`${each}Score`])
+/**
+ * The latest rise of a game's score, as `{ teamId, score, seenAt }`, if it was seen to happen. After
+ * a long time `unwatchedMs` it may be of any age, and of two at once neither is known to be the later.
+ */
+export function noteScoring(scoring, before, after, now, unwatchedMs = 0) {
+  const [side, otherSide] = SIDES.filter((each) => after[`${each}Score`] > before[`${each}Score`])
   if (!side) return scoring
+  if (otherSide || unwatchedMs > GOAL_NEWS_MS) return null
   return { teamId: after[`${side}Id`], score: after[`${side}Score`], seenAt: now }
 }
 

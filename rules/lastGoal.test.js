@@ -37,6 +37,11 @@ test('with no plays and no goal seen, which team scored last is not guessed', ()
   expect(lastGoalOf(score(2, 1), [], null)).toBeNull()
 })
 
+test('nor is it guessed when both scores rise in one reading', () => {
+  const both = noteScoring(equaliser, score(1, 1), score(2, 2), 9000)
+  expect(lastGoalOf(score(2, 2), [away, home], both)).toBeNull()
+})
+
 test('a goal is news for a minute', () => {
   const game = { lastGoal: { seenAt: new Date(5000).toISOString() } }
   expect([6000, 65_000, 99_000].map((now) => goalNewsLeft(game, now))).toEqual([59_000, 0, 0])

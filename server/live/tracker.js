@@ -40,6 +40,7 @@ export class Tracker {
     this.#headerDoubt = createDoubt(pace.doubt)
     this.#playsDoubt = createDoubt(pace.doubt)
     this.header = header
+    this.confirmedAt = confirmedAt
     this.record = stored?.record ?? null
     this.readAt = stored?.readAt ?? -Infinity
     this.endedAt = stored?.endedAt ?? null
@@ -50,7 +51,8 @@ export class Tracker {
   offerHeader(offered, confirmedAt) {
     const header = withKnownState(offered, this.header)
     if (!this.#headerDoubt.admits(judgeHeader(header, this.header), confirmedAt)) return
-    this.scoring = noteScoring(this.scoring, this.header, header, Date.now())
+    const unwatchedMs = confirmedAt - this.confirmedAt
+    this.scoring = noteScoring(this.scoring, this.header, header, Date.now(), unwatchedMs)
     this.header = header
     this.confirmedAt = confirmedAt
     this.#wasSeenUnfinished ||= header.state !== 'final'

@@ -56,6 +56,19 @@ test('a restart with the clock set back keeps the cards live, and their revision
   expect((await stack.game(game)).revision).toBeGreaterThan(revision)
 })
 
+test('a goal scored while the server was stopped is not news, and the next one is', async () => {
+  const { stack, game, winger, visitor } = await nightOnDisk()
+  const lastGoal = async () => (await stack.game(game)).lastGoal
+  await stack.stop()
+  game.at(1, '09:00').goal(winger)
+  travelTo(Date.now() + 10 * 60_000)
+  await stack.start()
+  await expect.poll(lastGoal).toMatchObject({ playerId: winger.id, seenAt: null })
+
+  game.at(1, '03:00').goal(visitor)
+  await expect.poll(lastGoal).toMatchObject({ playerId: visitor.id, seenAt: expect.any(String) })
+})
+
 test.each([
   ['overwritten', () => 'not a database'.repeat(500)],
   ['torn', (bytes) => bytes.fill(7, 8192, 20_000)],
