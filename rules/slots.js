@@ -1,3 +1,6 @@
+/** The label of a man whom no lineup lists. The feed may not even give his position. */
+export const naturalSlot = ({ position }) => position ?? '?'
+
 /**
  * A team's lineup as the game bears it out: a listed player who did not dress is gone, one who
  * dressed unlisted has his natural position, and the goalie who faces the first shot is G1.
@@ -7,7 +10,7 @@ export function lineupAsPlayed(entries, { dressed, shotsAndGoals }) {
   const dressedIds = new Set(dressed.map((player) => player.id))
   const unlisted = dressed
     .filter(({ id }) => !entries.some((entry) => entry.playerId === id))
-    .map(({ id, position }) => ({ playerId: id, slot: position, isProbableStarter: false }))
+    .map((player) => ({ playerId: player.id, slot: naturalSlot(player), isProbableStarter: false }))
   const playing = [...entries.filter((entry) => dressedIds.has(entry.playerId)), ...unlisted]
   const starterId = shotsAndGoals.find((play) => dressedIds.has(play.goalieId))?.goalieId
   if (starterId === undefined) return playing

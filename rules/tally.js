@@ -35,7 +35,8 @@ export function tallyGame({ players, shotsAndGoals, misses }, iceTime = {}) {
     const isSkater = player.position !== 'G' && player.position !== null
     return {
       player,
-      hasPlayed: isSkater || faced.length + taken.length + assists > 0 || toiSeconds > 0,
+      hasPlayed:
+        isSkater || faced.length + taken.length + attempts.length + assists > 0 || toiSeconds > 0,
       toiSeconds,
       sog: shots.length,
       attempts: misses ? attempts.length : null,

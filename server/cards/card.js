@@ -1,5 +1,6 @@
 import { NO_BADGES, chipNames, hasStarted, hottestOf, lastGoalOf, predictNextGoal } from '#rules'
 
+import { withPositions } from '../season/players.js'
 import { composeLineup, expectedPlayers } from './lineup.js'
 import { composeRows } from './rows.js'
 
@@ -36,24 +37,15 @@ function composeLastGoal({ header, scoring }, { shotsAndGoals }, names) {
   }
 }
 
-/** A man whose position this game's reply lacks has the one that he is known by. */
-const withPositions = (players, season) =>
-  players.map((player) =>
-    player.position
-      ? player
-      : { ...player, position: season.players.get(player.id)?.position ?? null },
-  )
-
 /** All that a fan sees of one game, worked out afresh from its header and plays. */
 export function composeCard(source, { season, lineups }) {
   const { header, badges = NO_BADGES, arePlaysDelayed = false, confirmedAt } = source
   const isStarted = hasStarted(header)
   const record = (isStarted && source.record) || NO_RECORD
-  const lineup = composeLineup(header, record, { lineups, season })
+  const dressed = withPositions(record.players, season)
+  const lineup = composeLineup(header, { ...record, players: dressed }, { lineups, season })
   const isRosterPending = header.state === 'scheduled' || source.isAwaitingFirstPlays
-  const players = isRosterPending
-    ? expectedPlayers(header, lineup, season)
-    : withPositions(record.players, season)
+  const players = isRosterPending ? expectedPlayers(header, lineup, season) : dressed
   const names = chipNames(players)
   const appearances = season.ledger.games.get(header.id)?.playerIds ?? []
   const rows = composeRows(header, { ...record, players }, { lineup, appearances, season })

@@ -3,6 +3,7 @@ import {
   goalieTier,
   hasStarted,
   heatLevel,
+  naturalSlot,
   orderCardRows,
   playerStatuses,
   rowNames,
@@ -10,8 +11,6 @@ import {
   sslgAfter,
   tallyGame,
 } from '#rules'
-
-const UNKNOWN_SLOT = '?'
 
 function toSkaterLine(tally, header, { form }) {
   const { formAverage, sslg, rate, firstTarget } = form.before(header, tally.player)
@@ -62,7 +61,7 @@ export function composeRows(header, record, { appearances, lineup, season }) {
     teamId: player.teamId,
     name: names.get(player.id),
     shortName: shortNames.get(player.id),
-    slot: slots.get(player.id) ?? player.position ?? UNKNOWN_SLOT,
+    slot: slots.get(player.id) ?? naturalSlot(player),
   })
   const tallies = tallyGame(record)
   const hasPlayed = (tally) => tally.hasPlayed || appearances.includes(tally.player.id)

@@ -22,3 +22,11 @@ export function listPlayers({ ledger, rosters, teams, nearby: { games, today } }
   const described = everyone.filter((player) => player.position !== null)
   return new Map(described.map((player) => [player.id, player]))
 }
+
+/** A man whose position this game's reply lacks has the one that he is known by. */
+export const withPositions = (players, season) =>
+  players.map((player) =>
+    player.position
+      ? player
+      : { ...player, position: season.players.get(player.id)?.position ?? null },
+  )

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { bostonAtToronto } from '../testing/stories.js'
+import { PLAYS, bostonAtToronto } from '../testing/stories.js'
 
 const withEdit = (match, change) =>
   bostonAtToronto({ prepare: (standIn) => standIn.edit(match, change) })
@@ -30,6 +30,29 @@ test('an odd position costs a roster that man, and an odd number only his number
   const listed = async () =>
     (await stack.get('/players')).players?.filter(({ id }) => scratches.includes(id))
   await expect.poll(listed).toMatchObject([{ teamId: game.homeId, number: null }])
+})
+
+test('odd positions in a game with a lineup cost no slot and no shot', async () => {
+  const { stack, game, league, winger } = await bostonAtToronto({
+    script: (cast) => cast.league.releaseLineup('TOR'),
+  })
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ slot: 'RW1' })
+  await expect.poll(() => stack.status('/players')).toBe(200)
+  const callUp = league.addPlayer('TOR', { firstName: 'Nils', lastName: 'Ny', position: 'C' })
+  const blanked = [winger, callUp].map(({ id }) => Number(id))
+  stack.standIn.edit(PLAYS, ({ rosterSpots }) => {
+    for (const spot of rosterSpots) if (blanked.includes(spot.playerId)) spot.positionCode = ''
+  })
+  game.dress(callUp, 'TOR').miss(callUp)
+  game.shot(league.player('BOS', 'C1'))
+  await stack.asksAgain(/^\/TOR/, 3)
+
+  game.shot(winger)
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ sog: 1, slot: 'RW1' })
+  expect(await stack.row(game, callUp)).toMatchObject({ attempts: 1, slot: '?' })
+  expect((await stack.get(`/games/${game.id}/lineup`)).entries).toContainEqual(
+    expect.objectContaining({ playerId: callUp.id, slot: '?' }),
+  )
 })
 
 test('standings without conferences keep their figures, and a row without its points is left out', async () => {
