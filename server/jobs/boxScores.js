@@ -25,7 +25,10 @@ export function readBoxScores({ readsOf, season, pace }) {
 
   return (now) => {
     const snapshot = season.current()
-    if (snapshot !== planned.snapshot) planned = { snapshot, gameIds: plan(now) }
+    if (snapshot !== planned.snapshot) {
+      planned = { snapshot, gameIds: plan(now) }
+      reads.retain((gameId) => planned.gameIds.has(gameId))
+    }
     for (const gameId of planned.gameIds) {
       if (!reads.hasRoom()) return
       reads.attempt(gameId, {

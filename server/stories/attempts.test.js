@@ -190,6 +190,17 @@ test('a game with no box score is asked for once, and is no fault', async () => 
   expect(stack.logged.join()).not.toContain('box scores')
 })
 
+test('a failed box score is no longer a fault once its game stops counting', async () => {
+  const { stack, game } = await bostonAtToronto({
+    prepare: (standIn) => standIn.failWith('serverError', { match: BOX_SCORE }),
+  })
+  const isOk = async () => (await stack.get('/health')).sources['box scores']?.isOk
+  game.finish()
+  await expect.poll(isOk).toBe(false)
+  game.postpone()
+  await expect.poll(isOk).toBe(true)
+})
+
 test("a season's places are his shots and misses, without the blocked ones", async () => {
   const { stack, winger } = await afterAnOldGame()
   expect(await stack.get(`/players/${winger.id}/shots`)).toEqual({
