@@ -1,6 +1,6 @@
 /**
  * Each entry brings a stored game from one format to the next, with null for what it never held.
- * Append to the list and never edit an entry.
+ * Append to the list, and to migrations.js, and never edit an entry.
  */
 const UPGRADES = [
   // Format 2 adds misses, places and penalties.

@@ -1,6 +1,6 @@
 /**
  * A database's version is how many of these it has had. Append to the list and never edit an
- * entry. A stored game's own shape has a format instead: see gameFormats.js.
+ * entry. A new format in gameFormats.js needs one too, so that older releases refuse the database.
  */
 export const MIGRATIONS = [
   `CREATE TABLE games (
@@ -17,4 +17,5 @@ export const MIGRATIONS = [
      value TEXT NOT NULL,
      PRIMARY KEY (kind, key)
    ) STRICT;`,
+  '-- Games may be of format 2.',
 ]

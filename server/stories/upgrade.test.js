@@ -6,6 +6,8 @@ import { gunzipSync } from 'node:zlib'
 import { expect, test } from 'vitest'
 
 import { scriptedLeague } from '../../stand-in/index.js'
+import { openDatabase } from '../store/database.js'
+import { MIGRATIONS } from '../store/migrations.js'
 import { PLAYS, scratchFolder, serve, travelTo } from '../testing/stories.js'
 
 const released = (name) =>
@@ -29,7 +31,7 @@ async function upgradedWithTheLeagueDown() {
     prepare: (standIn) => standIn.failWith('serverError'),
   })
   const about = (route) => stack.get(`/players/${winger.id}/${route}`)
-  return { stack, replies, winger, past, live, about }
+  return { stack, database, replies, winger, past, live, about }
 }
 
 test("1.0's database gives every figure that 1.0 gave, and null for those it never held", async () => {
@@ -59,4 +61,11 @@ test('its games are read again once the league answers, and only once', async ()
   await stack.asksAgain(PLAYS, 3)
   expect(await about('log')).toMatchObject(whole)
   expect(readsOfOldest()).toBe(before)
+})
+
+test('1.0, which cannot read the new games, then refuses it as newer', async () => {
+  const { stack, database } = await upgradedWithTheLeagueDown()
+  await stack.stop()
+  const migrations = MIGRATIONS.slice(0, 1)
+  expect(() => openDatabase(database, { migrations })).toThrow(/newer version/)
 })
