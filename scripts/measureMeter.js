@@ -10,7 +10,7 @@ import { momentOf } from '../server/sources/league/shapes.js'
 import { readSituationCode } from '../server/sources/league/situation.js'
 import { readReply } from '../server/testing/recordings.js'
 
-/** The reader keeps only shots and goals, but every play says whether a net is empty. */
+/** The reader keeps only attempts and penalties, but every play says whether a net is empty. */
 function emptyNetTimeline(reply, { homeId, awayId }) {
   return reply.plays
     .filter((play) => play.situationCode && play.periodDescriptor.periodType !== 'SO')

@@ -7,7 +7,6 @@ import {
   REGULATION_PERIODS,
   REGULATION_SECONDS,
   ascending,
-  clockSeconds,
   describeLeague,
   periodLength,
   playTime,
@@ -15,6 +14,7 @@ import {
   tallyShooting,
 } from '#rules'
 
+import { boxScore } from '../../server/sources/league/boxScore.js'
 import { playByPlay } from '../../server/sources/league/playByPlay.js'
 import { momentOf } from '../../server/sources/league/shapes.js'
 import { readSituationCode } from '../../server/sources/league/situation.js'
@@ -79,30 +79,20 @@ function timesToLook(gameId, end) {
   return times
 }
 
-function readIceTimes(file) {
-  if (!existsSync(file)) return new Map()
-  const teams = Object.values(readReply(file).playerByGameStats)
-  const skaters = teams.flatMap(({ forwards, defense }) => [...forwards, ...defense])
-  return new Map(skaters.map(({ playerId, toi }) => [String(playerId), clockSeconds(toi)]))
-}
+const readIceTime = (file, gameId) =>
+  existsSync(file) ? boxScore.read(readReply(file), { gameId }) : boxScore.ifMissing
 
 function readGame(folder, file) {
   const reply = readReply(join(folder, 'play-by-play', file))
   const record = playByPlay.read(reply)
-  const iceTimes = readIceTimes(join(folder, 'boxscore', file))
-  const lines = tallyGame(record)
+  const lines = tallyGame(record, readIceTime(join(folder, 'boxscore', file), record.header.id))
   const game = { ...record.header, shooting: tallyShooting(record, lines) }
   const looks = timesToLook(game.id, game.shooting.length * REGULATION_SECONDS).map((time) =>
     lookAt(reply, record, time),
   )
-  const appearances = lines.map(({ player, sog, attempts, goals, shotsAfterLastGoal }, index) => ({
+  const appearances = lines.map((line, index) => ({
+    ...line,
     game,
-    player,
-    sog,
-    attempts,
-    goals,
-    shotsAfterLastGoal,
-    toiSeconds: iceTimes.get(player.id) ?? null,
     looks: looks.map((look) => ({
       time: look.time,
       game: look.game,

@@ -107,7 +107,7 @@ function assumeShots(shotsAndGoals, teamId, teamSog) {
     .forEach((play) => Object.assign(play, { isShot: true, isShotAssumed: true }))
 }
 
-/** `{ plays, misses }`, each in order of game time. */
+/** `{ shotsAndGoals, misses }`, each in order of game time. */
 export function readAttempts(allPlays, { header, cast, penalties }) {
   const attempts = inGameOrder(
     [

@@ -24,11 +24,6 @@ export const rowsOf = (row) =>
     return results.flatMap(({ data }) => data ?? [])
   })
 
-export const periodDescriptor = z.object({
-  number: count.optional(),
-  periodType: periodType.optional(),
-})
-
 export const person = z.object({
   firstName: localized,
   lastName: localized,
