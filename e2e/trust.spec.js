@@ -71,6 +71,9 @@ test('hanging requests bring the offline bar, after a restart too', async ({ pag
   await page.goto((await serve(league)).url)
   const { head } = cardOf(page, game)
   await expect(head).toBeVisible()
+  await tab(page, 'Leaders').click()
+  await expect(page.getByText('No live games right now.')).toBeVisible()
+  await tab(page, 'Games').click()
 
   await hangRequests(page)
   await socket.cut()
@@ -79,6 +82,9 @@ test('hanging requests bring the offline bar, after a restart too', async ({ pag
   await windOnUntil(page, shown(page, 'offline-bar'))
   await page.clock.fastForward(2 * MINUTE_MS)
   await expect(shown(page, 'game-warning')).toContainText(/may have started/i)
+
+  await tab(page, 'Leaders').click()
+  await expect(page.getByText('The shooters are not known yet.')).toBeVisible()
 })
 
 test('the reason comes with the stale mark, in a fan’s words', async ({ page, serve }) => {

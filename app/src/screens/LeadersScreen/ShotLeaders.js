@@ -31,7 +31,7 @@ function Shooters({ lines, date, gameIds, noGames }) {
   if (lines.length === 0) {
     return (
       <DayKnown date={date}>
-        <NoShooters gameIds={gameIds} noGames={noGames} />
+        <NoShooters date={date} gameIds={gameIds} noGames={noGames} />
       </DayKnown>
     )
   }
