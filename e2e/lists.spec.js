@@ -157,7 +157,7 @@ test.describe('Standings', () => {
     )
     await expect(leader.getByText('+3')).toBeInViewport({ ratio: 1 })
 
-    await page.getByRole('button', { name: 'Division' }).click()
+    await page.getByRole('tab', { name: 'Division' }).click()
     await expect(headings).toHaveText(['Atlantic', 'Metropolitan', 'Central', 'Pacific'])
   })
 

@@ -1,9 +1,17 @@
 import { useState } from 'react'
 import { StyleSheet, Text } from 'react-native'
-import { SegmentedButtons } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
-import { EmptyState, Loaded, Notice, Screen, Section, Sections, Subheading } from '../../components'
+import {
+  EmptyState,
+  Loaded,
+  Notice,
+  PillTabs,
+  Screen,
+  Section,
+  Sections,
+  Subheading,
+} from '../../components'
 import { t } from '../../i18n'
 import { seasonYears } from '../../i18n/phrases'
 import { selectSeason, selectServerNow, selectTeamsById } from '../../redux'
@@ -64,20 +72,11 @@ export default function StandingsScreen() {
   // They carry their own time, which is truer than when this phone was sent them.
   const { data, failure, retry } = useResource('standings')
   const [view, setView] = useState(VIEWS[0])
-  const buttons = VIEWS.map((value) => ({
-    value,
-    label: t(`standings.view.${value}`),
-    labelStyle: styles.toggleLabel,
-  }))
+  const options = VIEWS.map((value) => ({ value, label: t(`standings.view.${value}`) }))
 
   return (
     <Screen title={t('standings.title')}>
-      <SegmentedButtons
-        value={view}
-        onValueChange={setView}
-        buttons={buttons}
-        style={styles.toggle}
-      />
+      <PillTabs options={options} value={view} onChange={setView} style={styles.tabs} />
       <Loaded resource={{ data, failure, retry }}>
         {({ standings, updatedAt }) => (
           <>
@@ -91,8 +90,6 @@ export default function StandingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  age: { marginTop: spacing.s, fontSize: 12, textAlign: 'center', color: colors.mutedText },
-  toggle: { margin: spacing.s, marginBottom: 0 },
-  // Paper has no height setting for these, and its own is less than a thumb needs.
-  toggleLabel: { marginVertical: 5 },
+  age: { fontSize: 12, textAlign: 'center', color: colors.mutedText },
+  tabs: { paddingHorizontal: spacing.s },
 })
