@@ -18,8 +18,7 @@ export const roleColors = resolve(roles)
 export const colors = { ...resolve(places), clear: 'transparent' }
 
 /** `color` as it looks at `opacity` on a card, but opaque. */
-export const onCard = (color, opacity) =>
-  Color(colors.cardBackground).mix(Color(color), opacity).hex()
+const onCard = (color, opacity) => Color(colors.cardBackground).mix(Color(color), opacity).hex()
 
 /** For each heat level, its `color`, `border` and background `gradient`. `none` has none. */
 export const heatColors = Object.fromEntries(

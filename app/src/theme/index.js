@@ -2,7 +2,7 @@ import { DarkTheme } from '@react-navigation/native'
 import { MD3DarkTheme } from 'react-native-paper'
 import { colors, roleColors } from './colors'
 
-export { colors, heatColors, onCard } from './colors'
+export { colors, heatColors } from './colors'
 export * from './metrics'
 export { teamKit } from './teamKits'
 export { matchupColors, visibleColor } from './teamColors'

@@ -143,6 +143,4 @@ export default {
     shotsAgainst: 'Shots against',
     svPct: 'Save percentage',
   },
-
-  // Games
 }

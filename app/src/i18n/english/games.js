@@ -75,6 +75,4 @@ export default {
       savePercentage: 'save percentage {{figure}}',
     },
   },
-
-  // Sheets
 }

@@ -73,6 +73,4 @@ export default {
     none: 'No standings yet',
     noneHint: 'They appear once the season’s first game has been played.',
   },
-
-  // Player detail
 }

@@ -107,6 +107,4 @@ export default {
       sendFailed: 'Couldn’t send the card. Try again.',
     },
   },
-
-  // The other tabs
 }

@@ -32,7 +32,7 @@ export const selectPlayerSeason = (state, playerId) => selectReply(state, 'playe
 const byId = (rows = []) => Object.fromEntries(rows.map((row) => [row.id, row]))
 
 export const selectTeamsById = createSelector(selectTeams, byId)
-export const selectPlayersById = createSelector(selectPlayers, byId)
+const selectPlayersById = createSelector(selectPlayers, byId)
 
 export const selectTeam = (state, teamId) => selectTeamsById(state)[teamId]
 export const selectPlayer = (state, playerId) => selectPlayersById(state)[playerId]
