@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] }
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves out the parts of Paper that are never imported.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+}

@@ -1,5 +1,6 @@
 import { DarkTheme } from '@react-navigation/native'
-import { MD3DarkTheme } from 'react-native-paper'
+// By its own path: Paper's Babel plugin does not know this name, and would bundle all of Paper.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme'
 import { colors, roleColors } from './colors'
 
 export { colors, heatColors } from './colors'
