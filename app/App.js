@@ -21,7 +21,7 @@ export default function App() {
   }, [])
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.screenBackground }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.screenFill }}>
       <SafeAreaProvider>
         <StatusBar style="light" />
         <BackendProvider>

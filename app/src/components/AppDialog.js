@@ -4,7 +4,7 @@ import { Dialog, Portal } from 'react-native-paper'
 import { colors } from '../theme'
 
 // Paper's own backdrop is lighter than this app's screens, and fogs them rather than dims them.
-const DIMMED = { colors: { backdrop: Color(colors.screenBackground).alpha(0.7).string() } }
+const DIMMED = { colors: { backdrop: Color(colors.screenFill).alpha(0.7).string() } }
 
 /** Paper's dialog, over the whole app, and no wider than a phone's on a tablet. */
 export function AppDialog({ title, onDismiss, children }) {

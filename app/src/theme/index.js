@@ -32,7 +32,7 @@ export const navigationTheme = {
   colors: {
     ...DarkTheme.colors,
     primary: colors.tabBarActive,
-    background: colors.screenBackground,
+    background: colors.screenFill,
     card: colors.tabsFill,
     text: colors.text,
     border: colors.tabsFill,

@@ -1,7 +1,7 @@
 /** The third layer, and the only one that components use: a role or tone for each place. */
 export const places = {
   // Everywhere
-  screenBackground: 'background',
+  screenFill: 'background',
   cardBackground: 'surface',
   chipBackground: 'surfaceVariant',
   text: 'onSurface',
@@ -54,7 +54,7 @@ export const places = {
   goalBannerText: 'accent',
   shotFlash: 'onSurface',
   hatTrickBackground: 'accent',
-  hatTrickText: 'onAccent',
+  hatTrickText: 'inkOnAccent',
   eliteTier: 'accent',
   solidTier: 'primary',
   shakyTier: 'onSurfaceVariant',

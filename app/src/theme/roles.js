@@ -9,7 +9,7 @@ export const roles = {
   secondaryContainer: 'secondary26',
   onSecondaryContainer: 'primary92',
   accent: 'accent65',
-  onAccent: 'accent10',
+  inkOnAccent: 'accent10',
   tertiary: 'tertiary84',
   onTertiary: 'tertiary12',
   error: 'tertiary84',

@@ -17,7 +17,7 @@ test.each(Object.entries(heatColors))('text on %s keeps 4.5:1', (_, { color, gra
 test.each([
   ['mutedText', 'cardBackground'],
   ['mutedText', 'chipBackground'],
-  ['mutedText', 'screenBackground'],
+  ['mutedText', 'screenFill'],
   ['liveText', 'cardBackground'],
   ['staleText', 'stickyHeadBackground'],
   ['strugglingTier', 'cardBackground'],

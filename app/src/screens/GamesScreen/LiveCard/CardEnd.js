@@ -12,7 +12,7 @@ export function CardEnd({ isTop, isBottom, children }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: colors.screenBackground },
+  screen: { backgroundColor: colors.screenFill },
   gap: { paddingBottom: spacing.s },
   card: { backgroundColor: colors.cardBackground, overflow: 'hidden' },
   top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },

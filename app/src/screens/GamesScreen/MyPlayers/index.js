@@ -44,6 +44,6 @@ export function MyPlayers({ date }) {
 
 const styles = StyleSheet.create({
   // The list holds its top cell still. Were this one flat, the card would arrive out of sight.
-  absent: { height: 1, backgroundColor: colors.screenBackground },
+  absent: { height: 1, backgroundColor: colors.screenFill },
   unread: { padding: spacing.m, paddingTop: spacing.xs, color: colors.staleText },
 })
