@@ -14,9 +14,11 @@ export function foldName(name) {
 
 export const fullName = ({ firstName, lastName }) => `${firstName} ${lastName}`.trim()
 
-const surname = (player) => player.lastName
-const initialAndSurname = (player) => `${player.firstName.slice(0, 1)}. ${player.lastName}`
-const numbered = (player) => `${initialAndSurname(player)} #${player.number ?? '?'}`
+const sweater = (player) => `#${player.number ?? '?'}`
+const surname = (player) => player.lastName || sweater(player)
+const initial = ({ firstName }) => firstName && `${firstName.slice(0, 1)}. `
+const initialAndSurname = (player) => initial(player) + surname(player)
+const numbered = (player) => `${initialAndSurname(player)} ${sweater(player)}`
 
 /** Gives each player the first of `forms` that nobody else in the list shares. */
 function distinctNames(players, forms) {

@@ -108,9 +108,21 @@ const playedGoals = (header, side) =>
 export const fallsShort = (header, shotsAndGoals) =>
   shortfalls(header, shotsAndGoals).some((count) => count > 0)
 
-/** A finished game's record whose plays add up to its own score and shots. */
+const isNamed = (play) => play.playerId !== null
+
+/** A finished game's record whose plays all have a shooter, and add up to its score and shots. */
 export const isWhole = ({ header, shotsAndGoals }) =>
-  header.state === 'final' && addsUp(header, shotsAndGoals)
+  header.state === 'final' && addsUp(header, shotsAndGoals) && shotsAndGoals.every(isNamed)
+
+/** Whether a man has left the players while a shot of his is still there, with nobody's name on it. */
+function hasLostShooter(record, held) {
+  const isDressed = (playerId) => record.players.some(({ id }) => id === playerId)
+  const isUnnamedNow = ({ id }) =>
+    record.shotsAndGoals.some((play) => play.id === id && !isNamed(play))
+  return held.shotsAndGoals.some(
+    (play) => isNamed(play) && !isDressed(play.playerId) && isUnnamedNow(play),
+  )
+}
 
 /** A record as it is kept. Where it and its `listing` differ, the game belongs where it is listed. */
 export function asListed(record, listing) {
@@ -134,9 +146,12 @@ export function withSettledOwnGoals(record, held) {
 
 /** For a game on the slate, whose scoreboard `header` says what its plays should come to. */
 export function judgeRecord(record, held, header) {
-  if (held === null || (header.state === 'final' && isWhole(record))) return BELIEVED
-  if (header.state === 'final' && isWhole(held) && !addsUp(header, record.shotsAndGoals))
-    return REFUSED
+  if (held === null) return BELIEVED
+  if (header.state === 'final') {
+    if (isWhole(held) && record.players.length < held.players.length) return REFUSED
+    if (isWhole(record)) return BELIEVED
+    if (isWhole(held) && !isWhole({ ...record, header })) return REFUSED
+  }
   const before = shortfalls(header, held.shotsAndGoals)
   const hasLostCounted = shortfalls(header, record.shotsAndGoals).some(
     (count, i) => count > before[i],
@@ -148,12 +163,17 @@ export function judgeRecord(record, held, header) {
   const isPoorer =
     (isEarlier(record.header, held.header) && isEarlier(record.header, header)) ||
     (hasLostMany && !addsUp(header, record.shotsAndGoals)) ||
+    hasLostShooter(record, held) ||
     record.players.length < held.players.length / 2
   return isPoorer ? DOUBTED : BELIEVED
 }
 
-/** For a game of the past. Its plays always add up, and if they keep not doing so they are all there is. */
-export function judgeFinishedRecord(record, { isHeldWhole }) {
+/**
+ * For a game of the past, which is `held` as the ledger has it, if at all. Its record is always
+ * whole, and one that keeps coming otherwise is all there is.
+ */
+export function judgeFinishedRecord(record, held) {
+  if (held?.isWhole && record.players.length < held.dressedCount) return REFUSED
   if (isWhole(record)) return BELIEVED
-  return isHeldWhole || record.header.state !== 'final' ? REFUSED : DOUBTED
+  return held?.isWhole || record.header.state !== 'final' ? REFUSED : DOUBTED
 }

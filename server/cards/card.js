@@ -1,6 +1,6 @@
 import { NO_BADGES, chipNames, hasStarted, hottestOf, lastGoalOf, predictNextGoal } from '#rules'
 
-import { withPositions } from '../season/players.js'
+import { withKnownDetails } from '../season/players.js'
 import { composeLineup, expectedPlayers } from './lineup.js'
 import { composeRows } from './rows.js'
 
@@ -42,7 +42,7 @@ export function composeCard(source, { season, lineups }) {
   const { header, badges = NO_BADGES, arePlaysDelayed = false, confirmedAt } = source
   const isStarted = hasStarted(header)
   const record = (isStarted && source.record) || NO_RECORD
-  const dressed = withPositions(record.players, season)
+  const dressed = withKnownDetails(record.players, season)
   const lineup = composeLineup(header, { ...record, players: dressed }, { lineups, season })
   const isRosterPending = header.state === 'scheduled' || source.isAwaitingFirstPlays
   const players = isRosterPending ? expectedPlayers(header, lineup, season) : dressed

@@ -59,7 +59,7 @@ export function readFinishedGames({ readsOf, slate, season, pace }) {
   function admits(record, readAt) {
     const { id, state } = record.header
     const held = season.ledger().games.get(id)
-    const verdict = judgeFinishedRecord(record, { isHeldWhole: Boolean(held?.isWhole) })
+    const verdict = judgeFinishedRecord(record, held)
     if (verdict === BELIEVED) {
       troubles.delete(id)
       return true

@@ -2,7 +2,7 @@ import { ascending, isDecided } from '#rules'
 
 import { createPuckPedia, watchLineups } from '../sources/lineups/index.js'
 import { USER_AGENT } from '../product.js'
-import { withPositions } from '../season/players.js'
+import { withKnownDetails } from '../season/players.js'
 import { sidesOf } from '../season/teams.js'
 
 /** Each club's current or next game, with the players whom its lineup may name. */
@@ -20,7 +20,7 @@ function fixturesOf(slate, season) {
       const dressed = record?.players.filter((player) => player.teamId === teamId) ?? []
       const known = new Map([...season.rosterOf(teamId), ...dressed].map((one) => [one.id, one]))
       const { id: gameId, startTime, state } = header
-      const players = withPositions([...known.values()], season)
+      const players = withKnownDetails([...known.values()], season)
       fixtures.set(teamId, { gameId, teamId, abbrev, startTime, state, players })
     }
   }

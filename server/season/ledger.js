@@ -43,6 +43,7 @@ export function createLedger(store, seasonId) {
       endedAt,
       playerIds,
       shooting: tallyShooting(record, lines),
+      dressedCount: record.players.length,
       isWhole: isWhole(record),
       isOutdated: Boolean(record.isOutdated),
       boxScoreReadAt: boxScore?.readAt ?? null,

@@ -1,3 +1,14 @@
+function filledIn(player, known) {
+  const { firstName, lastName, position } = player
+  if (!known || (firstName && lastName && position)) return player
+  return {
+    ...player,
+    firstName: firstName || known.firstName,
+    lastName: lastName || known.lastName,
+    position: position ?? known.position,
+  }
+}
+
 /**
  * Every player once, by id. Later sources win: his last game, then the rosters, then a game that he
  * has dressed for today. Of two rosters that list him, the team of his last game wins.
@@ -19,14 +30,13 @@ export function listPlayers({ ledger, rosters, teams, nearby: { games, today } }
     ...rostered.filter(({ id, teamId }) => ledger.players.get(id)?.teamId === teamId),
     ...dressedFor((date) => date >= today).map((player) => ({ ...player, isRostered: true })),
   ]
-  const described = everyone.filter((player) => player.position !== null)
-  return new Map(described.map((player) => [player.id, player]))
+  const byId = new Map()
+  for (const player of everyone) {
+    if (player.position !== null) byId.set(player.id, filledIn(player, byId.get(player.id)))
+  }
+  return byId
 }
 
-/** A man whose position this game's reply lacks has the one that he is known by. */
-export const withPositions = (players, season) =>
-  players.map((player) =>
-    player.position
-      ? player
-      : { ...player, position: season.players.get(player.id)?.position ?? null },
-  )
+/** A man whose name or position this game's reply lacks has the one that he is known by. */
+export const withKnownDetails = (players, season) =>
+  players.map((player) => filledIn(player, season.players.get(player.id)))

@@ -20,6 +20,10 @@ function loseLastShots(reply) {
   reply.plays = reply.plays.filter((play) => !lost.includes(play))
 }
 
+const loseSpotOf = (player) => (reply) => {
+  reply.rosterSpots.find(({ playerId }) => playerId === Number(player.id)).teamId = null
+}
+
 async function goalAtAWhistle(options) {
   const night = await bostonAtToronto({
     ...options,
@@ -90,6 +94,42 @@ test.each([-1, -3])('a game of day %i that adds up never gives way to a short on
   await asked
   await stack.asksAgain(SCORE, 4)
   expect(await stack.stats(winger)).toMatchObject({ sog: 10 })
+})
+
+test.each([
+  [-1, 'RW1', 10],
+  [-1, 'C1', 0],
+  [-3, 'RW1', 10],
+  [-3, 'C1', 0],
+])('a whole game of day %i never loses its %s to an odd roster spot', async (day, slot, sog) => {
+  const database = join(scratchFolder(), 'season.sqlite')
+  const { stack, league } = await pastGame({ day: day + 1, database, pace: { doubt: 0 } })
+  const player = league.player('TOR', slot)
+  await expect.poll(() => stack.stats(player)).toMatchObject({ gp: 1 })
+  await stack.stop()
+  stack.standIn.edit(PLAYS, loseSpotOf(player))
+  travelTo(Date.now() + DAY_MS)
+  const asked = stack.asksAgain(PLAYS, 1)
+  await stack.start()
+  await asked
+  await stack.asksAgain(SCORE, 6)
+  expect(await stack.stats(player)).toMatchObject({ gp: 1, sog })
+})
+
+test("a past game that first comes without its shooter's spot is asked for again", async () => {
+  const { stack, winger } = await pastGame({
+    prepare: (standIn) => standIn.edit(PLAYS, (reply) => reply.rosterSpots.splice(3)),
+  })
+  await expect.poll(() => stack.requestsTo(PLAYS)[0]).toMatchObject({ status: 200 })
+  stack.standIn.heal()
+  await expect.poll(() => stack.stats(winger)).toMatchObject({ sog: 10 })
+})
+
+test('a live row outlasts a passing loss of its roster spot', async () => {
+  const { stack, game, winger } = await goalAtAWhistle({ pace: { doubt: DAY_MS } })
+  stack.standIn.edit(PLAYS, loseSpotOf(winger))
+  await stack.asksAgain(PLAYS, 3)
+  expect(await stack.row(game, winger)).toMatchObject({ sog: 10 })
 })
 
 test('a past day that comes empty keeps its games', async () => {

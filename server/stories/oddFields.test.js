@@ -55,6 +55,32 @@ test('odd positions in a game with a lineup cost no slot and no shot', async () 
   )
 })
 
+test.each([
+  ['firstName', 'Ny'],
+  ['lastName', 'N. #77'],
+])('an odd %s in a game costs only a stranger, and only that name', async (field, shortName) => {
+  const { stack, game, league, winger } = await bostonAtToronto()
+  await expect.poll(() => stack.status('/players')).toBe(200)
+  const { name } = await stack.row(game, winger)
+  const callUp = league.addPlayer('TOR', {
+    firstName: 'Nils',
+    lastName: 'Ny',
+    position: 'C',
+    number: 77,
+  })
+  const blanked = [winger, callUp].map(({ id }) => Number(id))
+  stack.standIn.edit(PLAYS, ({ rosterSpots }) => {
+    for (const spot of rosterSpots) if (blanked.includes(spot.playerId)) spot[field] = null
+  })
+  game.dress(callUp, 'TOR').shot(callUp)
+  game.shot(winger)
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ sog: 1, name })
+  expect(await stack.row(game, callUp)).toMatchObject({ sog: 1, shortName })
+  expect((await stack.get('/players')).players).toContainEqual(
+    expect.objectContaining({ id: winger.id, name }),
+  )
+})
+
 test('standings without conferences keep their figures, and a row without its points is left out', async () => {
   const { stack } = await withEdit(/standings/, ({ standings }) => {
     for (const row of standings) {

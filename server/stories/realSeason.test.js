@@ -1,6 +1,8 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest'
 
 import { recordedLeague } from '../../stand-in/index.js'
+import { isWhole } from '../belief.js'
+import { playByPlay } from '../sources/league/index.js'
 import {
   RECORDED_SEASON,
   hasRecordings,
@@ -66,6 +68,12 @@ function countedApart() {
       }),
     )
 }
+
+test.skipIf(!hasRecordings)('every game of 2023-24 is whole', { timeout: WHOLE_SEASON_MS }, () => {
+  const paths = recordingsIn('season/20232024/play-by-play')
+  expect(paths.length).toBeGreaterThan(1300)
+  expect(paths.filter((path) => !isWhole(playByPlay.read(readRecording(path))))).toEqual([])
+})
 
 describe.skipIf(!hasRecordings)(
   'all of 2023-24, read through the server',

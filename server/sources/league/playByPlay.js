@@ -12,6 +12,8 @@ const MOST_TRAILING_SHOTS = 5
 const rosterSpot = person.extend({
   playerId: id,
   teamId: id,
+  firstName: dispensable(person.shape.firstName),
+  lastName: dispensable(person.shape.lastName),
   positionCode: dispensable(person.shape.positionCode),
 })
 
@@ -22,7 +24,18 @@ const shape = z.object({
   plays: rowsOf(z.custom((play) => typeof play?.typeDescKey === 'string', 'no typeDescKey')),
 })
 
-/** A man whose position is odd keeps his figures. It is null, unless a play has him in net. */
+function requireDescriptions(spots) {
+  for (const field of ['firstName', 'lastName', 'positionCode']) {
+    if (spots.filter((spot) => !spot[field]).length > spots.length / 2) {
+      throw new Error(`${field} is missing from most roster spots`)
+    }
+  }
+}
+
+/**
+ * A man whose name or position is odd keeps his figures. The name is empty, and the position is
+ * null unless a play has him in net.
+ */
 function readPlayers({ rosterSpots, plays }) {
   const isInNet = (playerId) =>
     plays.some((play) => play.details?.goalieInNetId === Number(playerId))
@@ -42,10 +55,8 @@ export const playByPlay = {
     const header = readHeader(reply, { date: game.gameDate, hasLiveFigures: true })
     if (gameId && header.id !== gameId) throw new Error('the reply is for another game')
 
+    requireDescriptions(game.rosterSpots)
     const players = readPlayers(game)
-    if (players.filter(({ position }) => position === null).length > players.length / 2) {
-      throw new Error('positionCode is missing from most roster spots')
-    }
     const cast = createCast(header, players)
     const penalties = readPenalties(game.plays, { header, cast })
     const { shotsAndGoals, misses } = readAttempts(game.plays, { header, cast, penalties })

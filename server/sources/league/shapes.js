@@ -33,8 +33,8 @@ export const person = z.object({
 
 export const toPlayer = (playerId, { firstName, lastName, sweaterNumber, positionCode }) => ({
   id: playerId,
-  firstName,
-  lastName,
+  firstName: firstName ?? '',
+  lastName: lastName ?? '',
   position: POSITIONS[positionCode],
   number: sweaterNumber ?? null,
 })
