@@ -1,12 +1,16 @@
 import { ascending, descending, inTurn, isRecheckDue } from '#rules'
 
-import { boxScore } from '../sources/league/index.js'
+import { hasPassed } from '../pace.js'
+import { UnfinishedError, boxScore } from '../sources/league/index.js'
 import { PRIORITY } from './priorities.js'
 
 /** Reads the ice time of finished games, newest first. Nothing waits for it. */
 export function readBoxScores({ readsOf, season, pace }) {
   const reads = readsOf('box scores', { atOnce: 2 })
   let planned = { snapshot: null, gameIds: new Set() }
+
+  const hasJustEnded = (gameId) =>
+    !hasPassed(pace.settling, season.ledger().games.get(gameId)?.endedAt, Date.now())
 
   function plan(now) {
     const isDue = ({ boxScoreReadAt: readAt, endedAt }) =>
@@ -35,10 +39,11 @@ export function readBoxScores({ readsOf, season, pace }) {
         endpoint: boxScore,
         args: { gameId },
         priority: PRIORITY.boxScore,
-        onRead(iceTime, readAt) {
-          season.keepBoxScore(gameId, { iceTime, readAt })
+        onRead(iceTime, { askedAt }) {
+          season.keepBoxScore(gameId, { iceTime, readAt: askedAt })
           planned.gameIds.delete(gameId)
         },
+        isExcused: (error) => error instanceof UnfinishedError && hasJustEnded(gameId),
         onFail: () => (planned.snapshot = null),
       })
     }

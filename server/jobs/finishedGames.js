@@ -29,7 +29,7 @@ function recentGameIds(teamIds, games) {
 /** Reads the season in the background, and reads games again that may have more to give. */
 export function readFinishedGames({ readsOf, slate, season, pace }) {
   const reads = readsOf('season', { atOnce: 6 })
-  // The games whose last reply did not add up.
+  // The games whose last reply was not whole.
   const troubles = new Map()
   let planned = { from: null, games: new Map() }
 
@@ -69,7 +69,7 @@ export function readFinishedGames({ readsOf, slate, season, pace }) {
     const isAdmitted = trouble.doubt.admits(verdict, readAt)
     if (!isAdmitted && !(held && verdict === REFUSED)) {
       if (state !== 'final') throw new Error('the reply is from before the game ended')
-      throw new Error('the plays do not add up to the final score and shots')
+      throw new Error("the players' plays do not add up to the final score and shots")
     }
     Object.assign(trouble, { looks: trouble.looks + 1, lookedAt: readAt })
     return isAdmitted
@@ -95,7 +95,7 @@ export function readFinishedGames({ readsOf, slate, season, pace }) {
         endpoint: playByPlay,
         args: { gameId: listing.id },
         priority,
-        onRead: (record, readAt, sentAt) => keep(listing, asListed(record, listing), sentAt),
+        onRead: (record, { askedAt }) => keep(listing, asListed(record, listing), askedAt),
         onFail: () => (planned.from = null),
       })
     }

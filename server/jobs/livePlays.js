@@ -34,8 +34,8 @@ export function readLivePlays({ readsOf, league, slate, publisher, pace }) {
       endpoint: playByPlay,
       args: { gameId },
       priority: priorityOf(tracker, reason),
-      onRead: (record, readAt, sentAt) =>
-        publisher.changeGame(tracker, () => tracker.offerRecord(record, sentAt)),
+      onRead: (record, { askedAt }) =>
+        publisher.changeGame(tracker, () => tracker.offerRecord(record, askedAt)),
       onFail: () => publisher.changeGame(tracker, () => tracker.noteFailedRead()),
     })
   }

@@ -31,7 +31,7 @@ export function createRetryingReads(source, options) {
     performance.now() +
     Math.min(pace.firstRetry * 2 ** (failures - 1), isLive ? pace.lastLiveRetry : pace.lastRetry)
 
-  function fail(subject, state, error) {
+  function backOff(subject, state) {
     state.failures += 1
     state.retryAt = afterBackoff(state.failures)
     failedInARow.add(subject)
@@ -39,7 +39,6 @@ export function createRetryingReads(source, options) {
       rests += 1
       restUntil = afterBackoff(rests)
     }
-    faults.of(source).report(subject, error.message)
   }
 
   /** Says whether the copy is fit to use. One repeat is a request a moment early, and costs no wait. */
@@ -53,7 +52,7 @@ export function createRetryingReads(source, options) {
     return !isOlder
   }
 
-  async function run(subject, state, { endpoint, args, onRead, onFail, ...request }) {
+  async function run(subject, state, { endpoint, args, onRead, onFail, isExcused, ...request }) {
     const attempt = { number: (state.attempts += 1), overdueAt: Infinity }
     const isOvertaken = () => signal.aborted || attempt.number < state.newestRead
     const onSent = () =>
@@ -65,14 +64,15 @@ export function createRetryingReads(source, options) {
       const { result, copy } = await league.read(endpoint, args, { ...request, onSent })
       if (isOvertaken() || !noteCopy(state, copy)) return
       state.newestRead = attempt.number
-      onRead(result, attempt.sentAt - copy.ageMs, attempt.sentAt)
+      onRead(result, { askedAt: attempt.sentAt, readAt: attempt.sentAt - copy.ageMs })
       state.failures = 0
       failedInARow.clear()
       rests = 0
       faults.of(source).clear(subject)
     } catch (error) {
       if (isOvertaken()) return
-      fail(subject, state, error)
+      backOff(subject, state)
+      if (!isExcused?.(error)) faults.of(source).report(subject, error.message)
       followUp = onFail
     } finally {
       running -= 1
@@ -97,8 +97,10 @@ export function createRetryingReads(source, options) {
     failuresOf: (subject) => stateOf(subject).failures,
 
     /**
-     * Starts the read, unless the subject is busy or waiting. `onRead(result, readAt, sentAt)` may
-     * throw to refuse it. `readAt` is when the league made the copy, by its `age`.
+     * Starts the read, unless the subject is busy or waiting. `onRead(result, { askedAt, readAt })`
+     * may throw to refuse it. `readAt` is when the league made the copy, by its `age`. It only dates
+     * the data: a next read timed from it could be due at once, for ever. A failure that
+     * `isExcused(error)` is tried again like any other, but is no fault.
      */
     attempt(subject, read) {
       if (!subjects.has(subject)) subjects.set(subject, { ...UNTRIED })

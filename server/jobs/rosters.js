@@ -32,7 +32,7 @@ export function readRosters({ readsOf, season, pace }) {
         endpoint: roster,
         args: { abbrev, seasonId },
         priority: PRIORITY.roster,
-        onRead: (players, readAt) => keep({ abbrev, seasonId, readAt, players }),
+        onRead: (players, { askedAt }) => keep({ abbrev, seasonId, readAt: askedAt, players }),
         onFail: season.touch,
       })
     }

@@ -32,11 +32,11 @@ export function readSchedule({ readsOf, slate, season, faults, pace }) {
     endpoint: schedule,
     args: { date },
     priority,
-    onRead(week, readAt) {
+    onRead(week, times) {
       const before = knownFrom(date)
-      calendar.saveWeek(date, week, readAt)
+      calendar.saveWeek(date, week, times)
       reportUnreadable(faults, 'the schedule', week.unreadable)
-      onSaved?.(week, readAt)
+      onSaved?.(week, times.askedAt)
       // Most readings bring no news, and a new snapshot of the season is an idle server's main cost.
       if (!isDeepStrictEqual(before, knownFrom(date))) season.touch()
     },
@@ -45,10 +45,9 @@ export function readSchedule({ readsOf, slate, season, faults, pace }) {
   function isDayDue(date, now) {
     const day = calendar.day(date)
     if (!day) return true
-    if (date >= slate.dates()[0]) return hasPassed(pace.daily, day.readAt, now)
-    if (day.readsSinceOver === 0) return true
+    if (date >= slate.dates()[0]) return hasPassed(pace.daily, day.askedAt, now)
     // A past day left out, or with a game undecided, may have been a bad reply. Look again, ever less often.
-    return !day.isSettled && hasPassed(everLessOften(day.readsSinceOver, pace), day.readAt, now)
+    return !day.isSettled && hasPassed(everLessOften(day.readsSinceOver, pace), day.askedAt, now)
   }
 
   /** The first dates of the weeks to read: the past, newest first, and then the future. */

@@ -65,11 +65,11 @@ export function readScores(parts) {
     hint = null
   }
 
-  function apply(date, day, readAt) {
+  function apply(date, day, times) {
     hint = null
     if (!slate.dates().includes(date)) return
     reportOddities(date, day)
-    publisher.dayRead(date, { hasChanged: slate.applyScore(date, day, readAt) })
+    publisher.dayRead(date, { hasChanged: slate.applyScore(date, day, times) })
   }
 
   const read = (date, request) =>
@@ -77,7 +77,7 @@ export function readScores(parts) {
       ...request,
       endpoint: score,
       args: { date },
-      onRead: (day, readAt) => apply(date, day, readAt),
+      onRead: (day, times) => apply(date, day, times),
       onFail: offerHint,
     })
 
@@ -97,7 +97,7 @@ export function readScores(parts) {
         const wait = (nextEditionOf(date) ?? nextPollOf(date)) - performance.now()
         if (wait > 0) wakeIn(wait)
         else read(date, { priority: PRIORITY.score, setsBeat })
-      } else if (hasPassed(quietInterval(date, now), day?.readAt, now)) {
+      } else if (!slate.isRead(date) || hasPassed(quietInterval(date, now), day?.askedAt, now)) {
         const priority = day && date !== today ? PRIORITY.routine : PRIORITY.score
         if (!reads.holdsCurrentCopy(date)) read(date, { priority, setsBeat })
       }

@@ -31,20 +31,20 @@ export function readStandings({ readsOf, slate, season, pace }) {
     const { today, span } = season.current()
     const date = span && span.regularEnd < today ? span.regularEnd : today
     const latest = season.standings.get('latest')
+    const askedAt = latest?.askedAt
     const isAwaited = awaitedEnds(latest?.rows ?? [], now).some(
-      (endedAt) =>
-        latest?.readAt < endedAt || hasPassed(pace.standingsAwaited, latest?.readAt, now),
+      (endedAt) => askedAt < endedAt || hasPassed(pace.standingsAwaited, askedAt, now),
     )
-    if (!isAwaited && latest?.date === date && !hasPassed(pace.schedule, latest.readAt, now)) return
+    if (!isAwaited && latest?.date === date && !hasPassed(pace.schedule, askedAt, now)) return
     reads.attempt('the table', {
       endpoint: standings,
       args: { date },
       priority: latest && !isAwaited ? PRIORITY.routine : PRIORITY.essential,
-      onRead(rows, readAt) {
+      onRead(rows, times) {
         const believed = believedTable(rows, latest?.rows)
         const isKept = believed.length > 0 && believed !== rows
         const keptFrom = isKept ? (latest.keptFrom ?? latest.readAt) : null
-        season.standings.set('latest', { date, readAt, keptFrom, rows: believed })
+        season.standings.set('latest', { date, ...times, keptFrom, rows: believed })
         season.touch()
       },
     })

@@ -11,6 +11,7 @@ export function createSlate({ store, pace }) {
   const days = store.snapshots('score')
   const trackers = new Map()
   const doubts = new Map()
+  const storedDays = new WeakSet(days.values())
   let today = gameDayAt(Date.now())
 
   const dates = () => [-1, 0, 1].map((offset) => addDays(today, offset))
@@ -54,6 +55,8 @@ export function createSlate({ store, pace }) {
     today: () => today,
     dates,
     day: days.get,
+    /** Whether the day has been read since this start, and is not just the store's copy. */
+    isRead: (date) => days.get(date) !== undefined && !storedDays.has(days.get(date)),
     headersOn,
     trackersOn,
     tracker: (gameId) => trackers.get(gameId),
@@ -70,14 +73,14 @@ export function createSlate({ store, pace }) {
       trackersOn(date).some((tracker) => tracker.isHeaderInDoubt),
 
     /** Says whether the day's games, or their states, have changed. */
-    applyScore(date, { games, unreadable, nextDate }, readAt) {
+    applyScore(date, { games, unreadable, nextDate }, { askedAt, readAt }) {
       const before = days.get(date)
       games.forEach((header) => track(header, readAt))
       dropVanished(date, new Set([...games, ...unreadable].map(({ id }) => id)), readAt)
       const hasChanged = !before || outlineOf(before.games) !== outlineOf(headersOn(date))
       const isNews = (before && hasChanged) || unreadable.length > 0
-      const changedAt = isNews ? readAt : before?.changedAt
-      days.set(date, { games: headersOn(date), nextDate, readAt, changedAt })
+      const changedAt = isNews ? askedAt : before?.changedAt
+      days.set(date, { games: headersOn(date), nextDate, askedAt, readAt, changedAt })
       return hasChanged
     },
   }

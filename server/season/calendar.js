@@ -27,7 +27,7 @@ export function createCalendar(store) {
       spans.set('current', span)
     },
 
-    saveWeek(firstDate, week, readAt) {
+    saveWeek(firstDate, week, { askedAt, readAt }) {
       const asked = datesBetween(firstDate, addDays(firstDate, WEEK_DAYS - 1))
       const listed = new Map([
         ...asked.map((date) => [date, null]),
@@ -38,7 +38,7 @@ export function createCalendar(store) {
         const before = days.get(date)
         const readsSinceOver = isOver ? (before?.readsSinceOver ?? 0) + 1 : 0
         const believed = believedDay(day, before?.games ?? [], readsSinceOver)
-        days.set(date, { ...believed, readAt, readsSinceOver })
+        days.set(date, { ...believed, askedAt, readAt, readsSinceOver })
       }
     },
 

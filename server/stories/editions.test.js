@@ -58,6 +58,26 @@ test("a scoreboard that was never cached takes its beat from the plays' editions
   expect(await stack.row(game, winger)).toMatchObject({ sog: 1 })
 })
 
+test('replies that were long in a cache are asked for no more often for their age', async () => {
+  const { stack, league } = await bostonAtToronto({
+    pace: { second: 1000, schedule: NEVER, doubt: NEVER },
+    script: (cast) => cast.league.history(cast.winger, [{ sog: 1 }], { endingOn: -3 }),
+    prepare: (standIn) => standIn.failWith('longCached', { match: /^\/v1/, age: 90_000 }),
+  })
+  await expect.poll(() => stack.requestsTo(/boxscore/)).not.toEqual([])
+  await stack.asksAgain(todaysScore(league), 8)
+  for (const path of [
+    'standings',
+    'roster/TOR',
+    'boxscore',
+    `score/${league.date(1)}`,
+    `schedule/${league.date(-1)}`,
+    `schedule/${league.date(6)}`,
+  ]) {
+    expect.soft(stack.requestsTo(new RegExp(path)).length, path).toBe(1)
+  }
+})
+
 test('a running clock brings no reading of the plays, and a new scorer does', async () => {
   const pace = { playsTurn: NEVER }
   const { stack, league, game, winger, centre } = await bostonAtToronto({ pace })

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 
 import { scriptedLeague } from '../../stand-in/index.js'
-import { PLAYS, bostonAtToronto, serve } from '../testing/stories.js'
+import { PLAYS, bostonAtToronto, serve, travelTo } from '../testing/stories.js'
 
 test("one club's missing lineup is no alarm, but lineups that all fail are", async () => {
   const { stack } = await bostonAtToronto({ script: ({ league }) => league.releaseLineup('TOR') })
@@ -30,4 +30,20 @@ test('a man on no roster is not said to be unknown while his games are unread', 
   stack.standIn.heal()
   await expect.poll(() => stack.stats(departed)).toMatchObject({ sog: 2 })
   await expect.poll(() => stack.status('/players/1/stats')).toBe(404)
+})
+
+test('a box score that trails the horn is no fault, unless it goes on trailing', async () => {
+  const settling = 600_000
+  const { stack, game } = await bostonAtToronto({
+    pace: { settling },
+    prepare: (standIn) => standIn.edit(/boxscore/, (reply) => (reply.gameState = 'LIVE')),
+  })
+  game.finish()
+  await stack.asksAgain(/boxscore/, 3)
+  expect(stack.logged.join()).not.toContain('box scores')
+
+  travelTo(Date.now() + settling)
+  await expect
+    .poll(() => stack.get('/health'))
+    .toMatchObject({ sources: { 'box scores': { isOk: false } } })
 })

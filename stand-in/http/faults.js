@@ -34,6 +34,10 @@ export const FAULTS = {
   oldEdition: (...args) => ({ ...stale(...args), editionsBack: OLD_EDITIONS_BACK }),
   maxAgeZero: uncached('no-transform, max-age=0, s-maxage=0'),
   noStore: uncached('no-store'),
+  longCached: (reply, { age = 400 }) => ({
+    ...reply,
+    headers: { 'cache-control': `max-age=${age + 3600}`, age },
+  }),
   playsGone: (reply) =>
     reply.body.includes('"plays":') ? json({ ...JSON.parse(reply.body), plays: [] }) : reply,
 }

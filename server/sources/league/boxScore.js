@@ -14,6 +14,9 @@ const shape = z.object({
   playerByGameStats: z.object({ awayTeam: team, homeTeam: team }),
 })
 
+/** The box score can trail the scoreboard's last horn. */
+export class UnfinishedError extends Error {}
+
 /** A finished game's ice time, as player id to seconds. */
 export const boxScore = {
   path: ({ gameId }) => `gamecenter/${gameId}/boxscore`,
@@ -21,6 +24,9 @@ export const boxScore = {
   ifMissing: {},
 
   read(reply, { gameId }) {
+    if (['LIVE', 'CRIT'].includes(reply?.gameState)) {
+      throw new UnfinishedError('the reply is from before the game ended')
+    }
     const game = parse(shape, reply)
     if (game.id !== gameId) throw new Error('the reply is for another game')
     const players = Object.values(game.playerByGameStats).flatMap(Object.values).flat()

@@ -12,6 +12,7 @@ const ROUND_TRIPS_KEPT = 10
 const EDITIONS_BETWEEN_CHECKS = 30
 
 const withNewest = (values, value, most) => [...values, value].slice(-most)
+const upperQuartile = (values) => values.toSorted((a, b) => b - a)[Math.floor(values.length / 4)]
 
 /** In seconds. `lifetime` is null for a reply that belongs to no edition. */
 function readCacheHeaders(headers) {
@@ -34,8 +35,8 @@ export function createEditions({ second }) {
   let scoreboard = null
   let scoreboardsRead = 0
 
-  // Now and then a copy claims a shorter life than it has.
-  const length = () => Math.max(...lifetimes) * second
+  // Copies claim a shorter life than they have for spells, and a longer one rarely.
+  const length = () => (upperQuartile(lifetimes) ?? 0) * second
 
   function turnoverFrom(time) {
     const shift = Math.ceil((time - turnover.by) / length()) * length()
@@ -67,7 +68,7 @@ export function createEditions({ second }) {
         narrow({ after: madeAfter, by: madeBy - Math.min(...roundTrips) }, { isTrusted })
       }
       // A copy outside the cache is given the life of an edition, which keeps the beat.
-      const life = Math.max(lifetime ?? 0, ...lifetimes) * second
+      const life = Math.max((lifetime ?? 0) * second, length())
       const copy = {
         isCached,
         sentAt,
@@ -75,7 +76,7 @@ export function createEditions({ second }) {
         madeAfter,
         madeBy,
         expiresAfter: isCached ? madeAfter + life : sentAt + SAME_EDITION * second,
-        expiresBy: madeBy + life,
+        expiresBy: (isCached ? madeBy : answeredAt) + life,
       }
       if (setsBeat) {
         scoreboard = copy

@@ -67,6 +67,26 @@ test.each(['max-age=0', 'no-store', 'max-age=14'])('the beat is kept through %s'
   expect(read(6)).toMatchObject({ repeats: 0, meanGap: EDITION_MS })
 })
 
+test('one copy that claims a long life slows no reading but the next', () => {
+  const league = { offset: 7300 }
+  const read = follow(league)
+  read(5)
+  league.control = 'max-age=59'
+  read(1)
+  league.control = 'max-age=19'
+  expect(read(6)).toMatchObject({ repeats: 0, meanGap: EDITION_MS })
+})
+
+test('a copy from a long cache is held for an edition, however old it is', () => {
+  const editions = createEditions({ second: 1000 })
+  const note = (control, age) => {
+    const headers = new Headers({ 'cache-control': control, age })
+    return editions.note({ headers, sentAt: 0, answeredAt: 0 }, SCOREBOARD)
+  }
+  note('max-age=19', 0)
+  expect(note('max-age=3600', 400).expiresBy).toBe(EDITION_MS)
+})
+
 test('editions of another length are followed too', () => {
   const read = follow({ offset: 1234, length: 10_000, control: 'max-age=9' })
   read(4)

@@ -1,4 +1,4 @@
-export { boxScore } from './boxScore.js'
+export { UnfinishedError, boxScore } from './boxScore.js'
 export { createLeagueClient } from './client.js'
 export { clubFacts } from './clubs.js'
 export { playByPlay } from './playByPlay.js'
