@@ -49,3 +49,19 @@ test('a migration that fails half way leaves the database as it was', () => {
   expect(() => rowsAfter(file, 'DELETE FROM snapshots; NONSENSE')).toThrow(/syntax/)
   expect(rowsAfter(file)).toHaveLength(1)
 })
+
+test('the past days that 1.0 settled as empty are opened again, and no other row is touched', () => {
+  const file = join(scratchFolder(), 'season.sqlite')
+  const day = (games, isSettled) => JSON.stringify({ games, isSettled })
+  const old = openDatabase(file, { migrations: MIGRATIONS.slice(0, 1) })
+  const insert = old.prepare("INSERT INTO snapshots VALUES ('schedule', ?, ?)")
+  insert.run('2026-01-01', day([], true))
+  insert.run('2026-01-02', day([{ id: '1' }], true))
+  insert.run('2026-01-03', 'rotted')
+  old.close()
+  expect(rowsAfter(file).map(({ value }) => value)).toEqual([
+    day([], false),
+    day([{ id: '1' }], true),
+    'rotted',
+  ])
+})

@@ -17,5 +17,7 @@ export const MIGRATIONS = [
      value TEXT NOT NULL,
      PRIMARY KEY (kind, key)
    ) STRICT;`,
-  '-- Games may be of format 2.',
+  `-- Games may be of format 2. And 1.0 settled a past day on one empty reply, so those are read again.
+   UPDATE snapshots SET value = json_set(value, '$.isSettled', json('false'))
+   WHERE kind = 'schedule' AND iif(json_valid(value), json_array_length(value, '$.games'), NULL) = 0;`,
 ]
