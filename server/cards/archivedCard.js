@@ -3,8 +3,8 @@ import { hasStarted } from '#rules'
 import { composeCard } from './card.js'
 
 /**
- * The card of a game off the slate. It changes only when it is read again, so that time is its
- * revision, unless it had a higher one on the slate.
+ * The card of a game off the slate. Its revision is at least the time when it was read, and the
+ * one that it had on the slate.
  */
 export function composeArchivedCard(listing, { season, archive, revisions }) {
   const stored = season.ledger.games.has(listing.id) ? archive.storedGame(listing.id) : undefined
@@ -18,6 +18,7 @@ export function composeArchivedCard(listing, { season, archive, revisions }) {
   }
   const card = composeCard(source, { season, lineups: archive.lineups })
   const lineupUpdatedAt = card.lineup[0]?.updatedAt ?? null
-  const revision = Math.max(readAt, revisions.floors.get(listing.id) ?? revisions.first)
+  const least = Math.max(readAt, revisions.floors.get(listing.id) ?? revisions.first)
+  const revision = revisions.ofArchived(listing.id, card.rows, least)
   return { ...card, game: { ...card.game, lineupUpdatedAt, revision, rowsRevision: revision } }
 }

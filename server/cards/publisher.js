@@ -69,7 +69,10 @@ export function createPublisher({
       shown: snapshot.cards,
       faults: faults.of('cards'),
     })
-    const { pushes, ...numbered } = number(composed, slate.tracker)
+    const { pushes, ...numbered } = number(composed, {
+      isOnSlate: slate.tracker,
+      today: slate.today(),
+    })
     const changes = { ...numbered, season: season.current() }
     const followed = updatePlayerGames(snapshot, changes)
     pushes.push(...followed.pushes, ...standingsPushes(snapshot.season, changes.season))

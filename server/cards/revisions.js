@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto'
+
 import {
   NO_ROW_CHANGES,
   diffCardRows,
@@ -85,6 +87,28 @@ function numberNext(before, composed, pace) {
   }
 }
 
+/**
+ * A card off the slate is composed only when asked for, so it is numbered then, by whether its rows
+ * are those last given out. Each snapshot takes a `(gameId, rows, least) => revision` of its own.
+ */
+function createArchiveNumbering() {
+  const given = new Map()
+  let turns = 0
+
+  function revisionAt(turn, gameId, rows, least) {
+    const digest = hash('sha1', JSON.stringify(rows))
+    const last = given.get(gameId) ?? { turn, digest, revision: least }
+    const isSame = digest === last.digest
+    // A delayed fan's older rows stay below the newest, so that he reads those in their turn.
+    if (turn < last.turn) return isSame ? last.revision : last.revision - 1
+    const revision = Math.max(least, isSame ? last.revision : nextRevision(last.revision))
+    given.set(gameId, { turn, digest, revision })
+    return revision
+  }
+
+  return () => revisionAt.bind(null, (turns += 1))
+}
+
 /** Numbers each change to the slate's cards and to Leaders, and makes the pushes for it. */
 export function createRevisions(pace, lastRevision) {
   const cards = new Map()
@@ -92,6 +116,7 @@ export function createRevisions(pace, lastRevision) {
   let leaders = { revision: first, leaders: [] }
   // The revision at which each game left the slate, which it must never fall below.
   let floors = new Map()
+  const nextArchiveNumbering = createArchiveNumbering()
 
   function drop({ game }) {
     floors = new Map(floors).set(game.id, nextRevision(game.revision))
@@ -107,8 +132,11 @@ export function createRevisions(pace, lastRevision) {
     return pushes
   }
 
-  function updateLeaders() {
-    const playing = [...cards.values()].filter(({ game }) => isInProgress(game))
+  function updateLeaders(today) {
+    // A game in progress holds its day open, so one from an earlier day is stuck.
+    const playing = [...cards.values()].filter(
+      ({ game }) => isInProgress(game) && game.date >= today,
+    )
     const lines = orderLeaders(playing.flatMap(({ rows }) => rows.skaters))
     const changes = diffLeaders(leaders.leaders, lines)
     if (!changes) return []
@@ -119,10 +147,15 @@ export function createRevisions(pace, lastRevision) {
   }
 
   /** Takes freshly composed cards, and drops those no longer on the slate. */
-  return function number(composed, isOnSlate) {
+  return function number(composed, { isOnSlate, today }) {
     for (const [gameId, card] of cards) if (!isOnSlate(gameId)) drop(card)
-    const pushes = [...composed.flatMap(take), ...updateLeaders()]
-    return { cards: new Map(cards), leaders, revisions: { first, floors }, pushes }
+    const pushes = [...composed.flatMap(take), ...updateLeaders(today)]
+    return {
+      cards: new Map(cards),
+      leaders,
+      revisions: { first, floors, ofArchived: nextArchiveNumbering() },
+      pushes,
+    }
   }
 }
 

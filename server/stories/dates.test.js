@@ -34,18 +34,20 @@ test('the day does not turn over while one of its games is in progress', async (
   await expect.poll(() => todayOf(stack)).toBe('2026-01-14')
 })
 
-test('a game stuck in progress holds its day until noon, and not through the next evening', async () => {
+test('a game stuck in progress holds its day and Leaders until noon, and not through the next evening', async () => {
   travelTo('2026-01-14T16:50:00Z')
   const league = scriptedLeague({ today: '2026-01-13' })
-  league.addGame({ away: 'BOS', home: 'VAN' }).start()
+  league.addGame({ away: 'BOS', home: 'VAN' }).start().shot(league.player('VAN', 'C1'))
   const next = league.addGame({ away: 'MTL', home: 'TOR', day: 1 })
   const stack = await serve(league)
+  await expect.poll(() => stack.get('/leaders')).toMatchObject({ leaders: [{ sog: 1 }] })
   await expect.poll(() => todayOf(stack)).toBe('2026-01-13')
 
   vi.setSystemTime('2026-01-14T17:00:00Z')
   await expect
     .poll(() => stack.get('/games'))
     .toMatchObject({ date: '2026-01-14', games: [{ id: next.id }] })
+  expect((await stack.get('/leaders')).leaders).toEqual([])
 })
 
 test('a postponed game shows as such, and then on its new date alone', async () => {

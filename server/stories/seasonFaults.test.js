@@ -16,7 +16,7 @@ async function seasonWith(count, addFault) {
     { endingOn: -9 },
   )
   const stack = await serve(league, { prepare: (standIn) => addFault(standIn, past) })
-  return { stack, winger }
+  return { stack, winger, past }
 }
 
 test.each([
@@ -72,4 +72,21 @@ test('a game whose two endpoints disagree on its start and season is counted onc
   game.finish()
   await expect.poll(() => stack.stats(winger)).toMatchObject({ gp: 1, sslg: 1 })
   expect(await stack.row(game, winger)).toMatchObject({ sslg: 1, formAverage: null })
+})
+
+test.each([
+  ['its box score', () => /boxscore/],
+  ['an earlier game', (past) => new RegExp(past[0].id)],
+])("an old card's revisions rise when %s changes its rows", async (_, unreadOf) => {
+  const { stack, past } = await seasonWith(2, (standIn, games) =>
+    standIn.failWith('serverError', { match: unreadOf(games) }),
+  )
+  const card = () => stack.card(past[1])
+  const rowsOf = ({ skaters, goalies }) => ({ skaters, goalies })
+  await expect.poll(card).toHaveProperty('game')
+  const before = await card()
+  stack.standIn.heal()
+  await expect.poll(async () => rowsOf(await card())).not.toEqual(rowsOf(before))
+  const { games } = await stack.get(`/games?date=${past[1].date}`)
+  expect(games[0].rowsRevision).toBeGreaterThan(before.game.rowsRevision)
 })
