@@ -7,6 +7,9 @@ const LEASE_MS = 8 * BEAT_MS
 // A lease also falls free when Redis is emptied, or the reader is restarted. The standby holds
 // back, so that the reader, which has the season on its disk, gets it again.
 const STANDBY_BEATS = 5
+// One that has never seen the lease renewed started after its holder died, and so is most likely
+// that reader again. It goes ahead of the standby, but not of a live reader whose Redis was emptied.
+const RESTARTED_BEATS = 2
 
 const CLAIM = `
   local holder = redis.call('GET', KEYS[1])
@@ -24,6 +27,13 @@ export const isLeaseHeld = async (client) => (await client.exists(LEASE)) === 1
 export function createLease() {
   const holder = randomUUID()
   let beatsToWait = STANDBY_BEATS
+  let beats = 0
+  let wasRenewed = false
+
+  async function holdBack(client) {
+    wasRenewed ||= (await client.pTTL(LEASE)) > Math.max(0, LEASE_MS - beats * BEAT_MS)
+    beatsToWait = wasRenewed ? STANDBY_BEATS : RESTARTED_BEATS
+  }
 
   return {
     holder,
@@ -38,8 +48,9 @@ export function createLease() {
     async claim(client) {
       const terms = [holder, LEASE_MS, beatsToWait === 0].map(String)
       const verdict = await client.eval(CLAIM, { keys: [LEASE], arguments: terms })
-      if (verdict === 'taken') beatsToWait = STANDBY_BEATS
+      if (verdict === 'taken') await holdBack(client)
       if (verdict === 'free') beatsToWait -= 1
+      beats += 1
       return verdict
     },
 
