@@ -4,6 +4,7 @@ import { keepLastRevision } from './cards/revisions.js'
 import { readStatus } from './cards/status.js'
 import { createFaults } from './faults.js'
 import { createJobs } from './jobs/index.js'
+import { watchCatchUp } from './live/catchUp.js'
 import { createSlate } from './live/slate.js'
 import { PACE } from './pace.js'
 import { followRedis } from './relay/edge.js'
@@ -58,7 +59,9 @@ function openReader({ settings, source, database, pace, log, outageHint }, inher
     replies,
     events,
     revision: lastRevision.get,
+    hasCaughtUp: watchCatchUp({ slate, faults }),
     start: jobs.start,
+    stop: jobs.close,
     close() {
       jobs.close()
       store.close()

@@ -25,6 +25,7 @@ const FAILURES_WORTH_SHOWING = 2
 /** One game of the slate: its latest believable header and plays. */
 export class Tracker {
   scoring = null
+  arePlaysTried = false
   #pace
   #headerDoubt
   #playsDoubt
@@ -63,6 +64,7 @@ export class Tracker {
 
   offerRecord(offered, askedAt) {
     this.playsWanted.noteRead(askedAt)
+    this.arePlaysTried = true
     this.#failures = 0
     const record = withSettledOwnGoals(asListed(offered, this.header), this.record)
     if (!this.#playsDoubt.admits(judgeRecord(record, this.record, this.header), askedAt)) return
@@ -72,6 +74,7 @@ export class Tracker {
   }
 
   noteFailedRead() {
+    this.arePlaysTried = true
     this.#failures += 1
   }
 

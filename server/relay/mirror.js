@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto'
 import { LRUCache } from 'lru-cache'
 
 import { MISSING, fallbackKeyOf } from '../replies/index.js'
+import { STATUS_REPLIES } from '../replies/status.js'
 import { describeFailure } from './connection.js'
+import { holdPushes } from './heldPushes.js'
 import { readKeys, writeCopy } from './sharedCopy.js'
 
 const SLICE_MS = 15
@@ -22,9 +24,11 @@ export function mirrorToRedis({ reader, redis, holder, faults }) {
   let unswept = new Set()
   // What changed last is what fans are looking at, so a sweep starts there.
   const liveKeys = new LRUCache({ max: MOST_LIVE_KEYS })
+  const letOut = holdPushes()
   let generalKeys = []
   let mark = null
   let isIntact = false
+  let isCaughtUp = false
   let sweeper = null
   let isClosed = false
 
@@ -34,7 +38,10 @@ export function mirrorToRedis({ reader, redis, holder, faults }) {
     if (written.get(key) === reply?.etag) return []
     // What this reader has yet to read is better answered by the last one than not at all.
     const isUnread = (reply ?? reader.replies.get(fallbackKeyOf(key))).status === 503
-    if (isUnread && written.get(key) === INHERITED && !key.endsWith(MISSING)) return []
+    // And what it has only from its disk may be older than what the last one left.
+    const mayBeOlder = !isCaughtUp && !(key in STATUS_REPLIES)
+    const isInherited = written.get(key) === INHERITED && !key.endsWith(MISSING)
+    if (isInherited && (isUnread || mayBeOlder)) return []
     if (reply) written.set(key, reply.etag)
     else written.delete(key)
     return [[key, reply]]
@@ -116,10 +123,13 @@ export function mirrorToRedis({ reader, redis, holder, faults }) {
 
   reader.events.on('change', ({ keys, isSeasonChanged, pushes }) => {
     for (const key of keys) liveKeys.set(key, true)
+    const hasJustCaughtUp = !isCaughtUp && reader.hasCaughtUp()
+    isCaughtUp ||= hasJustCaughtUp
     if (mark === null || isClosed) return
-    if (isSeasonChanged) sweepEverything()
-    const replies = keys.flatMap(changeOf)
-    if (replies.length + pushes.length > 0) send(replies, { pushes })
+    if (isSeasonChanged || hasJustCaughtUp) sweepEverything()
+    const replies = (hasJustCaughtUp ? [...liveKeys.keys()] : keys).flatMap(changeOf)
+    const due = letOut(pushes, isCaughtUp)
+    if (replies.length + due.length > 0) send(replies, { pushes: due })
   })
 
   return {

@@ -1,9 +1,9 @@
-import { EventEmitter } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { createSourceFaults } from '../faults.js'
 import { BEAT_MS, connectRedis, describeFailure } from './connection.js'
 import { followRedis } from './edge.js'
+import { createHandover } from './handover.js'
 import { withRelayHealth } from './health.js'
 import { createLease } from './lease.js'
 import { mirrorToRedis } from './mirror.js'
@@ -14,7 +14,7 @@ import { readMark } from './sharedCopy.js'
  * as an edge. `openReader(revision)` makes a reader that numbers its changes above `revision`.
  */
 export async function readOrStandBy({ url, openReader, log }) {
-  const events = new EventEmitter()
+  const handover = createHandover()
   const faults = createSourceFaults('relay', log)
   const lease = createLease()
   const redis = connectRedis(url, { faults, onReady: async () => {} })
@@ -27,10 +27,11 @@ export async function readOrStandBy({ url, openReader, log }) {
 
   /** `next` is `leading`, `standingBy`, or `alone`: reading for its own fans until Redis answers. */
   function takeUp(next) {
+    const wasStandingBy = duty === 'standingBy'
     duty = next
     revision = Math.max(revision, supply?.revision() ?? 0)
     mirror?.close()
-    supply?.close()
+    supply?.stop?.()
     supply =
       duty === 'standingBy' ? followRedis({ url, role: 'standby', log }) : openReader(revision)
     // The edges hear of a change before this process's own sockets do, however many they are.
@@ -38,7 +39,7 @@ export async function readOrStandBy({ url, openReader, log }) {
       duty === 'leading'
         ? mirrorToRedis({ reader: supply, redis, holder: lease.holder, faults })
         : null
-    supply.events.on('change', (change) => events.emit('change', change))
+    handover.offer(supply, () => !wasStandingBy || supply.hasCaughtUp())
     if (duty === 'leading') log.info('This is the reader of the league.')
     if (duty === 'standingBy') log.info('Another reader holds the lease. This one stands by.')
   }
@@ -74,13 +75,13 @@ export async function readOrStandBy({ url, openReader, log }) {
   takeUp({ true: 'leading', false: 'standingBy' }[isFree] ?? 'alone')
 
   return {
-    events,
+    events: handover.events,
     ready: supply.ready,
     replies: {
       get(key, delay) {
-        const reply = supply.replies.get(key, delay)
-        const isOwnHealth = key === 'health' && duty !== 'standingBy'
-        return isOwnHealth ? withRelayHealth(reply, { faults, role: 'reader' }) : reply
+        if (key !== 'health') return handover.get(key, delay)
+        const health = supply.replies.get(key, delay)
+        return duty === 'standingBy' ? health : withRelayHealth(health, { faults, role: 'reader' })
       },
     },
 
@@ -96,7 +97,7 @@ export async function readOrStandBy({ url, openReader, log }) {
       // A frozen Redis must not hold up the exit. The lease then runs out by itself.
       await Promise.race([ask(lease.release), sleep(BEAT_MS, null, { ref: false })])
       redis.close()
-      supply.close()
+      handover.close()
     },
   }
 }

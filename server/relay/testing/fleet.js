@@ -97,6 +97,7 @@ export async function startFleet() {
     edges,
     fans,
     game,
+    earlier,
     winger,
     launch,
     repliesOf,
