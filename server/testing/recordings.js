@@ -1,10 +1,12 @@
-// Real replies of the league. They are its data, so they live beside the checkout and not in it.
+// Real replies of the league. They are its data, so they live outside the checkout.
 import { existsSync, readFileSync, readdirSync } from 'node:fs'
-import { join } from 'node:path'
+import { join, resolve } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
 
-export const RECORDINGS = fileURLToPath(new URL('../../../shared', import.meta.url))
+export const RECORDINGS = resolve(
+  process.env.RECORDINGS_DIR || fileURLToPath(new URL('../../../shared', import.meta.url)),
+)
 export const RECORDED_SEASON = join(RECORDINGS, 'nhl/season/20232024')
 export const hasRecordings = existsSync(RECORDED_SEASON)
 

@@ -1,11 +1,12 @@
 import { existsSync, readFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { join, resolve } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { gunzipSync } from 'node:zlib'
 
-export const SEASON_FOLDER = fileURLToPath(
-  new URL('../../../shared/nhl/season/20232024', import.meta.url),
-)
+const RECORDINGS =
+  process.env.RECORDINGS_DIR || fileURLToPath(new URL('../../../shared', import.meta.url))
+
+export const SEASON_FOLDER = resolve(RECORDINGS, 'nhl/season/20232024')
 
 export const hasRecordedSeason = existsSync(SEASON_FOLDER)
 
