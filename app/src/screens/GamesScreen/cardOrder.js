@@ -1,7 +1,7 @@
 // The order of a day's cards, which never moves an open one under the fan's eyes.
 import { bySlateOrder, descending, inTurn, isInProgress } from '@hockey/rules'
-import { useIsFocused } from '@react-navigation/native'
-import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
 import { useSelector, useStore } from 'react-redux'
 import { selectGamesOn, selectOpenCards, selectPreference } from '../../redux'
 
@@ -53,24 +53,38 @@ const selectPhases = (state, date) =>
     .sort()
     .join()
 
+const selectCards = (state, date, shown) =>
+  placeCards(shown, {
+    games: selectGamesOn(state, date),
+    openCards: selectOpenCards(state),
+    favouriteTeamId: selectPreference(state, 'favouriteTeamId'),
+  })
+
 /**
  * Cards are placed again when a game starts or ends, and when the fan leaves the screen. Closing
  * one moves nothing, or a finished card would vanish under his thumb.
  */
 export function useCardOrder(date) {
   const store = useStore()
+  const navigation = useNavigation()
   const phases = useSelector((state) => selectPhases(state, date))
   const favouriteTeamId = useSelector((state) => selectPreference(state, 'favouriteTeamId'))
-  const occasion = `${phases} ${favouriteTeamId} ${useIsFocused()}`
   const [placed, setPlaced] = useState({})
-  if (placed.occasion === occasion) return placed.cards
 
-  const state = store.getState()
-  const cards = placeCards(placed.favouriteTeamId === favouriteTeamId ? placed.cards : [], {
-    games: selectGamesOn(state, date),
-    openCards: selectOpenCards(state),
-    favouriteTeamId,
-  })
-  setPlaced({ occasion, favouriteTeamId, cards })
+  // Drawing the list again for nothing would slow every tap that leaves it.
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        const cards = selectCards(store.getState(), date, placed.cards)
+        const hasMoved = cards.some(({ id }, index) => id !== placed.cards[index]?.id)
+        if (hasMoved) setPlaced({ ...placed, cards })
+      }),
+    [navigation, store, date, placed],
+  )
+
+  const isSameTeam = placed.favouriteTeamId === favouriteTeamId
+  if (isSameTeam && placed.phases === phases) return placed.cards
+  const cards = selectCards(store.getState(), date, isSameTeam ? placed.cards : [])
+  setPlaced({ phases, favouriteTeamId, cards })
   return cards
 }
