@@ -1,5 +1,6 @@
 // Metro bundles all of whatever is imported, so the large parts that the app never uses are cut here.
 const { getDefaultConfig } = require('expo/metro-config')
+const { expo } = require('./app.json')
 const { cutIconSet } = require('./cutIconSet')
 
 const UNUSED_ZOD = /zod.v4.(locales|core.(.*json-schema|compile|serialize)|mini.deserialize)/
@@ -8,6 +9,8 @@ module.exports = async () => {
   const config = getDefaultConfig(__dirname)
   const cutIconFiles = await cutIconSet()
 
+  // The web build has its version compiled in, and Metro's cache would keep the last release's.
+  config.cacheVersion = expo.version
   config.resolver.assetExts.push('woff2')
   config.resolver.resolveRequest = (context, name, platform) => {
     const found = context.resolveRequest(context, name, platform)
