@@ -141,6 +141,7 @@ export class ScriptedGame {
 
   amend(play, { at, ...changes }) {
     Object.assign(play, changes, at && { period: at[0], secondsLeft: toSeconds(at[1]) })
+    play.side = this.#dressedFor(play.player) ?? play.side
     return this
   }
 
@@ -232,8 +233,7 @@ export class ScriptedGame {
 
   #record(kind, player, { team, penaltyShot, ...options } = {}) {
     if (!hasBegun(this.#status)) this.start()
-    const dressedFor = SIDES.find((side) => this.#dressed[side].includes(player))
-    const side = dressedFor ?? this.#sideOf(team ?? player?.team)
+    const side = this.#dressedFor(player) ?? this.#sideOf(team ?? player?.team)
     const defending = otherSide(side)
     const event = {
       eventId: ++this.#lastEventId,
@@ -249,6 +249,10 @@ export class ScriptedGame {
     this.#events.push(event)
     this.amend(event, options)
     return event
+  }
+
+  #dressedFor(player) {
+    return SIDES.find((side) => this.#dressed[side].includes(player))
   }
 
   #sideOf(team) {
