@@ -18,11 +18,13 @@ function read(uri) {
   return fileAt(uri).textSync()
 }
 
+let captureCount = 0
+
 export const viewShot = {
   /** The "PNG" holds its size in pixels. iOS measures in points, and answers with a bare path. */
   async captureRef(_view, { width, height }) {
     const scale = isIos() ? system().PixelRatio.get() : 1
-    const file = fileAt(require('expo-file-system').Paths.cache, `${phone.captures.length}.png`)
+    const file = fileAt(require('expo-file-system').Paths.cache, `${(captureCount += 1)}.png`)
     file.write(`${width * scale}×${height * scale}`)
     phone.captures.push(file)
     return isIos() ? file.uri.replace('file://', '') : file.uri

@@ -8,17 +8,20 @@ export const CAPTURE_WIDTH = PICTURE_PIXELS.width / PixelRatio.get()
 // view-shot takes the image's size in points on iOS, and in pixels on Android.
 const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1
 
-/** Hands `deliver` the address of a PNG of `view`, which is deleted once it has finished. */
+let lastCapture = null
+
+/**
+ * Hands `deliver` the address of a PNG of `view`. The file stays until the next capture, because
+ * Android's share sheet can close before the chosen app has read it.
+ */
 export async function withCapture(view, deliver) {
   const location = await captureRef(view, {
     format: 'png',
     width: PICTURE_PIXELS.width / pixelsPerUnit,
     height: PICTURE_PIXELS.height / pixelsPerUnit,
   })
-  try {
-    // iOS answers with a bare path, and releases only that.
-    return await deliver(location.startsWith('file://') ? location : `file://${location}`)
-  } finally {
-    releaseCapture(location)
-  }
+  if (lastCapture) releaseCapture(lastCapture)
+  lastCapture = location
+  // iOS answers with a bare path, and releases only that.
+  return deliver(location.startsWith('file://') ? location : `file://${location}`)
 }

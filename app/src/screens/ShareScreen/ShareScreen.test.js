@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Directory, File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
+import firstRelease from '../../../testing/firstReleaseStorage.json'
 import { phone } from '../../../testing/pictureModules'
 import { openCard, wholeApp } from '../../../testing/wholeApp'
 
@@ -45,7 +47,6 @@ test('acceptance 9: a saved card is in Settings, and deleting it removes file an
   await saveCard()
   expect(phone).toMatchObject({ permissionRequests: ['add'], photos: [PICTURE] })
   expect(savedFiles().map((file) => file.textSync())).toEqual([PICTURE])
-  expect(leftovers()).toEqual([])
 
   await relaunch()
   await press('Settings')
@@ -65,7 +66,30 @@ test.each([
   expect(savedFiles()).toHaveLength(1)
 
   await press('Send')
-  await waitFor(() => expect([phone.sent, leftovers()]).toEqual([[PICTURE], []]))
+  await waitFor(() => expect(phone.sent).toEqual([PICTURE]))
+})
+
+test('a sent picture outlasts the share sheet, until the next is made', async () => {
+  await openShareSheet()
+  for (const count of [1, 2]) {
+    await press('Send')
+    await waitFor(() => expect(phone.sent).toHaveLength(count))
+    await waitFor(() => expect(screen.getByLabelText('Send')).toBeEnabled())
+    expect(leftovers()).toEqual([phone.captures[count - 1]])
+  }
+})
+
+test('a card that version 1.0 saved is sent with its picture', async () => {
+  const list = firstRelease['persist:shareCards']
+  const [{ fileUri }] = Object.values(JSON.parse(JSON.parse(list).entities))
+  await AsyncStorage.setItem('persist:shareCards', list)
+  folder.create()
+  new File(Paths.document, fileUri).write('made by 1.0')
+
+  await launch(await scriptedLeague())
+  await press('Settings')
+  await press('Send BOS 0 – 1 TOR')
+  await waitFor(() => expect(phone.sent).toEqual(['made by 1.0']))
 })
 
 test('from Android 11, saving asks for no permission', async () => {
