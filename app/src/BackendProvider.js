@@ -12,7 +12,7 @@ import { createStore } from './redux/store'
 import { theme } from './theme'
 
 function createServices(url) {
-  const { store, persistor, saveNow } = createStore()
+  const { store, persistor, ownRecordsLoaded, saveNow } = createStore()
   const sync = createSync({
     store,
     client: createClient(url),
@@ -21,7 +21,7 @@ function createServices(url) {
     network,
     onPause: saveNow,
   })
-  return { store, persistor, sync }
+  return { store, persistor, ownRecordsLoaded, sync }
 }
 
 // Inside the gate, so that the cache is in place before the first reply.
@@ -31,10 +31,10 @@ function SyncProvider({ sync, children }) {
 }
 
 function Connected({ url, children }) {
-  const [{ store, persistor, sync }] = useState(() => createServices(url))
+  const [{ store, persistor, ownRecordsLoaded, sync }] = useState(() => createServices(url))
   return (
     <Provider store={store}>
-      <PersistGate persistor={persistor}>
+      <PersistGate persistor={persistor} onBeforeLift={() => ownRecordsLoaded}>
         <SyncProvider sync={sync}>{children}</SyncProvider>
       </PersistGate>
     </Provider>

@@ -28,13 +28,13 @@ const COPIES = {
   leaders: forOneDelay(leaders),
 }
 
-const OWN_RECORDS = [follows, pictures, preferences]
+export const OWN_RECORDS = [follows, pictures, preferences]
 
 const mapValues = (table, make) =>
   Object.fromEntries(Object.entries(table).map(([name, value]) => [name, make(value, name)]))
 
-/** Every reducer, with each copy passed through `saveCopy` and each own slice through `saveOwn`. */
-export function createReducers({ saveCopy, saveOwn }) {
+/** Every reducer, with each copy passed through `saveCopy`. */
+export function createReducers(saveCopy) {
   const replies = mapValues(PLAIN_REPLIES, ({ shape, limit }, name) =>
     saveCopy({
       name,
@@ -48,11 +48,9 @@ export function createReducers({ saveCopy, saveOwn }) {
     ),
     messages,
     replies: combineReducers(replies),
-    ...Object.fromEntries(OWN_RECORDS.map((slice) => [slice.name, saveOwn(slice)])),
+    ...Object.fromEntries(OWN_RECORDS.map(({ name, reducer }) => [name, reducer])),
   }
 }
 
-const unsaved = ({ reducer }) => reducer
-
 /** For a store that saves nothing. */
-export const reducers = createReducers({ saveCopy: unsaved, saveOwn: unsaved })
+export const reducers = createReducers(({ reducer }) => reducer)

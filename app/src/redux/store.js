@@ -2,37 +2,29 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configureStore } from '@reduxjs/toolkit'
 import { persistStore } from 'redux-persist'
 import { cached, createCacheStorage } from './copies/cache'
-import { createOwnStorage } from './own/ownRecords'
-import { createReducers } from './reducers'
+import { createShelves } from './own/shelves'
+import { createReducers, OWN_RECORDS } from './reducers'
 
 export function createStore(storage = AsyncStorage) {
   const cacheStorage = createCacheStorage(storage)
-  const ownStorage = createOwnStorage(storage)
 
   const store = configureStore({
-    reducer: createReducers({
-      saveCopy: (copy) => cached(copy, cacheStorage),
-      saveOwn: (slice) => slice.savedIn(ownStorage),
-    }),
+    reducer: createReducers((copy) => cached(copy, cacheStorage)),
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { written } },
+        thunk: { extraArgument: createShelves(storage) },
         // Both development checks walk the whole state on every push.
         immutableCheck: false,
         serializableCheck: false,
       }),
   })
   const persistor = persistStore(store)
-
-  function written(key) {
-    persistor.flush()
-    return ownStorage.lastWrite(key)
-  }
+  const ownRecordsLoaded = Promise.all(OWN_RECORDS.map(({ load }) => store.dispatch(load())))
 
   function saveNow() {
     persistor.flush()
     return cacheStorage.flush()
   }
 
-  return { store, persistor, saveNow }
+  return { store, persistor, ownRecordsLoaded, saveNow }
 }

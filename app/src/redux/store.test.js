@@ -6,22 +6,25 @@ import {
   cardReceived,
   cardToggled,
   dayReceived,
+  follow,
   metaReceived,
   replyReceived,
   selectCard,
+  selectFollowedIds,
   selectPictures,
   selectPlayers,
   selectPreference,
   selectReply,
   selectTodayGames,
   setPreference,
+  unfollow,
 } from '.'
 import { createStore } from './store'
 
 function fakeDisk(files = {}) {
   return {
     files,
-    getItem: async (key) => files[key] ?? null,
+    getItem: jest.fn(async (key) => files[key] ?? null),
     setItem: jest.fn(async (key, text) => Object.assign(files, { [key]: text })),
   }
 }
@@ -99,10 +102,62 @@ test('a choice is saved at once, and one that cannot be saved is taken back', as
   await dispatch(setPreference('favouriteTeamId', '10'))
   expect(selectPreference((await launch(disk)).getState(), 'favouriteTeamId')).toBe('10')
 
-  jest.spyOn(console, 'error').mockImplementation()
   disk.setItem.mockRejectedValueOnce(new Error('Full'))
   await expect(dispatch(setPreference('favouriteTeamId', '6'))).rejects.toThrow('Full')
   expect(selectPreference(getState(), 'favouriteTeamId')).toBe('10')
+})
+
+describe("the fan's own records", () => {
+  const star = (playerId) => follow({ playerId, name: playerId }, 3)
+  const followedIn = ({ getState }) => selectFollowedIds(getState())
+
+  async function diskFollowing(playerId) {
+    const disk = fakeDisk()
+    await (await launch(disk)).dispatch(star(playerId))
+    return disk
+  }
+
+  test('outlast a launch that cannot read them, and return with the next save', async () => {
+    const disk = await diskFollowing('old')
+    const read = disk.getItem.getMockImplementation()
+    disk.getItem.mockRejectedValue(new Error('Locked'))
+    const app = await launch(disk)
+    await app.saveNow()
+    await expect(app.dispatch(star('refused'))).rejects.toThrow('Locked')
+    expect(followedIn(app)).toEqual([])
+
+    disk.getItem.mockImplementation(read)
+    await app.dispatch(star('new'))
+    expect(followedIn(app)).toEqual(['old', 'new'])
+    expect(followedIn(await launch(disk))).toEqual(['old', 'new'])
+  })
+
+  test('are set aside when they cannot be parsed, and new ones are saved', async () => {
+    const disk = await diskFollowing('old')
+    const cutShort = disk.files['persist:follows'].slice(0, -5)
+    disk.files['persist:follows'] = cutShort
+    await (await launch(disk)).dispatch(star('new'))
+    expect(followedIn(await launch(disk))).toEqual(['new'])
+    expect(disk.files['persist:follows:damaged']).toBe(cutShort)
+  })
+
+  test('keep the changes of two browser tabs', async () => {
+    const disk = await diskFollowing('old')
+    const [one, other] = [await launch(disk), await launch(disk)]
+    await one.dispatch(star('first'))
+    await one.dispatch(unfollow(['old']))
+    await other.dispatch(star('second'))
+    expect(followedIn(await launch(disk))).toEqual(['first', 'second'])
+  })
+
+  test('lose only the change that failed, of several made at once', async () => {
+    const disk = fakeDisk()
+    const app = await launch(disk)
+    disk.setItem.mockRejectedValueOnce(new Error('Full'))
+    await Promise.allSettled(['a', 'b', 'c'].map((id) => app.dispatch(star(id))))
+    expect(followedIn(app)).toEqual(['b', 'c'])
+    expect(followedIn(await launch(disk))).toEqual(['b', 'c'])
+  })
 })
 
 test('a damaged picture costs no other', async () => {

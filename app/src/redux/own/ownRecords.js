@@ -1,20 +1,12 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit'
-import { createMigrate, KEY_PREFIX, persistReducer } from 'redux-persist'
 
 /**
  * A slice of what the fan made, which no server can give back. Each record has an `id`.
  *
- * `put(record)` and `remove(ids)` are thunks. A change shows and is saved at once, and one that
- * cannot be saved is taken back and rejects. `migrations` are redux-persist's, by `version`.
+ * `load()`, `put(record)` and `remove(ids)` are thunks. A change shows and is saved at once, and
+ * one that cannot be saved is taken back and rejects.
  */
-export function createOwnRecords({
-  name,
-  key = name,
-  shape,
-  version = 1,
-  migrations = {},
-  sortComparer,
-}) {
+export function createOwnRecords({ name, key = name, shape, sortComparer }) {
   const adapter = createEntityAdapter({ sortComparer })
   const selectors = adapter.getSelectors((state) => state[name])
   const { reducer, actions } = createSlice({
@@ -23,44 +15,33 @@ export function createOwnRecords({
     reducers: { put: adapter.setOne, removed: adapter.removeMany, restored: adapter.setAll },
   })
 
-  async function keepSound(saved) {
-    const upgraded = await createMigrate(migrations)(saved, version)
-    const records = Object.values(upgraded?.entities ?? {})
-    const sound = records.filter((record) => shape.safeParse(record).success)
-    return adapter.setAll(adapter.getInitialState(), sound)
+  function showWhatIsSaved(dispatch, getState, shelfOf) {
+    const sound = shelfOf(key)
+      .settledRecords()
+      ?.filter((record) => shape.safeParse(record).success)
+    const shown = Object.values(selectors.selectEntities(getState()))
+    if (sound && JSON.stringify(sound) !== JSON.stringify(shown)) dispatch(actions.restored(sound))
   }
 
-  const saving = (change) => (payload) => async (dispatch, getState, disk) => {
-    const before = selectors.selectAll(getState())
-    dispatch(change(payload))
-    try {
-      await disk?.written(key)
-    } catch (error) {
-      dispatch(actions.restored(before))
-      throw error
-    }
+  const load = () => async (dispatch, _getState, shelfOf) => {
+    await shelfOf(key).load()
+    dispatch(showWhatIsSaved)
+  }
+
+  const saving = (action, changes) => async (dispatch, _getState, shelfOf) => {
+    dispatch(action)
+    await shelfOf?.(key)
+      .save(changes)
+      .finally(() => dispatch(showWhatIsSaved))
   }
 
   return {
     ...selectors,
     name,
     reducer,
-    put: saving(actions.put),
-    remove: saving(actions.removed),
-    savedIn: (storage) =>
-      persistReducer({ key, version, storage, migrate: keepSound, timeout: 0 }, reducer),
-  }
-}
-
-/** Remembers how each key's last write went, which redux-persist keeps to itself. */
-export function createOwnStorage(storage) {
-  const writes = new Map()
-  return {
-    getItem: (key) => storage.getItem(key),
-    setItem(key, text) {
-      writes.set(key, storage.setItem(key, text))
-      return writes.get(key)
-    },
-    lastWrite: (key) => writes.get(KEY_PREFIX + key),
+    load,
+    put: (record) => saving(actions.put(record), { [record.id]: record }),
+    remove: (ids) =>
+      saving(actions.removed(ids), Object.fromEntries(ids.map((id) => [id, undefined]))),
   }
 }
