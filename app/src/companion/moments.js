@@ -3,7 +3,7 @@ import {
   selectDelay,
   selectFollows,
   selectGamesByPlayer,
-  selectIsOffline,
+  selectIsCutOff,
   selectGame,
   selectToday,
 } from '../redux'
@@ -56,7 +56,7 @@ export function watchMoments({ store, appState, onMoment }) {
     const earlier = replies
     replies = selectGamesByPlayer(state)
     const isBetweenDelays = selectCopiesDelay(state) !== selectDelay(state)
-    if (isBetweenDelays || selectIsOffline(state)) upToDate.clear()
+    if (isBetweenDelays || selectIsCutOff(state)) upToDate.clear()
 
     const follows = selectFollows(state)
     for (const id of upToDate) if (!follows.some((follow) => follow.id === id)) upToDate.delete(id)

@@ -8,13 +8,16 @@ import {
   metaReceived,
   networkLost,
   replyReceived,
+  requestFailed,
   requestSucceeded,
   setPreference,
+  socketChanged,
 } from '../redux'
 import { reducers } from '../redux/reducers'
 import { watchMoments } from './moments'
 
 const SNIPER = { playerId: 'sniper', name: 'A Sniper' }
+const DROPPED = requestFailed({ key: 'meta', cause: 'unreachable' })
 
 /** A phone that follows the sniper to 3. `cached` is his line from before the launch. */
 async function phone({ cached } = {}) {
@@ -79,6 +82,7 @@ test('what happened since the last launch is not told', async () => {
 test.each([
   ['in the background', ({ setStatus }) => ['background', 'active'].forEach(setStatus)],
   ['offline', ({ dispatch }) => dispatch(networkLost())],
+  ['with the server unreachable', ({ dispatch }) => [DROPPED, DROPPED].forEach(dispatch)],
   [
     'between two TV delays',
     ({ dispatch }) => [setPreference('delay', 30), delayChanged(30)].forEach(dispatch),
@@ -91,6 +95,17 @@ test.each([
   expect(fan.told).toEqual([])
   fan.hear(4, ['a', 'b'])
   expect(fan.told).toEqual(['goal'])
+})
+
+test.each([
+  ['one dropped request', [DROPPED]],
+  ['dropped requests with the socket up', [socketChanged(true), DROPPED, DROPPED]],
+])('the goal after %s is told', async (_, actions) => {
+  const { dispatch, hear, told } = await phone()
+  hear(1)
+  actions.forEach(dispatch)
+  hear(2, ['a'])
+  expect(told).toEqual(['goal'])
 })
 
 test('choosing a target that he has passed is no moment, and reaching a higher one is', async () => {

@@ -10,6 +10,8 @@ const connectionSlice = createSlice({
   name: 'connection',
   initialState: {
     isOffline: false,
+    /** Whether being offline rests on a single failed request. */
+    isOneFailure: false,
     isSocketUp: false,
     /** The server's clock less the phone's, in ms. */
     clockOffset: 0,
@@ -46,7 +48,7 @@ const connectionSlice = createSlice({
       if (failure.cause === 'refused') Object.assign(state, { isOffline: false, timedOut: [] })
       // One timeout is a slow reply. A second of the same read is Wi-Fi that leads nowhere.
       else if (failure.cause === 'slow' && !state.timedOut.includes(key)) state.timedOut.push(key)
-      else state.isOffline = true
+      else Object.assign(state, { isOffline: true, isOneFailure: !state.isOffline })
     },
     requestLagged(state, { payload: key }) {
       state.lagging[key] = true
@@ -56,6 +58,7 @@ const connectionSlice = createSlice({
     },
     networkLost(state) {
       state.isOffline = true
+      state.isOneFailure = false
     },
     socketChanged(state, { payload: isUp }) {
       state.isSocketUp = isUp
@@ -91,6 +94,10 @@ export const selectIsSocketUp = (state) => state.connection.isSocketUp
 export const selectClockOffset = (state) => state.connection.clockOffset
 export const selectCopiesDelay = (state) => state.connection.copiesDelay
 export const selectRefreshedAt = (state) => state.connection.refreshedAt
+
+/** Whether no news can arrive, by push or by poll. */
+export const selectIsCutOff = ({ connection }) =>
+  connection.isOffline && !connection.isOneFailure && !connection.isSocketUp
 
 /** The server's time in ms, a few seconds behind at most. A phone's own clock may be wrong. */
 export const selectServerNow = ({ connection }) => connection.tickedAt + connection.clockOffset
