@@ -6,6 +6,7 @@ import {
   selectGameWarning,
   selectLeaders,
   selectReply,
+  selectTeams,
   setPreference,
 } from '../redux'
 
@@ -38,6 +39,35 @@ test('raising the delay goes back to older revisions, in every read and on the s
   expect(select(selectGame, 'g1').homeScore).toBe(0)
   expect(select(selectCard, 'g1').revision).toBe(4)
   expect(select(selectLeaders)).toEqual([])
+  expect(new Set(server.requests.map(({ delay }) => delay))).toEqual(new Set([45]))
+  expect(socket).toMatchObject({ active: true, io: { opts: { query: { delay: 45 } } } })
+})
+
+test('raising the delay blanks all but the teams, and lowering it blanks nothing', async () => {
+  const bench = await startSync({ games: [BEFORE_THE_GOAL] })
+  const { server, select, dispatch } = bench
+  dispatch(setPreference('delay', 90))
+  expect([select(selectGame, 'g1'), select(selectTeams)]).toEqual([undefined, []])
+  await pass(1)
+
+  server.games = [AFTER_THE_GOAL]
+  dispatch(setPreference('delay', 30))
+  expect(select(selectGame, 'g1').homeScore).toBe(0)
+  await pass(1)
+  expect(select(selectGame, 'g1').homeScore).toBe(1)
+})
+
+test('the delay holds on return from the background, with no blank wait', async () => {
+  const bench = await startSync({ games: [BEFORE_THE_GOAL] })
+  const { server, socket, select, setAppState } = bench
+  await setDelay(bench, 45)
+  setAppState('background')
+  await pass(600)
+  server.requests = []
+
+  setAppState('active')
+  expect(select(selectGame, 'g1').homeScore).toBe(0)
+  await pass(1)
   expect(new Set(server.requests.map(({ delay }) => delay))).toEqual(new Set([45]))
   expect(socket).toMatchObject({ active: true, io: { opts: { query: { delay: 45 } } } })
 })
@@ -76,6 +106,14 @@ test('offline, a change of delay keeps the copies until they can be replaced', a
   Object.assign(bench.server, { fault: undefined, games: [BEFORE_THE_GOAL] })
   await pass(10)
   expect(bench.select(selectGame, 'g1').homeScore).toBe(0)
+})
+
+test('offline, raising the delay leaves a stale card stale', async () => {
+  const bench = await startSync({ games: [aGame()] })
+  bench.server.fault = 'unreachable'
+  await pass(130)
+  await setDelay(bench, 180)
+  expect(bench.select(selectGameWarning, 'g1')).toMatchObject({ kind: 'stale', minutes: 2 })
 })
 
 test.each([

@@ -77,9 +77,11 @@ const on404 = (reply) => (error) => {
  * - `read(get, id)` gives the data to hold.
  * - `shape` is what that data must look like to be trusted at the next launch.
  * - `limit`, for one that `hasId`, is how many are held.
+ * - `spoilsNothing` keeps it when the delay is raised.
  */
 export const PLAIN_REPLIES = {
   teams: {
+    spoilsNothing: true,
     read: async (get) => (await get('/teams')).teams,
     shape: z.array(namedRow),
     interval(state) {

@@ -1,6 +1,7 @@
 import {
   clockTicked,
-  delayChanged,
+  delayLowered,
+  delayRaised,
   networkLost,
   resourceKey,
   retryRequested,
@@ -52,10 +53,11 @@ export function createSync({ store, client, socket, appState, network, onPause }
   }
 
   // Offline, the copies are all that there is to show, so they stay until they can be replaced.
-  function dropCopiesOfOtherDelay() {
+  function moveCopiesToDelay() {
     const state = store.getState()
-    if (selectCopiesDelay(state) === selectDelay(state) || selectIsOffline(state)) return
-    store.dispatch(delayChanged(selectDelay(state)))
+    const [held, wanted] = [selectCopiesDelay(state), selectDelay(state)]
+    if (held === wanted || selectIsOffline(state)) return
+    store.dispatch(wanted > held ? delayRaised(wanted) : delayLowered(wanted))
   }
 
   function followDelay() {
@@ -72,7 +74,7 @@ export function createSync({ store, client, socket, appState, network, onPause }
 
   function onStoreChange() {
     followDelay()
-    dropCopiesOfOtherDelay()
+    moveCopiesToDelay()
     const state = store.getState()
     const isBackOnline = wasOffline && !selectIsOffline(state)
     wasOffline = selectIsOffline(state)
@@ -122,7 +124,7 @@ export function createSync({ store, client, socket, appState, network, onPause }
   /** Runs until the returned function is called. */
   function start() {
     socket.io.opts.query = { delay: selectDelay(store.getState()) }
-    dropCopiesOfOtherDelay()
+    moveCopiesToDelay()
     const releases = [watch('meta'), watch('teams'), store.subscribe(onStoreChange)]
     const listeners = [
       appState.addEventListener('change', onAppState),

@@ -31,6 +31,7 @@ export function watchMoments({ store, appState, onMoment }) {
   const upToDate = new Set()
   let isAway = appState.currentState === 'background'
   let replies = {}
+  let delay = null
 
   function compare({ id: playerId, name, target }, earlier, reply, state) {
     const bests = bestByPlayer.get(playerId) ?? {}
@@ -55,8 +56,9 @@ export function watchMoments({ store, appState, onMoment }) {
     const state = store.getState()
     const earlier = replies
     replies = selectGamesByPlayer(state)
-    const isBetweenDelays = selectCopiesDelay(state) !== selectDelay(state)
-    if (isBetweenDelays || selectIsCutOff(state)) upToDate.clear()
+    if (delay !== selectDelay(state) || selectIsCutOff(state)) upToDate.clear()
+    delay = selectDelay(state)
+    const isBetweenDelays = selectCopiesDelay(state) !== delay
 
     const follows = selectFollows(state)
     for (const id of upToDate) if (!follows.some((follow) => follow.id === id)) upToDate.delete(id)

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { aDay, aGame, aMeta } from '../../testing/rows'
 import {
   dayReceived,
-  delayChanged,
+  delayRaised,
   follow,
   metaReceived,
   networkLost,
@@ -85,7 +85,7 @@ test.each([
   ['with the server unreachable', ({ dispatch }) => [DROPPED, DROPPED].forEach(dispatch)],
   [
     'between two TV delays',
-    ({ dispatch }) => [setPreference('delay', 30), delayChanged(30)].forEach(dispatch),
+    ({ dispatch }) => [setPreference('delay', 30), delayRaised(30)].forEach(dispatch),
   ],
 ])('what happened %s is not told, and what follows is', async (_, interrupt) => {
   const fan = await phone()

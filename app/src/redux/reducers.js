@@ -8,7 +8,7 @@ import leaders from './copies/LeadersSlice'
 import meta from './copies/MetaSlice'
 import { createReplyReducer } from './copies/RepliesSlice'
 import { recentFields, SAVED_FIELDS } from './copies/shapes'
-import { delayChanged, sourceChanged } from './copies/sharedActions'
+import { delayRaised, sourceChanged } from './copies/sharedActions'
 import messages from './MessagesSlice'
 import { follows } from './own/FollowsSlice'
 import { pictures } from './own/PicturesSlice'
@@ -17,15 +17,15 @@ import { preferences } from './own/PreferencesSlice'
 const emptiedBy = (isVoiding) => (reducer) => (state, action) =>
   reducer(isVoiding(action) ? undefined : state, action)
 const forOneSource = emptiedBy(sourceChanged.match)
-const forOneDelay = emptiedBy(isAnyOf(sourceChanged, delayChanged))
+const neverAhead = emptiedBy(isAnyOf(sourceChanged, delayRaised))
 
 const COPIES = {
   connection,
   meta,
-  games: forOneDelay(games),
+  games: neverAhead(games),
   gamesTab: forOneSource(gamesTab),
-  cards: forOneDelay(cards),
-  leaders: forOneDelay(leaders),
+  cards: neverAhead(cards),
+  leaders: neverAhead(leaders),
 }
 
 export const OWN_RECORDS = [follows, pictures, preferences]
@@ -35,11 +35,11 @@ const mapValues = (table, make) =>
 
 /** Every reducer, with each copy passed through `saveCopy`. */
 export function createReducers(saveCopy) {
-  const replies = mapValues(PLAIN_REPLIES, ({ shape, limit }, name) =>
+  const replies = mapValues(PLAIN_REPLIES, ({ shape, limit, spoilsNothing }, name) =>
     saveCopy({
       name,
       fields: recentFields(shape),
-      reducer: forOneDelay(createReplyReducer(name, limit)),
+      reducer: (spoilsNothing ? forOneSource : neverAhead)(createReplyReducer(name, limit)),
     }),
   )
   return {

@@ -1,7 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createSlice, isAnyOf } from '@reduxjs/toolkit'
 import { leadersPushed } from './LeadersSlice'
 import { NO_RECENT, putRecent } from './recent'
-import { delayChanged } from './sharedActions'
+import { delayLowered, delayRaised } from './sharedActions'
 
 /** More than the cache holds replies. */
 const RECEIPT_LIMIT = 200
@@ -66,12 +66,12 @@ const connectionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(delayChanged, (state, { payload: delay }) => {
-        state.copiesDelay = delay
-      })
       .addCase(leadersPushed, (state) =>
         putRecent(state.receipts, 'leaders', state.tickedAt, RECEIPT_LIMIT),
-      ),
+      )
+      .addMatcher(isAnyOf(delayRaised, delayLowered), (state, { payload: delay }) => {
+        state.copiesDelay = delay
+      }),
 })
 
 export default connectionSlice.reducer

@@ -13,5 +13,8 @@ export const cardPushed = createAction('server/cardPushed')
 /** The backend has switched between live, demo and replay data, so everything held is void. */
 export const sourceChanged = createAction('server/sourceChanged')
 
-/** The copies held are of another delay than this one, and so of another moment. */
-export const delayChanged = createAction('server/delayChanged')
+/** The delay is now this long, so the copies held are ahead of the fan's TV. */
+export const delayRaised = createAction('server/delayRaised')
+
+/** The delay is now this short, so the copies held are merely old. */
+export const delayLowered = createAction('server/delayLowered')

@@ -1,9 +1,9 @@
 // How far what the store holds can be trusted. Every screen and picture asks here.
 import { doubtAbout, isShotless, STALE_AFTER_MS } from '@hockey/rules'
-import { selectDelay } from '../own/PreferencesSlice'
 import { selectCard } from './CardsSlice'
 import {
   resourceKey,
+  selectCopiesDelay,
   selectIsHeldUp,
   selectReceivedAt,
   selectRefreshedAt,
@@ -12,7 +12,7 @@ import {
 import { selectGame, selectTodayGames } from './GamesSlice'
 
 /** The moment, on the server's clock, that the figures on screen should be those of. */
-export const selectFiguresNow = (state) => selectServerNow(state) - selectDelay(state) * 1000
+export const selectFiguresNow = (state) => selectServerNow(state) - selectCopiesDelay(state) * 1000
 
 /** The game has told of changes to its rows that the held card lacks. */
 export const selectAreRowsBehind = (state, gameId) =>
