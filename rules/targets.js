@@ -24,10 +24,12 @@ export const byOutcome = inTurn(
   byName,
 )
 
+export const isPlaying = ({ outcome }) => outcome !== 'out' && outcome !== 'postponed'
+
 /** "3 of 4 reached" counts only those who play. */
 export function tallyOutcomes(rows) {
   const count = (...outcomes) => rows.filter(({ outcome }) => outcomes.includes(outcome)).length
-  const playing = rows.length - count('out', 'postponed')
+  const playing = rows.filter(isPlaying).length
   return { playing, reached: count('reached'), hasBegun: playing > count('upcoming') }
 }
 

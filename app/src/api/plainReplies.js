@@ -2,12 +2,11 @@ import * as z from 'zod/mini'
 import {
   CHART_SPANS,
   MOST_FOLLOWS,
-  selectIsFollowed,
-  selectPlayerGames,
-  selectUnpushedRevision,
+  selectAreLinesBehind,
   selectGame,
   selectGamesOn,
   selectIsSeasonLoading,
+  selectLinesStamp,
   selectPlayer,
   selectPlayerSeason,
   selectReply,
@@ -58,13 +57,6 @@ const dayLeaders = (list, gameState, shape) => ({
       .map((game) => `${game.id}@${game.rowsRevision}`)
       .join(),
 })
-
-/** Moves when a poll shows that a push about him may have been missed, and when he is followed. */
-function unpushedNewsOf(state, playerId) {
-  const lines = selectPlayerGames(state, playerId)?.games ?? []
-  const revisions = lines.map(({ gameId }) => selectUnpushedRevision(state, gameId))
-  return `${Math.max(0, ...revisions)} ${selectIsFollowed(state, playerId)}`
-}
 
 const on404 = (reply) => (error) => {
   if (error.response?.status === 404) return reply
@@ -122,7 +114,8 @@ export const PLAIN_REPLIES = {
       ),
     }),
     interval: () => QUIET_MS,
-    stamp: unpushedNewsOf,
+    stamp: selectLinesStamp,
+    isBehind: selectAreLinesBehind,
     room: (playerId) => `player:${playerId}`,
   },
   upcomingLeaders: dayLeaders(

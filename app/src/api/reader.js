@@ -58,7 +58,7 @@ export function createReader({ kind, id, store, client, onSettled }) {
     if (delay === selectDelay(store.getState())) store.dispatch(received)
     failures = 0
     wasUnanswered = false
-    store.dispatch(requestSucceeded({ key, now: Date.now(), serverTime }))
+    store.dispatch(requestSucceeded({ key, stamp: last.stamp, now: Date.now(), serverTime }))
   }
 
   function reportLag() {

@@ -118,6 +118,8 @@ describe('staleness', () => {
     server.fault = 'silent'
     sync.watch('card', 'g1')
     sync.watch('leaders')
+    const inPlace = select(selectGameWarning, 'g1', { showsRows: true, isInPlace: true })
+    expect(inPlace).toMatchObject({ kind: 'oldRows', since: aGame().lastUpdated })
     await pass(0.9)
     expect(rowsWarning()).toBeNull()
     await pass(0.1)

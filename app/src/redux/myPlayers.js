@@ -1,10 +1,17 @@
 // Where the fan's follows meet the server's copies of those players' games.
 import { byOutcome, hasStarted, targetOutcome } from '@hockey/rules'
 import { createSelector } from '@reduxjs/toolkit'
-import { resourceKey, selectFailure, selectReceivedAt } from './copies/ConnectionSlice'
-import { selectGame, selectGamesOn } from './copies/GamesSlice'
-import { selectGameWarning } from './copies/trust'
-import { selectFollowedIds, selectFollows } from './own/FollowsSlice'
+import {
+  resourceKey,
+  selectClockOffset,
+  selectCopiesDelay,
+  selectFailure,
+  selectReadStamp,
+  selectReceivedAt,
+} from './copies/ConnectionSlice'
+import { selectGame, selectGamesOn, selectUnpushedRevision } from './copies/GamesSlice'
+import { selectGameWarning, selectOldRowsWarning } from './copies/trust'
+import { selectFollowedIds, selectFollows, selectIsFollowed } from './own/FollowsSlice'
 
 export const selectGamesByPlayer = (state) => state.replies.playerGames.byId
 
@@ -32,17 +39,45 @@ export const selectMyPlayersOn = createSelector(
       .sort(byOutcome),
 )
 
-/** How many followed players could not be read at all, and so may be missing from any day. */
-export const selectUnreadFollowCount = (state) =>
+/** Moves when a poll shows that a push about him may have been missed, and when he is followed. */
+export function selectLinesStamp(state, playerId) {
+  const lines = selectPlayerGames(state, playerId)?.games ?? []
+  const revisions = lines.map(({ gameId }) => selectUnpushedRevision(state, gameId))
+  return `${Math.max(0, ...revisions)} ${selectIsFollowed(state, playerId)}`
+}
+
+export const selectAreLinesBehind = (state, playerId) =>
+  selectLinesStamp(state, playerId) !== selectReadStamp(state, keyOf(playerId))
+
+const hasFailed = (state, playerId) => selectFailure(state, keyOf(playerId)) !== undefined
+
+/** He has no copy, or one from before his team's game of that day was listed. */
+function mayLackLine(state, playerId, date) {
+  const held = selectPlayerGames(state, playerId)
+  if (!held) return true
+  const games = selectGamesOn(state, date)
+  return (
+    (hasFailed(state, playerId) || selectAreLinesBehind(state, playerId)) &&
+    games.some(({ awayId, homeId }) => [awayId, homeId].includes(held.teamId)) &&
+    !games.some(({ id }) => held.games.some(({ gameId }) => gameId === id))
+  )
+}
+
+/** How many followed players may be missing from a day. A picture counts those still on their way. */
+export const selectUnreadFollowCount = (state, date, { isPicture } = {}) =>
   selectFollowedIds(state).filter(
-    (playerId) => !selectPlayerGames(state, playerId) && selectFailure(state, keyOf(playerId)),
+    (playerId) => (isPicture || hasFailed(state, playerId)) && mayLackLine(state, playerId, date),
   ).length
 
-/** His game's warning, or else the age of his own line while that cannot be refreshed. */
-export function selectLineWarning(state, playerId, line) {
+/** His game's warning, or else the age of his own line while it is behind or cannot be read. */
+export function selectLineWarning(state, playerId, line, { isPicture } = {}) {
   const warning = selectGameWarning(state, line.gameId)
-  if (warning || line.isSettled || !selectFailure(state, keyOf(playerId))) return warning
   const game = selectGame(state, line.gameId)
-  const since = selectReceivedAt(state, keyOf(playerId))
-  return game && hasStarted(game) && since ? { kind: 'oldRows', since } : null
+  if (warning || line.isSettled || !game || !hasStarted(game)) return warning
+  const key = keyOf(playerId)
+  const receivedAt = selectReceivedAt(state, key)
+  if (!receivedAt || !(selectAreLinesBehind(state, playerId) || hasFailed(state, playerId)))
+    return null
+  const since = receivedAt + selectClockOffset(state) - selectCopiesDelay(state) * 1000
+  return selectOldRowsWarning(state, { key, since, isPicture, isInPlace: true })
 }

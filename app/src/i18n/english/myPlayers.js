@@ -21,6 +21,8 @@ export default {
     behind: 'May be behind',
     unread_one: 'Couldn’t load {{count}} of your players. Trying again.',
     unread_other: 'Couldn’t load {{count}} of your players. Trying again.',
+    leftOut_one: '{{count}} player has not loaded, and may be missing.',
+    leftOut_other: '{{count}} players have not loaded, and may be missing.',
     unlisted: 'Not in lineup',
     powerPlay: '{{team}} PP',
     outcome: {

@@ -22,6 +22,8 @@ const connectionSlice = createSlice({
     refreshedAt: null,
     /** The phone's time when each resource last arrived. */
     receipts: NO_RECENT,
+    /** Each resource's stamp when its last good read began. None is from before the launch. */
+    stamps: {},
     failures: {},
     /** The resources that are behind, and whose read is taking long enough to notice. */
     lagging: {},
@@ -32,10 +34,11 @@ const connectionSlice = createSlice({
     clockTicked(state, { payload: now }) {
       state.tickedAt = now
     },
-    requestSucceeded(state, { payload: { key, now, serverTime } }) {
+    requestSucceeded(state, { payload: { key, stamp, now, serverTime } }) {
       delete state.failures[key]
       delete state.lagging[key]
       putRecent(state.receipts, key, now, RECEIPT_LIMIT)
+      state.stamps[key] = stamp
       state.timedOut = []
       state.isOffline = false
       state.tickedAt = now
@@ -106,6 +109,7 @@ export const selectServerNow = ({ connection }) => connection.tickedAt + connect
 export const selectFailure = (state, key) => state.connection.failures[key]
 
 export const selectReceivedAt = (state, key) => state.connection.receipts.byId[key]
+export const selectReadStamp = (state, key) => state.connection.stamps[key]
 
 /** Whether a newer copy is not about to arrive. */
 export const selectIsHeldUp = (state, key) =>

@@ -18,24 +18,45 @@ export const selectFiguresNow = (state) => selectServerNow(state) - selectCopies
 export const selectAreRowsBehind = (state, gameId) =>
   selectGame(state, gameId)?.rowsRevision > selectCard(state, gameId)?.rowsRevision
 
+const ageOf = (state, since) => selectFiguresNow(state) - new Date(since)
+
+const warningOf = (state, kind, since) => ({
+  kind,
+  since,
+  minutes: Math.floor(ageOf(state, since) / 60_000),
+})
+
+/**
+ * The warning for a copy that is behind and dates from `since`. One that is about to catch up gets
+ * none, since a notice would only flash and shift the rows. Two callers are told sooner:
+ *
+ * - `isPicture` may be kept as it stands, and is always told.
+ * - `isInPlace` says it without moving anything, and is told once the copy is as old as a stale game.
+ */
+export function selectOldRowsWarning(state, { key, since, isPicture, isInPlace }) {
+  const isTold =
+    isPicture || selectIsHeldUp(state, key) || (isInPlace && ageOf(state, since) > STALE_AFTER_MS)
+  return isTold ? warningOf(state, 'oldRows', since) : null
+}
+
 /**
  * `{ kind, since, minutes }`, or null when a game's figures are current. `kind` is one of
- * `doubtAbout`'s or, for a caller that `showsRows` of the held card, `oldRows`. Rows that are
- * about to catch up get no warning, which would only flash, unless the caller `isPicture` and may
- * be kept as it stands.
+ * `doubtAbout`'s or, for a caller that `showsRows` of the held card, `oldRows`.
  */
-export function selectGameWarning(state, gameId, { showsRows = false, isPicture = false } = {}) {
+export function selectGameWarning(state, gameId, { showsRows, ...caller } = {}) {
   const game = selectGame(state, gameId)
   if (!game) return null
-  const now = selectFiguresNow(state)
-  const hasOldRows =
-    showsRows &&
-    selectAreRowsBehind(state, gameId) &&
-    (isPicture || selectIsHeldUp(state, resourceKey('card', gameId)))
-  const kind = hasOldRows ? 'oldRows' : doubtAbout(game, now)
-  if (!kind) return null
-  const since = (hasOldRows ? selectCard(state, gameId) : game).lastUpdated
-  return { kind, since, minutes: Math.floor((now - Date.parse(since)) / 60_000) }
+  if (showsRows && selectAreRowsBehind(state, gameId)) {
+    const since = selectCard(state, gameId).lastUpdated
+    const warning = selectOldRowsWarning(state, {
+      key: resourceKey('card', gameId),
+      since,
+      ...caller,
+    })
+    if (warning) return warning
+  }
+  const kind = doubtAbout(game, selectFiguresNow(state))
+  return kind && warningOf(state, kind, game.lastUpdated)
 }
 
 export const selectIsAnyGameInDoubt = (state) =>

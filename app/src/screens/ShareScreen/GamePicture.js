@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useGameWarning, useMatchupColors } from '../../components'
 import { t } from '../../i18n'
+import { warningInFull } from '../../i18n/warnings'
 import { selectIsKnownShotless } from '../../redux'
 import { colors } from '../../theme'
 import { ShooterHeadings, ShooterRow } from './ShooterRow'
@@ -33,7 +34,7 @@ export function GamePicture({ game, skaters, ref }) {
   }
 
   return (
-    <Picture ref={ref} warning={warning}>
+    <Picture ref={ref} caveat={warning && warningInFull(warning)}>
       <ScoreBand game={game} teamColors={teamColors} />
       {lines.length > 0 ? (
         <View style={styles.rows}>

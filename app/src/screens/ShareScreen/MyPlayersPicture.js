@@ -1,3 +1,4 @@
+import { isPlaying } from '@hockey/rules'
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 import { TargetPips } from '../../components'
@@ -50,10 +51,12 @@ function Team({ abbrev }) {
 /** A row of half the width has no badge or pips, and its verdict moves under the name. */
 function Row({ row, height, isHalf }) {
   const { playerId, shortName, game, line, target, outcome } = row
-  const warning = useSelector((state) => selectLineWarning(state, playerId, line), shallowEqual)
+  const warning = useSelector(
+    (state) => selectLineWarning(state, playerId, line, { isPicture: true }),
+    shallowEqual,
+  )
   const { chance, words } = verdictOf(row, warning)
   const abbrev = abbrevOf(game, line.teamId)
-  const isPlaying = outcome !== 'out' && outcome !== 'postponed'
   const size = Math.min(15, height * 0.4)
   const detail = isHalf ? dotted(abbrev, words, chance) : situationOf(row)
 
@@ -72,10 +75,10 @@ function Row({ row, height, isHalf }) {
           {warning ? warningInBrief(warning) : detail}
         </PictureText>
       </View>
-      {isPlaying && !isHalf && target !== null && (
+      {isPlaying(row) && !isHalf && target !== null && (
         <TargetPips target={target} sog={line.sog} size={scaled(8)} />
       )}
-      {isPlaying && <Count line={line} target={target} size={size * 1.5} />}
+      {isPlaying(row) && <Count line={line} target={target} size={size * 1.5} />}
       {!isHalf && (
         <View style={[styles.verdict, { minWidth: scaled(size * 3.8) }]}>
           {chance && (
@@ -96,14 +99,14 @@ function Row({ row, height, isHalf }) {
 }
 
 /** A day's My players as a picture. All twenty fit, in two columns past ten. */
-export function MyPlayersPicture({ date, rows, ref }) {
+export function MyPlayersPicture({ date, rows, unread, ref }) {
   const isHalf = rows.length > MOST_IN_A_COLUMN
   const inColumn = isHalf ? Math.ceil(rows.length / 2) : rows.length
   const columns = isHalf ? [rows.slice(0, inColumn), rows.slice(inColumn)] : [rows]
   const height = Math.min(TALLEST_ROW, (ROWS_HEIGHT + GAP) / inColumn - GAP)
 
   return (
-    <Picture ref={ref}>
+    <Picture ref={ref} caveat={unread > 0 && t('mine.leftOut', { count: unread })}>
       <View style={styles.band}>
         <View>
           <PictureText size={22} isBold>

@@ -1,23 +1,22 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { t } from '../../i18n'
-import { warningInFull } from '../../i18n/warnings'
 import { selectSimulation } from '../../redux'
 import { colors } from '../../theme'
 import { PICTURE_SIZE, scaled } from './pictureScale'
 import { PictureText } from './PictureText'
 
-/** What every picture has: its size, any `warning` and its credits. `ref` is the view to capture. */
-export function Picture({ warning, ref, children }) {
+/** What every picture has: its size, any `caveat` and its credits. `ref` is the view to capture. */
+export function Picture({ caveat, ref, children }) {
   const simulation = useSelector(selectSimulation)
   return (
     // Android drops a view that only lays others out, and then has nothing to capture.
     <View ref={ref} collapsable={false} style={styles.picture} testID="share-card">
       {children}
       <View style={styles.footer}>
-        {warning && (
+        {caveat && (
           <PictureText testID="game-warning" size={10} color={colors.staleText}>
-            {warningInFull(warning)}
+            {caveat}
           </PictureText>
         )}
         <View style={styles.credits}>

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux'
 import { EmptyState, Loaded, Screen, useSheetCard } from '../../components'
 import { t } from '../../i18n'
-import { selectMyPlayersOn } from '../../redux'
+import { selectMyPlayersOn, selectUnreadFollowCount } from '../../redux'
 import { Composer } from './Composer'
 import { MyPlayersPicture } from './MyPlayersPicture'
 import { GamePicture } from './GamePicture'
@@ -31,17 +31,18 @@ export default function ShareScreen({ route }) {
 export function ShareMyPlayersScreen({ route }) {
   const { date } = route.params
   const rows = useSelector((state) => selectMyPlayersOn(state, date))
+  const unread = useSelector((state) => selectUnreadFollowCount(state, date, { isPicture: true }))
   return (
     <Screen title={t('share.title')}>
       {rows.length === 0 ? (
         <EmptyState
           icon="star-outline"
           title={t('mine.noPicture')}
-          body={t('mine.noPictureHint')}
+          body={unread > 0 ? t('mine.leftOut', { count: unread }) : t('mine.noPictureHint')}
         />
       ) : (
         <Composer subject={{ myPlayersDate: date }}>
-          {(ref) => <MyPlayersPicture ref={ref} date={date} rows={rows} />}
+          {(ref) => <MyPlayersPicture ref={ref} date={date} rows={rows} unread={unread} />}
         </Composer>
       )}
     </Screen>

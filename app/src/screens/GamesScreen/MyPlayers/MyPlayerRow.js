@@ -1,3 +1,4 @@
+import { isPlaying } from '@hockey/rules'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
@@ -45,10 +46,9 @@ function Verdict({ row, warning }) {
 }
 
 export const MyPlayerRow = memo(function MyPlayerRow(row) {
-  const { playerId, shortName, game, line, target, outcome } = row
+  const { playerId, shortName, game, line, target } = row
   const { isStacked } = useCardLayout()
   const warning = useSelector((state) => selectLineWarning(state, playerId, line), shallowEqual)
-  const isPlaying = outcome !== 'out' && outcome !== 'postponed'
 
   return (
     <PlayerLink
@@ -57,9 +57,9 @@ export const MyPlayerRow = memo(function MyPlayerRow(row) {
       label={myPlayerInWords(row, warning)}
       style={[styles.row, isStacked && styles.stackedRow]}
     >
-      <View style={isStacked && isPlaying ? styles.stackedNames : styles.names}>
+      <View style={isStacked && isPlaying(row) ? styles.stackedNames : styles.names}>
         <View style={styles.nameLine}>
-          <CardText style={[styles.name, !isPlaying && styles.muted]}>{shortName}</CardText>
+          <CardText style={[styles.name, !isPlaying(row) && styles.muted]}>{shortName}</CardText>
           <TeamBadge abbrev={abbrevOf(game, line.teamId)} size="small" />
         </View>
         {warning ? (
@@ -68,7 +68,7 @@ export const MyPlayerRow = memo(function MyPlayerRow(row) {
           <CardText style={styles.muted}>{situationOf(row)}</CardText>
         )}
       </View>
-      {isPlaying && <Progress line={line} target={target} />}
+      {isPlaying(row) && <Progress line={line} target={target} />}
       <Verdict row={row} warning={warning} />
     </PlayerLink>
   )

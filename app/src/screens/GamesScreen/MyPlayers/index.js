@@ -17,7 +17,7 @@ import { MyPlayersHead } from './MyPlayersHead'
 export function MyPlayers({ date }) {
   const rows = useSelector((state) => selectMyPlayersOn(state, date))
   const isFolded = useSelector((state) => selectPreference(state, 'areMyPlayersFolded'))
-  const unread = useSelector(selectUnreadFollowCount)
+  const unread = useSelector((state) => selectUnreadFollowCount(state, date))
   const isInDoubt = useSelector((state) =>
     rows.some(({ playerId, line }) => selectLineWarning(state, playerId, line)),
   )

@@ -1,7 +1,8 @@
 // The lines under a scoreboard. Each has a set height, so the list never jumps under a thumb.
 import { StyleSheet, View } from 'react-native'
-import { useMatchupColors, WarningMark } from '../../../../components'
-import { spacing } from '../../../../theme'
+import { useGameWarning, useMatchupColors, WarningMark } from '../../../../components'
+import { warningInBrief } from '../../../../i18n/warnings'
+import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles, MAX_FONT_SCALE, useCardLayout } from '../layout'
 import { GoalLine } from './GoalLine'
@@ -22,6 +23,20 @@ function Momentum({ game, warning, isOpen }) {
   return <Note>{whyNoMeter(game)}</Note>
 }
 
+/** The shots behind the meter or, while rows fetched long ago catch up, their time. */
+function Basis({ game, warning }) {
+  const { scale } = useCardLayout()
+  const oldRows = useGameWarning(game.id, { showsRows: true, isInPlace: true })
+  const text = oldRows ? warningInBrief(oldRows) : hasMeter(game) && meterBasis(game.prediction)
+  return (
+    <CardText
+      style={[cardStyles.muted, styles.basis, oldRows && styles.old, { height: 16 * scale }]}
+    >
+      {!warning && text}
+    </CardText>
+  )
+}
+
 /** The meter or what stands in its way, and on an open card the shots behind it. */
 export function MeterLine({ game, warning, isOpen }) {
   const { scale } = useCardLayout()
@@ -30,11 +45,7 @@ export function MeterLine({ game, warning, isOpen }) {
       <View style={[cardStyles.line, styles.meter, { height: 18 * scale }]}>
         <Momentum game={game} warning={warning} isOpen={isOpen} />
       </View>
-      {isOpen && (
-        <CardText style={[cardStyles.muted, styles.basis, { height: 16 * scale }]}>
-          {!warning && hasMeter(game) && meterBasis(game.prediction)}
-        </CardText>
-      )}
+      {isOpen && <Basis game={game} warning={warning} />}
     </>
   )
 }
@@ -59,5 +70,6 @@ export function NewsLine(props) {
 const styles = StyleSheet.create({
   meter: { marginTop: 3 },
   basis: { fontSize: 11, textAlign: 'center' },
+  old: { color: colors.staleText },
   news: { gap: spacing.xs, marginTop: 6 },
 })
