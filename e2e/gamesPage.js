@@ -118,3 +118,7 @@ export const windOnUntil = (page, locator) =>
     await page.clock.fastForward(5000)
     expect(await locator.isVisible()).toBe(true)
   }).toPass({ intervals: [200], timeout: 60_000 })
+
+/** "7:42": a moment in the browser's own zone. */
+export const timeOnPhone = (page, moment) =>
+  page.evaluate((time) => new Date(time).toLocaleTimeString().match(/\d+:\d\d/)[0], moment)

@@ -256,3 +256,30 @@ test('a favourite team’s game comes first until it is cleared', async ({ page,
     await expect.poll(isBuffaloFirst).toBe(isFirst)
   }
 })
+
+test('a player who cannot be read is owned up to on his page, the card and its picture', async ({
+  page,
+  serve,
+}) => {
+  const { league, sniper } = leafsNight()
+  league.addGame({ away: 'STL', home: 'BUF' })
+  const centre = league.player('BUF', 'C1')
+  const stack = await serve(league)
+  const hisGames = `**/players/${centre.id}/games*`
+  await page.route(hisGames, (route) => route.fulfill({ status: 500, json: {} }))
+  await follow(page, stack, sniper, 3)
+  await follow(page, stack, centre, 3)
+  await expect(page.getByTestId('next-game')).toContainText(
+    /Tonight vs STL.*Couldn’t load his chances/,
+  )
+
+  await page.goto(stack.url)
+  await expect(page.getByText('Couldn’t load 1 of your players')).toBeVisible()
+  await page.getByTestId('my-players-share').click()
+  const picture = page.getByTestId('share-card')
+  await expect(picture.getByTestId('game-warning')).toContainText('1 player has not loaded')
+
+  await page.unroute(hisGames)
+  await expect(picture.getByTestId(/^shared-/)).toHaveCount(2, { timeout: 40_000 })
+  await expect(picture.getByTestId('game-warning')).toHaveCount(0)
+})

@@ -1,5 +1,6 @@
 import { scriptedLeague } from '../stand-in/index.js'
 import { expect, test } from './fixtures.js'
+import { timeOnPhone } from './gamesPage.js'
 
 const FIVE_GAMES = [
   { sog: 4 },
@@ -219,4 +220,18 @@ test('a player once opened is there after an offline launch', async ({ page, ser
   await expect(page.getByTestId('offline-bar').last()).toBeVisible()
   await expect(page.getByRole('heading', { name: sniper.name })).toBeVisible()
   await expect(bars(page)).toHaveCount(5)
+})
+
+test('before the game, a goalie’s page names the opponent and the start time', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  const { url, get } = await serve(league)
+  await page.goto(`${url}/app/players/${league.player('BOS', 'G1').id}`)
+  const { startTime } = (await get(`/games/${game.id}`)).game
+  await expect(page.getByTestId('next-game')).toContainText('Tonight @ TOR')
+  await expect(page.getByTestId('next-game')).toContainText(await timeOnPhone(page, startTime))
+  await expect(page.getByTestId(/^target-/)).toHaveCount(0)
 })

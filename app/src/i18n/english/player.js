@@ -21,6 +21,8 @@ export default {
     out: 'Not playing: he did not dress.',
     uncounted: 'His shots have not come in yet.',
     noGame: 'His chances show from the day before a game.',
+    awaited: 'His chances have not come in yet.',
+    unread: 'Couldn’t load his chances. Trying again.',
     targets: 'Target',
     target: '{{target}} or more shots',
     heat: 'Heat {{score}} = {{sog}} tonight + {{bonus}} form',

@@ -1,7 +1,7 @@
 import { forecastShots, hasStarted } from '@hockey/rules'
 import { StyleSheet, Text, View } from 'react-native'
-import { useSelector } from 'react-redux'
-import { HeatFrame, HeatLabel, useGameWarning } from '../../../components'
+import { shallowEqual, useSelector } from 'react-redux'
+import { HeatFrame, HeatLabel } from '../../../components'
 import { t } from '../../../i18n'
 import {
   dotted,
@@ -11,10 +11,20 @@ import {
   sideOf,
   versus,
 } from '../../../i18n/phrases'
-import { selectToday } from '../../../redux'
+import { warningInBrief } from '../../../i18n/warnings'
+import {
+  resourceKey,
+  selectDay,
+  selectGameWarning,
+  selectIsHeldUp,
+  selectLineWarning,
+  selectPlayerGames,
+  selectToday,
+} from '../../../redux'
 import { colors, radius, spacing, tabular } from '../../../theme'
 import { GoalieFigures, SkaterFigures } from './LiveFigures'
 import { Targets } from './Targets'
+import { selectTeamIdOf } from './useTonight'
 
 export { useTonight } from './useTonight'
 
@@ -35,15 +45,20 @@ function chancesOf(game, line, isInDoubt) {
     : atLeast
 }
 
-function Playing({ game, line, isGoalie, isInDoubt }) {
+/** An old count stands beside its own time, and not beside the game's clock. */
+const momentOf = (game, warning) =>
+  warning?.kind === 'oldRows' ? warningInBrief(warning) : gameStatus(game)
+
+function Playing({ game, line, isGoalie, warning }) {
   const title = t('tonight.title', { matchup: versus(sideOf(game, line.teamId)) })
   const [own, other] = line.teamId === game.homeId ? ['home', 'away'] : ['away', 'home']
   const score = t('tonight.score', { own: game[`${own}Score`], other: game[`${other}Score`] })
+  const moment = momentOf(game, warning)
   return (
     <>
       <View style={styles.top}>
-        <Text style={styles.when} aria-label={dotted(title, gameInBrief(game), gameStatus(game))}>
-          {dotted(title, score, gameStatus(game))}
+        <Text style={styles.when} aria-label={dotted(title, gameInBrief(game), moment)}>
+          {dotted(title, score, moment)}
         </Text>
         {line.status && <Text style={styles.status}>{t(`card.status.${line.status}`)}</Text>}
         {isGoalie ? <Tier line={line} /> : <HeatLabel heat={line.heat} size={14} />}
@@ -51,7 +66,7 @@ function Playing({ game, line, isGoalie, isInDoubt }) {
       {isGoalie ? (
         <GoalieFigures line={line} />
       ) : (
-        <SkaterFigures game={game} line={line} isInDoubt={isInDoubt} />
+        <SkaterFigures game={game} line={line} isInDoubt={warning !== null} />
       )}
     </>
   )
@@ -68,43 +83,56 @@ function outlookOf(game, line) {
   return t('tonight.expected', { shots: expectedSog.toFixed(1) })
 }
 
+/** Why a skater has no line, as a key of `tonight`. */
+function selectWhyNoLine(state, playerId, game) {
+  const isKnown = selectPlayerGames(state, playerId) && selectDay(state, selectToday(state))
+  if (isKnown && !game) return 'noGame'
+  return selectIsHeldUp(state, resourceKey('playerGames', playerId)) ? 'unread' : 'awaited'
+}
+
+function Outlook({ playerId, game, line }) {
+  const whyNoLine = useSelector((state) => selectWhyNoLine(state, playerId, game))
+  return <Text style={styles.when}>{line ? outlookOf(game, line) : t(`tonight.${whyNoLine}`)}</Text>
+}
+
 /** His game when it has no row for him: it is still to come, or he is not in it. */
-function Waiting({ game, line }) {
+function Fixture({ playerId, game, line, warning }) {
   const isToday = useSelector(selectToday) === game.date
-  const matchup = versus(sideOf(game, line.teamId))
+  const teamId = useSelector((state) => line?.teamId ?? selectTeamIdOf(state, playerId))
+  const matchup = versus(sideOf(game, teamId))
   return (
-    <>
-      <View style={styles.top}>
-        <Text style={styles.title}>
-          {t(isToday ? 'tonight.title' : 'tonight.tomorrow', { matchup })}
-        </Text>
-        <Text style={styles.title}>{gameStatus(game)}</Text>
-      </View>
-      <Text style={styles.when}>{outlookOf(game, line)}</Text>
-    </>
+    <View style={styles.top}>
+      <Text style={styles.title}>
+        {t(isToday ? 'tonight.title' : 'tonight.tomorrow', { matchup })}
+      </Text>
+      <Text style={styles.title}>{momentOf(game, warning)}</Text>
+    </View>
   )
 }
 
 /** The page's first card: his game, as `useTonight` gives it, and a skater's targets. */
 export function Tonight({ player, isGoalie, game, row, line }) {
-  const isInDoubt = useGameWarning(game?.id, { showsRows: Boolean(row) }) !== null
-  if (isGoalie && !row) return null
+  const { playerId } = player
+  const warning = useSelector(
+    (state) =>
+      line
+        ? selectLineWarning(state, playerId, line)
+        : selectGameWarning(state, game?.id, { showsRows: Boolean(row), isInPlace: true }),
+    shallowEqual,
+  )
+  if (isGoalie && !game) return null
   const forecastLine = row ?? (line?.sog === null ? null : line)
 
   return (
     <HeatFrame heat={row?.heat} style={styles.card} testID={row ? 'tonight' : 'next-game'}>
-      {row && <Playing game={game} line={row} isGoalie={isGoalie} isInDoubt={isInDoubt} />}
-      {!row && line && <Waiting game={game} line={line} />}
-      {!row && !line && (
-        <>
-          <Text style={styles.title}>{t('tonight.targets')}</Text>
-          <Text style={styles.when}>{t('tonight.noGame')}</Text>
-        </>
-      )}
+      {row && <Playing game={game} line={row} isGoalie={isGoalie} warning={warning} />}
+      {!row && game && <Fixture playerId={playerId} game={game} line={line} warning={warning} />}
+      {!game && <Text style={styles.title}>{t('tonight.targets')}</Text>}
+      {!row && !isGoalie && <Outlook playerId={playerId} game={game} line={line} />}
       {!isGoalie && (
         <Targets
           player={player}
-          atLeast={forecastLine && chancesOf(game, forecastLine, isInDoubt)}
+          atLeast={forecastLine && chancesOf(game, forecastLine, warning !== null)}
         />
       )}
     </HeatFrame>

@@ -7,6 +7,7 @@ import {
   selectPlayer,
   selectPlayerGames,
   selectPlayerSeason,
+  selectStripGames,
   selectTodayGames,
   selectToday,
 } from '../../../redux'
@@ -17,6 +18,13 @@ function selectRow(state, gameId, playerId) {
   return skaters.find(isHis) ?? goalies.find(isHis)
 }
 
+export const selectTeamIdOf = (state, playerId) =>
+  (selectPlayer(state, playerId) ?? selectPlayerGames(state, playerId))?.teamId
+
+const isGameOf = (teamId) => (game) =>
+  Boolean(teamId) && [game.homeId, game.awayId].includes(teamId)
+const isToCome = (state, game) => game?.date >= selectToday(state) && !hasStarted(game)
+
 /** A game is "tonight" until his log has it, so it is never both the strip and a bar, or neither. */
 function isAheadOfLog(game, log) {
   if (!hasStarted(game) || log.some((entry) => entry.gameId === game.id)) return false
@@ -26,9 +34,8 @@ function isAheadOfLog(game, log) {
 /** The game whose rows have him, or else one of his team's: with split squads there are two. */
 function selectTonightGame(state, playerId) {
   const log = selectPlayerSeason(state, playerId)?.log ?? []
-  const teamId = (selectPlayer(state, playerId) ?? selectPlayerGames(state, playerId))?.teamId
   const games = selectTodayGames(state).filter((game) => isAheadOfLog(game, log))
-  const teamGames = games.filter((game) => game.homeId === teamId || game.awayId === teamId)
+  const teamGames = games.filter(isGameOf(selectTeamIdOf(state, playerId)))
   return (
     games.find((game) => selectRow(state, game.id, playerId)) ??
     teamGames.find((game) => !selectCard(state, game.id)) ??
@@ -38,13 +45,16 @@ function selectTonightGame(state, playerId) {
 
 /** His PlayerGame row for the started game, or else for the first of today's and tomorrow's. */
 function selectNextLine(state, playerId, startedGame) {
-  const isNext = ({ gameId }) => {
-    if (startedGame) return gameId === startedGame.id
-    const game = selectGame(state, gameId)
-    return game?.date >= selectToday(state) && !hasStarted(game)
-  }
+  const isNext = ({ gameId }) =>
+    startedGame ? gameId === startedGame.id : isToCome(state, selectGame(state, gameId))
   return selectPlayerGames(state, playerId)?.games.find(isNext)
 }
+
+/** For a goalie, who has no line, and for a skater whose line has not come. */
+const selectTeamsNextGame = (state, playerId) =>
+  selectStripGames(state)
+    .filter(isGameOf(selectTeamIdOf(state, playerId)))
+    .find((game) => isToCome(state, game))
 
 /**
  * His `game` of tonight or tomorrow, his `row` on its card while he plays, and until then his
@@ -56,7 +66,10 @@ export function useTonight(playerId) {
   const line = useSelector((state) =>
     row ? undefined : selectNextLine(state, playerId, startedGame),
   )
-  const game = useSelector((state) => startedGame ?? selectGame(state, line?.gameId))
+  const game = useSelector(
+    (state) =>
+      startedGame ?? (line ? selectGame(state, line.gameId) : selectTeamsNextGame(state, playerId)),
+  )
   useWatch('card', startedGame?.id)
   useWatch('playerGames', row ? undefined : playerId)
   return { game, row, line }
