@@ -36,10 +36,11 @@ function PickedShot({ shot, card }) {
 }
 
 function EndLabel({ game, side }) {
+  const sog = game[`${side}Sog`]
   return (
     <View style={[styles.end, side === 'home' && styles.homeEnd]}>
       <TeamBadge abbrev={game[`${side}Abbrev`]} size="medium" />
-      <Text style={styles.sog}>{t('tally.teamSog', { count: game[`${side}Sog`] })}</Text>
+      {sog !== null && <Text style={styles.sog}>{t('tally.teamSog', { count: sog })}</Text>}
     </View>
   )
 }

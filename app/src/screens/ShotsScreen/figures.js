@@ -39,6 +39,12 @@ export function teamShots(game, card, teamId) {
   }
 }
 
+/** Whether the scoreboard, which runs ahead of the plays, gives these teams no shot. */
+export const areShotless = (game, teamIds) =>
+  ['away', 'home']
+    .filter((side) => teamIds.includes(game[`${side}Id`]))
+    .every((side) => !game[`${side}Sog`] && !game[`${side}Score`])
+
 /** Everyone who tried a shot or was given a goal, a goalie too, most shots first. */
 export function shootersOf({ skaters, goalies, shots, goals, misses }) {
   const asShooter = (line) => {

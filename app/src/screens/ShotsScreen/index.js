@@ -1,6 +1,5 @@
 import { hasStarted } from '@hockey/rules'
-import { useDeferredValue, useState } from 'react'
-import { useSelector } from 'react-redux'
+import { memo, useDeferredValue, useState } from 'react'
 import {
   EmptyState,
   GameHeading,
@@ -12,28 +11,42 @@ import {
   Screen,
   Section,
   Sections,
+  useGameWarning,
   useSheetCard,
 } from '../../components'
 import { t } from '../../i18n'
 import { abbrevOf, dotted } from '../../i18n/phrases'
-import { selectIsKnownShotless } from '../../redux'
-import { shootersOf } from './figures'
+import { useGameFields } from '../GamesScreen/LiveCard'
+import { areShotless, shootersOf } from './figures'
 import { PeriodTable } from './PeriodTable'
 import { ShotMap } from './ShotMap'
 
 const BOTH = 'both'
+const GAME_FIELDS = [
+  'id',
+  'period',
+  'periodType',
+  ...['Id', 'Abbrev', 'Sog', 'Score'].flatMap((field) => [`away${field}`, `home${field}`]),
+]
 
-function Shooters({ game, card, shown }) {
-  const isShotless = useSelector((state) => selectIsKnownShotless(state, game.id))
-  const everyone = shootersOf(card)
-  const shooters = everyone.filter(({ teamId }) => shown === BOTH || teamId === shown)
+const teamIdsOf = (game, shown) => (shown === BOTH ? [game.awayId, game.homeId] : [shown])
+
+const Shooter = memo(PlayerItem)
+
+function NoShooters({ game, teamIds }) {
+  const warning = useGameWarning(game.id)
+  return (
+    <Remark>{t(!warning && areShotless(game, teamIds) ? 'shots.none' : 'shots.unknown')}</Remark>
+  )
+}
+
+function Shooters({ game, card, teamIds }) {
+  const shooters = shootersOf(card).filter(({ teamId }) => teamIds.includes(teamId))
   return (
     <Section title={t('shots.shooters')} testID="shots-shooters">
-      {shooters.length === 0 && (
-        <Remark>{t(isShotless || everyone.length > 0 ? 'shots.none' : 'shots.unknown')}</Remark>
-      )}
+      {shooters.length === 0 && <NoShooters game={game} teamIds={teamIds} />}
       {shooters.map(({ playerId, teamId, name, sog, goals, attempts }) => (
-        <PlayerItem
+        <Shooter
           key={playerId}
           playerId={playerId}
           teamId={teamId}
@@ -50,12 +63,16 @@ function Shooters({ game, card, shown }) {
   )
 }
 
-function GameShots({ game, card }) {
+/** It takes the card's lists one by one, so that a push which changes none does not draw it. */
+const GameShots = memo(function GameShots({ gameId, ...card }) {
+  const game = useGameFields(gameId, GAME_FIELDS)
   const [shown, setShown] = useState(BOTH)
   // A tap is answered with the rink, and the long list follows.
   const listed = useDeferredValue(shown, null)
-  const teamIds = [game.awayId, game.homeId]
-  const [away, home] = teamIds.map((value) => ({ value, label: abbrevOf(game, value) }))
+  const [away, home] = teamIdsOf(game, BOTH).map((value) => ({
+    value,
+    label: abbrevOf(game, value),
+  }))
   return (
     <>
       <PillTabs
@@ -64,18 +81,18 @@ function GameShots({ game, card }) {
         value={shown}
         onChange={setShown}
       />
-      <ShotMap game={game} card={card} teamIds={shown === BOTH ? teamIds : [shown]} />
+      <ShotMap game={game} card={card} teamIds={teamIdsOf(game, shown)} />
       {card.skaters.length > 0 && <PeriodTable game={game} card={card} />}
-      {listed && <Shooters game={game} card={card} shown={listed} />}
+      {listed && <Shooters game={game} card={card} teamIds={teamIdsOf(game, listed)} />}
     </>
   )
-}
+})
 
-const renderShots = ({ game, ...card }) => (
+const renderShots = ({ game, skaters, goalies, shots, goals, misses }) => (
   <Sections>
     <GameHeading game={game} />
     {hasStarted(game) ? (
-      <GameShots game={game} card={card} />
+      <GameShots gameId={game.id} {...{ skaters, goalies, shots, goals, misses }} />
     ) : (
       <EmptyState title={t('shots.notStarted')} body={t('shots.notStartedHint')} />
     )}

@@ -9,6 +9,7 @@ export { CardLayoutProvider, cardStyles, useCardLayout } from './layout'
 export { Row } from './rows/Row'
 export { OpeningContext, useOpening } from './rows/RowMotion'
 export { DrawnSoon } from './DrawnSoon'
+export { useGameFields } from './useGameFields'
 
 // The marks that the Guide explains.
 export { Badges } from './head/Badges'
