@@ -2,7 +2,7 @@ import { isDecided } from '@hockey/rules'
 import { useSelector } from 'react-redux'
 import { useFailure, useResource, useWatch } from '../api'
 import { abbrevOf } from '../i18n/phrases'
-import { selectGame } from '../redux'
+import { selectGame, selectMeta } from '../redux'
 
 const useGame = (gameId) => useSelector((state) => selectGame(state, gameId))
 
@@ -25,10 +25,12 @@ export function useSheetCard(gameId) {
 
 /** Gives the reason why a team would have no lineup, as a key of `lineup.missing`. */
 export function useWhyNoLineup(game) {
-  const { data: source } = useResource('lineupSource')
+  const lastKnown = useSelector((state) => selectMeta(state)?.lineups)
+  const { data: source = lastKnown } = useResource('lineupSource')
   return (teamId) => {
     if (isDecided(game)) return game.state
-    if (source?.isOn === false) return 'off'
-    return source?.unreadable.includes(abbrevOf(game, teamId)) ? 'unreadable' : 'notReleased'
+    if (!source) return 'unknown'
+    if (!source.isOn) return 'off'
+    return source.unreadable.includes(abbrevOf(game, teamId)) ? 'unreadable' : 'notReleased'
   }
 }

@@ -17,6 +17,7 @@ export default {
         title: 'Lineups can’t be read right now.',
         hint: 'Until they can, players show their natural positions.',
       },
+      unknown: { title: 'The lineup isn’t known.', hint: 'Players show their natural positions.' },
       off: {
         title: 'Lineups are turned off on this server.',
         hint: 'Players show their natural positions.',
