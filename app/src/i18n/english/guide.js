@@ -43,9 +43,17 @@ export default {
         meaning:
           'Nothing has been heard of this game for over {{seconds}} seconds. This is the age of its figures.',
       },
+      overdue: {
+        name: 'May have started',
+        meaning: 'Its start time has passed, and nothing has been heard of it lately.',
+      },
       behind: {
         name: 'Shots behind',
         meaning: 'The score is current, but the players’ counts may not be.',
+      },
+      oldRows: {
+        name: 'Rows from…',
+        meaning: 'The game has moved on, and the players’ counts are still those of this time.',
       },
     },
     row: {
@@ -89,6 +97,10 @@ export default {
       terms: [
         { term: 'Missed', meaning: 'He was short when his game ended, or when he was ejected.' },
         { term: 'Waiting', meaning: 'The league’s plays are not all in yet.' },
+        {
+          term: 'Not in lineup',
+          meaning: 'He is not expected to dress. His chance is for if he plays.',
+        },
         { term: 'Not playing', meaning: 'He did not dress. He is left out of the day’s count.' },
       ],
     },

@@ -27,7 +27,7 @@ function Team({ detail }) {
 }
 
 const warningOf = (kind) => (
-  <WarningMark testID={null} warning={{ kind, since: '2024-01-01T19:42', minutes: 3 }} />
+  <WarningMark testID={null} warning={{ kind, since: new Date().setHours(19, 42), minutes: 3 }} />
 )
 
 export function CardSection() {
@@ -44,7 +44,9 @@ export function CardSection() {
       </View>
     ),
     stale: warningOf('stale'),
+    overdue: warningOf('overdue'),
     behind: warningOf('behind'),
+    oldRows: warningOf('oldRows'),
   }
   return (
     <Section title={t('guide.card.title')}>
