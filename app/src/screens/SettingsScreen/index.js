@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { List } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { MessageBar, Screen } from '../../components'
+import { Screen } from '../../components'
 import { sendImage } from '../../device'
 import { t } from '../../i18n'
 import { pictureName } from '../../i18n/phrases'
-import { selectPictures } from '../../redux'
+import { messagePosted, selectPictures } from '../../redux'
 import { deletePicture } from '../../redux/own/savePicture'
 import { About } from './About'
 import { ConfirmRemoval } from './ConfirmRemoval'
@@ -32,42 +31,38 @@ export default function SettingsScreen() {
   const dispatch = useDispatch()
   const pictures = useSelector(selectPictures)
   const [pictureToDelete, setPictureToDelete] = useState(null)
-  const [message, setMessage] = useState(null)
+  const tell = (text) => dispatch(messagePosted(text, 'picture'))
 
-  const send = (imageUri) =>
-    sendImage(imageUri).catch(() => setMessage(t('share.outcome.sendFailed')))
+  const send = (imageUri) => sendImage(imageUri).catch(() => tell(t('share.outcome.sendFailed')))
 
   async function confirmDelete() {
     setPictureToDelete(null)
     try {
       await dispatch(deletePicture(pictureToDelete))
-      setMessage(t('settings.deleted'))
+      tell(t('settings.deleted'))
     } catch {
-      setMessage(t('settings.deleteFailed'))
+      tell(t('settings.deleteFailed'))
     }
   }
 
   return (
     <Screen title={t('settings.title')}>
-      <View style={styles.body}>
-        <FlashList
-          data={pictures}
-          keyExtractor={keyOf}
-          renderItem={({ item }) => (
-            <SavedPicture picture={item} onSend={send} onDelete={setPictureToDelete} />
-          )}
-          ListHeaderComponent={AbovePictures}
-          ListEmptyComponent={
-            <Item
-              icon="image-multiple-outline"
-              title={t('settings.noCards')}
-              description={t('settings.noCardsHint')}
-            />
-          }
-          ListFooterComponent={About}
-        />
-        <MessageBar message={message} onDismiss={() => setMessage(null)} />
-      </View>
+      <FlashList
+        data={pictures}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => (
+          <SavedPicture picture={item} onSend={send} onDelete={setPictureToDelete} />
+        )}
+        ListHeaderComponent={AbovePictures}
+        ListEmptyComponent={
+          <Item
+            icon="image-multiple-outline"
+            title={t('settings.noCards')}
+            description={t('settings.noCardsHint')}
+          />
+        }
+        ListFooterComponent={About}
+      />
       {pictureToDelete && (
         <ConfirmRemoval
           title={t('settings.confirmTitle')}
@@ -80,5 +75,3 @@ export default function SettingsScreen() {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({ body: { flex: 1 } })
