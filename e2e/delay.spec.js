@@ -158,3 +158,30 @@ test('the game clock measures the delay, and its sheet tells no score', async ({
   await expect(page.getByText('you need no delay')).toBeVisible()
   await expect(value).toHaveText('Off')
 })
+
+test('a TV already past an old reading waits for the next, and keeps its delay', async ({
+  page,
+  serve,
+}) => {
+  const readingOf = (clock, age) => ({
+    period: 1,
+    periodType: 'REG',
+    clock,
+    heldSince: new Date(Date.now() - age),
+  })
+  let reading = readingOf('10:20', 60_000)
+  await page.route('**/clock', (route) => route.fulfill({ json: { reading } }))
+  await page.goto(`${(await serve(leafsNight().league)).url}/app/delay`)
+  const tap = page.getByTestId('delay-tap')
+  await expect(tap).toContainText('10:20 · 1st')
+  await page.getByTestId('delay-30').click()
+
+  await Promise.all([
+    page.waitForResponse('**/clock'),
+    button(page, 'My TV is already past it').click(),
+  ])
+  await expect(page.getByText('Waiting for the clock')).toBeVisible()
+  reading = readingOf('10:00', 0)
+  await expect(tap).toContainText('10:00 · 1st')
+  await expect(page.getByTestId('delay-value')).toHaveText('30 s')
+})

@@ -18,7 +18,14 @@ const firstRelease = require('../app/testing/firstReleaseStorage.json')
 const { linking } = require('../app/src/navigation/linking.js')
 const { Tabs, ...pushed } = linking.config.screens
 const SCREENS = { ...Tabs.screens, ...pushed }
-const WITHOUT_A_GAME = ['Players', 'Standings', 'Guide', 'Settings', 'Delay']
+/** Something that each screen without a game shows in any trouble. */
+const WITHOUT_A_GAME = {
+  Players: (page) => page.getByTestId(/^player-\d/),
+  Standings: (page) => page.getByText('Eastern Conference'),
+  Guide: (page) => page.getByTestId('guide-sample'),
+  Settings: (page) => page.getByText('Favourite team'),
+  Delay: (page) => page.getByText('See every goal on your TV first'),
+}
 const UNTRUE_TONIGHT =
   /No (shots|hot shooters|goals|games|live games)\b|Nobody is on a goal streak|delayed|answered 500/
 
@@ -82,8 +89,12 @@ for (const [trouble, { bar, warns, begin, isPastUnread }] of Object.entries(TROU
     const socket = await tapSocket(page)
     await visit(SCREENS.Games)
     await expect(cardOf(page, game).sog(sniper)).toHaveText('4')
+    for (const name of ['Players', 'Standings']) {
+      await page.getByRole('tab', { name }).click()
+      await expect(WITHOUT_A_GAME[name](page).first()).toBeVisible()
+    }
     await page.getByRole('tab', { name: 'Leaders' }).click()
-    await page.getByTestId(`star-${sniper.id}`).click()
+    await shown(page.getByTestId(`star-${sniper.id}`)).click()
     await page.getByRole('tab', { name: 'Games' }).click()
     const myRow = page.getByTestId(`mine-${sniper.id}`)
     await expect(myRow).toBeVisible()
@@ -95,11 +106,26 @@ for (const [trouble, { bar, warns, begin, isPastUnread }] of Object.entries(TROU
       await test.step(name, async () => {
         await visit(path)
         if (bar) await windOnUntil(page, shown(page.getByTestId(bar)))
-        if (WITHOUT_A_GAME.includes(name)) return
+        const content = WITHOUT_A_GAME[name]?.(page)
+        if (content) return expect(shown(content).first()).toBeVisible()
         if (warns) await expect(shown(page.getByTestId('game-warning')).first()).toBeVisible()
         await expect(shown(page.getByRole('progressbar'))).toHaveCount(0)
         await expect(shown(page.getByText(UNTRUE_TONIGHT))).toHaveText([])
       })
+    }
+  })
+}
+
+/** Runs in the page, and gives the PNG that it stored. */
+function saveAsFirstReleaseDid(fileUri) {
+  const png = document.createElement('canvas').toDataURL()
+  const request = indexedDB.open('share-cards')
+  request.onupgradeneeded = () => request.result.createObjectStore('files')
+  return new Promise((resolve) => {
+    request.onsuccess = () => {
+      const transaction = request.result.transaction('files', 'readwrite')
+      transaction.objectStore('files').put(png, fileUri)
+      transaction.oncomplete = () => resolve(png)
     }
   })
 }
@@ -115,11 +141,8 @@ test('every screen opens offline on what version 1.0 saved', async ({ page, serv
   })
   const surname = sniperName.split(' ').at(-1)
   const held = {
-    Standings: 'Eastern Conference',
-    Settings: 'BOS 0 – 1 TOR',
-    Guide: 'SSLG',
-    Delay: 'TV',
-    ShareMyPlayers: 'Share',
+    ...WITHOUT_A_GAME,
+    ShareMyPlayers: () => page.getByText('Nothing to share yet'),
   }
   await page.route(isApi, (route) => route.abort())
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close())
@@ -129,10 +152,18 @@ test('every screen opens offline on what version 1.0 saved', async ({ page, serv
     await test.step(name, async () => {
       await visit(path)
       await expect(shown(page.getByTestId('offline-bar'))).toBeVisible()
-      await expect.soft(shown(page.getByText(held[name] ?? surname)).first()).toBeVisible()
+      await expect.soft(shown(held[name]?.(page) ?? page.getByText(surname)).first()).toBeVisible()
       const broken = /undefined|NaN|null|went wrong|can’t be shown/
       await expect.soft(shown(page.getByText(broken))).toHaveText([])
       await expect.soft(shown(page.getByLabel(broken))).toHaveText([])
     })
   }
+
+  const [{ fileUri }] = Object.values(
+    JSON.parse(JSON.parse(firstRelease['persist:shareCards']).entities),
+  )
+  const png = await page.evaluate(saveAsFirstReleaseDid, fileUri)
+  await visit(SCREENS.Settings)
+  await page.getByText('BOS 0 – 1 TOR').click()
+  await expect(page.getByTestId('saved-picture').locator('img')).toHaveAttribute('src', png)
 })

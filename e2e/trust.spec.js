@@ -8,6 +8,7 @@ import {
   openCard,
   shoot,
   tapSocket,
+  timeOnPhone,
   windOnUntil,
 } from './gamesPage.js'
 
@@ -39,6 +40,31 @@ test('with the plays unread at 1–0, nothing says that nobody has shot', async 
   await expect(picture.getByTestId('game-warning')).toHaveCount(0)
 })
 
+test('Shots does not call a team shotless whose only shot is unread', async ({ page, serve }) => {
+  const { league, game, sniper, rival } = leafsNight()
+  game.shot(sniper)
+  const stack = await serve(league)
+  await page.goto(`${stack.url}/app/games/${game.id}/shots`)
+  await tab(page, 'BOS').click()
+  await expect(page.getByTestId('shots-shooters')).toContainText('No shots yet.')
+  failing(/play-by-play/)(stack.standIn)
+  game.shot(rival)
+  await expect(page.getByTestId('shots-shooters')).toContainText('Not known yet.')
+})
+
+test('a lineup is not promised while the state of its source is unknown', async ({
+  page,
+  serve,
+}) => {
+  const league = scriptedLeague()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  await page.route('**/meta', (route) => route.fulfill({ status: 500, json: {} }))
+  await page.goto(`${(await serve(league)).url}/app/games/${game.id}/lineup`)
+  await expect(page.getByText('The lineup isn’t known.')).toBeVisible()
+  await page.unroute('**/meta')
+  await expect(page.getByText('Lineup not yet released.')).toBeVisible()
+})
+
 for (const [trouble, begin] of [
   ['offline', (page) => page.context().setOffline(true)],
   ['with requests hanging', (page) => page.route(isApi, () => {})],
@@ -49,7 +75,16 @@ for (const [trouble, begin] of [
     const socket = await tapSocket(page)
     const card = await openCard(page, await serve(league), game)
     await expect(card.sog(sniper)).toHaveText('6')
-    // A closed card has its rows fetched once more, for the next tap.
+    // A closed card has its rows fetched once more, for the next tap. These are dated long ago.
+    const lastUpdated = new Date(Date.now() - 17 * MINUTE_MS).toISOString()
+    await page.route(
+      `**/games/${game.id}`,
+      async (route) => {
+        const json = await (await route.fetch()).json()
+        await route.fulfill({ json: { ...json, game: { ...json.game, lastUpdated } } })
+      },
+      { times: 1 },
+    )
     await Promise.all([page.waitForResponse(`**/games/${game.id}`), card.close()])
     await socket.joined('leave')
     shoot(game, sniper, 6)
@@ -58,7 +93,9 @@ for (const [trouble, begin] of [
     await begin(page)
     await card.head.click()
     await expect(card.sog(sniper)).toHaveText('6')
-    await expect(shown(page, 'game-warning')).toContainText(/from \d+:\d\d/)
+    await expect(shown(page, 'game-warning')).toContainText(
+      new RegExp(`rows are from .*${await timeOnPhone(page, lastUpdated)}`),
+    )
   })
 }
 
