@@ -27,7 +27,11 @@ function Team({ detail }) {
 }
 
 const warningOf = (kind) => (
-  <WarningMark testID={null} warning={{ kind, since: new Date().setHours(19, 42), minutes: 3 }} />
+  <WarningMark
+    testID={null}
+    numberOfLines={2}
+    warning={{ kind, since: new Date().setHours(19, 42), minutes: 3 }}
+  />
 )
 
 export function CardSection() {
