@@ -46,7 +46,9 @@ export function listenForPushes({ socket, store, poller }) {
   })
 
   socket.on('player:update', (reply) =>
-    store.dispatch(replyReceived({ kind: 'playerGames', id: reply.playerId, reply })),
+    store.dispatch(
+      replyReceived({ kind: 'playerGames', id: reply.playerId, reply, isPushed: true }),
+    ),
   )
 
   socket.on('standings:update', () => poller.refresh('standings'))

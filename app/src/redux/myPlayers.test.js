@@ -46,6 +46,15 @@ test('a line one poll behind is marked in a picture at once, and on screen once 
   expect(warning()).toMatchObject({ kind: 'oldRows', since: NOW })
 })
 
+test('a line that came by push dates from the push, and not from the read before it', async () => {
+  const { server, socket, warning } = await followSniper()
+  await pass(120)
+  socket.push('player:update', { playerId: 'sniper', teamId: '10', games: [{ ...LINE, sog: 3 }] })
+  Object.assign(server, { games: [gameAt(11)], silentPath: HIS_ROUTE })
+  await pass(16)
+  expect(warning()).toMatchObject({ kind: 'oldRows', since: NOW + 120_000 })
+})
+
 test("pushes of other players' shots neither mark his line nor read it", async () => {
   const { server, socket, readsOf, warning } = await followSniper()
   for (let revision = 11; revision < 20; revision += 1) {

@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit'
 import { leadersPushed } from './LeadersSlice'
 import { NO_RECENT, putRecent } from './recent'
+import { replyReceived } from './RepliesSlice'
 import { delayLowered, delayRaised } from './sharedActions'
 
 /** More than the cache holds replies. */
@@ -72,6 +73,10 @@ const connectionSlice = createSlice({
       .addCase(leadersPushed, (state) =>
         putRecent(state.receipts, 'leaders', state.tickedAt, RECEIPT_LIMIT),
       )
+      .addCase(replyReceived, (state, { payload: { kind, id, isPushed } }) => {
+        if (isPushed)
+          putRecent(state.receipts, resourceKey(kind, id), state.tickedAt, RECEIPT_LIMIT)
+      })
       .addMatcher(isAnyOf(delayRaised, delayLowered), (state, { payload: delay }) => {
         state.copiesDelay = delay
       }),

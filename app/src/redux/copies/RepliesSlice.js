@@ -7,7 +7,7 @@ export const SOLE_ID = 'all'
 /** How many bars a player's chart can have. His log is held as far back as the last. */
 export const CHART_SPANS = [5, 10, 20]
 
-/** `{ kind, id, reply }`, where `kind` names an entry of `api/plainReplies.js`. */
+/** `{ kind, id, reply, isPushed }`, where `kind` names an entry of `api/plainReplies.js`. */
 export const replyReceived = createAction('server/replyReceived')
 
 /** Holds the latest replies of one kind, each whole. */
