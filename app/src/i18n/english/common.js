@@ -28,7 +28,7 @@ export default {
       full: 'The league’s plays are behind, so shots may be missing.',
     },
     oldRows: {
-      brief: 'Rows from {{time}}',
+      brief: 'Shots as of {{time}}',
       full: 'These rows are from {{time}}, and are out of date.',
     },
     minutes: '{{count}} min',

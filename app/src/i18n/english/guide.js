@@ -52,7 +52,7 @@ export default {
         meaning: 'The score is current, but the players’ counts may not be.',
       },
       oldRows: {
-        name: 'Rows from…',
+        name: 'Shots as of…',
         meaning: 'The game has moved on, and the players’ counts are still those of this time.',
       },
     },
