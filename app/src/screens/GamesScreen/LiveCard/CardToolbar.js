@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useFailure } from '../../../api'
-import { failureReason, GameWarning, Icon, Notice, RetryButton } from '../../../components'
+import {
+  failureReason,
+  GameWarning,
+  Icon,
+  Notice,
+  RetryButton,
+  useIsNarrow,
+} from '../../../components'
 import { t } from '../../../i18n'
 import { selectCard } from '../../../redux'
 import { colors, pressedStyle, spacing, TOUCH_TARGET } from '../../../theme'
@@ -20,9 +27,10 @@ const SHEETS = [
   { name: 'Share', icon: 'share-variant', fits: hasStarted },
 ]
 
+const MOST_ICONS_WHEN_NARROW = 3
+
 function SheetButton({ name, icon, gameId }) {
   const navigation = useNavigation()
-  const { isStacked } = useCardLayout()
   const key = name.toLowerCase()
   return (
     <Pressable
@@ -31,7 +39,7 @@ function SheetButton({ name, icon, gameId }) {
       onPress={() => navigation.navigate(name, { gameId })}
       style={({ pressed }) => [cardStyles.line, styles.button, pressed && pressedStyle]}
     >
-      {!isStacked && <Icon name={icon} size={18} color={colors.link} />}
+      {icon && <Icon name={icon} size={18} color={colors.link} />}
       <CardText style={styles.buttonText}>{t(`${key}.title`)}</CardText>
     </Pressable>
   )
@@ -52,11 +60,15 @@ function RowsFailure({ gameId, hasRows }) {
 export function CardToolbar({ gameId }) {
   const game = useGameFields(gameId, ['state'])
   const hasRows = useSelector((state) => selectCard(state, gameId)?.skaters.length > 0)
+  const { isStacked } = useCardLayout()
+  const sheets = SHEETS.filter(({ fits }) => fits(game))
+  const isCrowded = useIsNarrow() && sheets.length > MOST_ICONS_WHEN_NARROW
+  const hasIcons = !isStacked && !isCrowded
   return (
     <View>
       <View style={cardStyles.line}>
-        {SHEETS.filter(({ fits }) => fits(game)).map(({ name, icon }) => (
-          <SheetButton key={name} name={name} icon={icon} gameId={gameId} />
+        {sheets.map(({ name, icon }) => (
+          <SheetButton key={name} name={name} icon={hasIcons && icon} gameId={gameId} />
         ))}
       </View>
       <GameWarning gameId={gameId} showsRows />
