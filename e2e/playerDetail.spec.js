@@ -69,6 +69,7 @@ test('tonight is a live strip, and becomes the newest bar once when the game end
   game.shot(sniper)
   await open(page, await serve(league), sniper)
   const strip = page.getByTestId('tonight')
+  await expect(strip).toContainText('Tonight vs BOS · down 0–1 · 2:00 · 3rd')
   await expect(strip).toContainText('Heat 1.6 = 1 tonight + 0.6 form')
   await expect(strip).toContainText('2 more shots to Heating Up')
 
@@ -82,6 +83,7 @@ test('tonight is a live strip, and becomes the newest bar once when the game end
   game.at(3, '00:00').finish()
   await expect(bars(page).last()).toHaveText(/^3vs BOS/)
   await expect(strip).toBeHidden()
+  await expect(page.getByTestId('next-game')).toContainText('Tonight vs BOS he had 3 shots.')
   await expect(page.getByTestId(`bar-${games[0].id}`)).toBeHidden()
   await expect(figure(page, 'Games played, 6')).toBeVisible()
   await expect(figure(page, 'Shots since last goal, 8')).toBeVisible()

@@ -11,12 +11,19 @@ export function periodName({ period, periodType }) {
   return overtime === 1 ? t('clock.overtime') : t('clock.laterOvertime', { number: overtime })
 }
 
+/** "8:02", as a TV shows the league's "08:02". */
+export const clockFace = ({ clock }) => clock?.replace(/^0(?=\d)/, '')
+
+/** "8:02 · 2nd". */
+export const clockAndPeriod = (game) =>
+  t('clock.running', { clock: clockFace(game), period: periodName(game) })
+
 /** "12:24 · 3rd", "1st INT", "SO", "Final/OT", "7:30 PM", "TBD" or "PPD". */
 export function gameStatus(game) {
   const period = periodName(game)
   switch (game.state) {
     case 'live':
-      return game.periodType === 'SO' ? period : t('clock.running', { clock: game.clock, period })
+      return game.periodType === 'SO' ? period : clockAndPeriod(game)
     case 'intermission':
       return t('clock.intermission', { period })
     case 'final':
@@ -65,6 +72,14 @@ export const abbrevOf = (game, teamId) =>
 export function sideOf(game, teamId) {
   const isHome = game.homeId === teamId
   return { isHome, opponentAbbrev: isHome ? game.awayAbbrev : game.homeAbbrev }
+}
+
+/** The score as one of its teams sees it: "up 2–0", "tied 1–1" or "lost 3–4". */
+export function scoreFor({ state, homeId, homeScore, awayScore }, teamId) {
+  const [own, other] = teamId === homeId ? [homeScore, awayScore] : [awayScore, homeScore]
+  if (own === other) return t('tonight.score.tied', { own, other })
+  const [ahead, behind] = state === 'final' ? ['won', 'lost'] : ['up', 'down']
+  return t(`tonight.score.${own > other ? ahead : behind}`, { own, other })
 }
 
 /** "BOS 2 – 3 TOR", or "BOS @ TOR" before the game. */

@@ -3,6 +3,8 @@ import { gameStatus, slotInWords } from './phrases'
 
 test.each([
   [{ period: 3 }, '12:24 · 3rd'],
+  [{ period: 2, clock: '08:02' }, '8:02 · 2nd'],
+  [{ period: 2, clock: '00:21' }, '0:21 · 2nd'],
   [{ state: 'intermission', period: 1 }, '1st INT'],
   [{ period: 4, periodType: 'OT' }, '12:24 · OT'],
   [{ period: 7, periodType: 'OT' }, '12:24 · 4OT'],

@@ -10,7 +10,14 @@ export default {
   tonight: {
     title: 'Tonight {{matchup}}',
     tomorrow: 'Tomorrow {{matchup}}',
-    score: '{{own}}–{{other}}',
+    score: {
+      up: 'up {{own}}–{{other}}',
+      down: 'down {{own}}–{{other}}',
+      tied: 'tied {{own}}–{{other}}',
+      won: 'won {{own}}–{{other}}',
+      lost: 'lost {{own}}–{{other}}',
+    },
+    played: 'Tonight {{matchup}} he had {{tally}}.',
     shots_one: 'shot',
     shots_other: 'shots',
     saves_one: 'save on {{shots}}',

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux'
 import { useClockReading } from '../../api'
 import { ThumbButton } from '../../components'
 import { t } from '../../i18n'
-import { periodName } from '../../i18n/phrases'
+import { clockAndPeriod } from '../../i18n/phrases'
 import { selectClockOffset, selectDelay } from '../../redux'
 import { colors, pressedStyle, radius, spacing, tabular } from '../../theme'
 
@@ -44,7 +44,7 @@ function Measuring({ gameId, onDone }) {
           {t('delay.clock.tap')}
         </Text>
         <Text variant="headlineMedium" style={[styles.onButton, styles.reading]}>
-          {t('clock.running', { clock: reading.clock, period: periodName(reading) })}
+          {clockAndPeriod(reading)}
         </Text>
       </Pressable>
       <ThumbButton onPress={() => (secondsHeld() <= FRESH_SECONDS ? onDone(0) : skip())}>

@@ -8,7 +8,9 @@ import {
   gameInBrief,
   gameStatus,
   savePercentageOrDash,
+  scoreFor,
   sideOf,
+  skaterTally,
   versus,
 } from '../../../i18n/phrases'
 import { warningInBrief } from '../../../i18n/warnings'
@@ -19,6 +21,7 @@ import {
   selectIsHeldUp,
   selectLineWarning,
   selectPlayerGames,
+  selectPlayerSeason,
   selectToday,
 } from '../../../redux'
 import { colors, radius, spacing, tabular } from '../../../theme'
@@ -51,14 +54,12 @@ const momentOf = (game, warning) =>
 
 function Playing({ game, line, isGoalie, warning }) {
   const title = t('tonight.title', { matchup: versus(sideOf(game, line.teamId)) })
-  const [own, other] = line.teamId === game.homeId ? ['home', 'away'] : ['away', 'home']
-  const score = t('tonight.score', { own: game[`${own}Score`], other: game[`${other}Score`] })
   const moment = momentOf(game, warning)
   return (
     <>
       <View style={styles.top}>
         <Text style={styles.when} aria-label={dotted(title, gameInBrief(game), moment)}>
-          {dotted(title, score, moment)}
+          {dotted(title, scoreFor(game, line.teamId), moment)}
         </Text>
         {line.status && <Text style={styles.status}>{t(`card.status.${line.status}`)}</Text>}
         {isGoalie ? <Tier line={line} /> : <HeatLabel heat={line.heat} size={14} />}
@@ -90,9 +91,16 @@ function selectWhyNoLine(state, playerId, game) {
   return selectIsHeldUp(state, resourceKey('playerGames', playerId)) ? 'unread' : 'awaited'
 }
 
+const selectTodaysEntry = (state, playerId) =>
+  selectPlayerSeason(state, playerId)?.log.find(({ date }) => date === selectToday(state))
+
 function Outlook({ playerId, game, line }) {
   const whyNoLine = useSelector((state) => selectWhyNoLine(state, playerId, game))
-  return <Text style={styles.when}>{line ? outlookOf(game, line) : t(`tonight.${whyNoLine}`)}</Text>
+  const played = useSelector((state) => !game && selectTodaysEntry(state, playerId))
+  const withoutLine = played
+    ? t('tonight.played', { matchup: versus(played), tally: skaterTally(played) })
+    : t(`tonight.${whyNoLine}`)
+  return <Text style={styles.when}>{line ? outlookOf(game, line) : withoutLine}</Text>
 }
 
 /** His game when it has no row for him: it is still to come, or he is not in it. */

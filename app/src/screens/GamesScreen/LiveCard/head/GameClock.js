@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { t } from '../../../../i18n'
-import { gameStatus, periodName } from '../../../../i18n/phrases'
+import { clockFace, gameStatus, periodName } from '../../../../i18n/phrases'
 import { colors, spacing } from '../../../../theme'
 import { CardText } from '../CardText'
 import { cardStyles } from '../layout'
@@ -11,9 +11,9 @@ function clockLines(game) {
   switch (game.state) {
     case 'live':
       if (game.periodType === 'SO') return [status, t('clock.shootoutInFull')]
-      return [game.clock, periodName(game)]
+      return [clockFace(game), periodName(game)]
     case 'intermission':
-      return [status, t('clock.timeLeft', { clock: game.clock })]
+      return [status, t('clock.timeLeft', { clock: clockFace(game) })]
     case 'postponed':
       return [status, t('clock.postponedInFull')]
     case 'scheduled':
