@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1, fontSize: 15, fontWeight: '500' },
   muted: { color: colors.mutedText },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   tightProgress: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   count: { fontSize: 22, fontWeight: '700', textAlign: 'right' },
   target: { fontSize: 13, fontWeight: '400', color: colors.mutedText },
