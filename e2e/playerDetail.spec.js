@@ -120,6 +120,18 @@ test('a target draws its line, and the sentence counts the 5, 10 or 20 games sho
   await expect(page.getByTestId('selected-game')).toContainText('6 shots, 2 goals · 6 attempts')
 })
 
+test('a man past his usual target opens on the ones that he can still reach', async ({
+  page,
+  serve,
+}) => {
+  const { league, sniper } = leagueWithSniper()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' }).at(2, '10:00')
+  for (let shot = 0; shot < 7; shot += 1) game.shot(sniper)
+  await open(page, await serve(league), sniper)
+  await expect(page.getByTestId('target-8')).toHaveText(/^8\+\d+%$/)
+  await expect(page.getByTestId('target-9')).toBeInViewport({ ratio: 1 })
+})
+
 test('an ejected man keeps his ticks, and is promised no more shots', async ({ page, serve }) => {
   const { league, sniper } = leagueWithSniper()
   const game = league.addGame({ away: 'BOS', home: 'TOR' })

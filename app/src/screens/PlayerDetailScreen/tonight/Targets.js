@@ -1,5 +1,5 @@
 import { formatChance, TARGETS } from '@hockey/rules'
-import { useRef } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Pressable, ScrollView, StyleSheet, Text, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 import { Icon, useFollowTo } from '../../../components'
@@ -57,12 +57,20 @@ export function Targets({ player, atLeast }) {
   const chosen = useSelector((state) => selectTarget(state, player.playerId))
   const followTo = useFollowTo()
   const scroller = useRef(null)
+  const [shownWidth, setShownWidth] = useState(0)
+  const hasChances = Boolean(atLeast)
   const width = WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE)
 
-  function centreHisTarget({ nativeEvent: { layout } }) {
-    const middle = spacing.m + ((chosen ?? player.firstTarget ?? 1) - 0.5) * (width + GAP)
-    scroller.current?.scrollTo({ x: Math.max(0, middle - layout.width / 2), animated: false })
-  }
+  // Not on each shot or tap, which would move the row under a thumb.
+  const centreHisTarget = useEffectEvent(() => {
+    const reached = atLeast?.filter((chance) => chance === 1).length ?? 0
+    const target = chosen ?? Math.max(player.firstTarget ?? 1, reached + 1)
+    const middle = spacing.m + (target - 0.5) * (width + GAP)
+    scroller.current?.scrollTo({ x: Math.max(0, middle - shownWidth / 2), animated: false })
+  })
+  useEffect(() => {
+    if (shownWidth > 0) centreHisTarget()
+  }, [shownWidth, hasChances])
 
   return (
     <ScrollView
@@ -71,7 +79,7 @@ export function Targets({ player, atLeast }) {
       role="radiogroup"
       aria-label={t('tonight.targets')}
       showsHorizontalScrollIndicator={false}
-      onLayout={centreHisTarget}
+      onLayout={({ nativeEvent }) => setShownWidth(nativeEvent.layout.width)}
       style={styles.scroller}
       contentContainerStyle={styles.targets}
     >
