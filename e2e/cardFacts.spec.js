@@ -2,6 +2,7 @@
 import { scriptedLeague } from '../stand-in/index.js'
 import { expect, test } from './fixtures.js'
 import { cardOf, leafsNight, liveNight, openCard, scrollGamesTo, shoot } from './gamesPage.js'
+import { enlargeText, reportTextScale } from './testing/largeText.js'
 
 async function closedCard(page, stack, game) {
   await page.goto(stack.url)
@@ -47,23 +48,35 @@ test('a playoff card with its series is no taller than that', async ({ page, ser
   expect(await heightOf(head)).toBeLessThanOrEqual(130)
 })
 
-test('nothing clips at 320 px, with PP 5-on-3 and EN together', async ({ page, serve }) => {
-  const { league, game } = leafsNight()
-  const sniper = league.player('TOR', 'RW1', { lastName: 'Marner' })
-  shoot(game, sniper, 14)
-  for (let miss = 0; miss < 4; miss += 1) game.miss(sniper)
-  game.at(3, '01:08').powerPlay('TOR', { strength: '5v3' }).pullGoalie('TOR')
-  await page.setViewportSize({ width: 320, height: 640 })
-  const card = await openCard(page, await serve(league), game)
-  await expect(card.pp(game.homeId)).toHaveText(/PP \d-on-3 2:00/)
-  await expect(card.en(game.homeId)).toBeVisible()
-  await expect(card.row(sniper)).toContainText(/On Fire.*18 attempts/)
-  expect(await clippedIn(card.head)).toEqual([])
-  expect(await clippedIn(card.row(sniper))).toEqual([])
-  await card.close()
-  await expect(card.head).toContainText('Marner14')
-  expect(await clippedIn(card.head)).toEqual([])
-})
+for (const [width, textScale] of [
+  [320, 1],
+  [390, 1.5],
+  [320, 1.5],
+]) {
+  test(`nothing clips at ${width} px in ${textScale}× text, with PP 5-on-3 and EN`, async ({
+    page,
+    serve,
+  }) => {
+    const { league, game } = leafsNight()
+    const sniper = league.player('TOR', 'RW1', { lastName: 'Marner' })
+    shoot(game, sniper, 14)
+    for (let miss = 0; miss < 4; miss += 1) game.miss(sniper)
+    game.at(3, '01:08').powerPlay('TOR', { strength: '5v3' }).pullGoalie('TOR')
+    await page.setViewportSize({ width, height: 640 })
+    await reportTextScale(page, textScale)
+    const card = await openCard(page, await serve(league), game)
+    await expect(card.pp(game.homeId)).toHaveText(/PP \d-on-3 2:00/)
+    await expect(card.en(game.homeId)).toBeVisible()
+    await expect(card.row(sniper)).toContainText(/On Fire.*18 attempts/)
+    await enlargeText(page, textScale)
+    expect(await clippedIn(card.head)).toEqual([])
+    expect(await clippedIn(card.row(sniper))).toEqual([])
+    await card.close()
+    await expect(card.head).toContainText('Marner14')
+    await enlargeText(page, textScale)
+    expect(await clippedIn(card.head)).toEqual([])
+  })
+}
 
 test('a goal takes the chips’ place for a minute: first its team, then its scorer', async ({
   page,
