@@ -13,7 +13,7 @@ test('an open card is as it was left, after a visit to a player', async ({ page,
   await expect(page.getByTestId('games-list')).not.toHaveJSProperty('clientHeight', 0)
 
   game.shot(sniper)
-  await expect(page.getByTestId('tonight')).toContainText('2 shots')
+  await expect(page.getByTestId('tonight-count')).toHaveText('2')
   await page.getByRole('button', { name: 'Back' }).click()
   await expect(card.sog(sniper)).toHaveText('2')
   await expect(card.stickyHead).toHaveCount(0)

@@ -47,12 +47,14 @@ test('the app starts from its cache when the server is out of reach', async ({ p
 
 test('a damaged cache starts clean', async ({ page, serve }) => {
   const { card } = await watchSniper(page, serve)
+  await card.close()
   await page.addInitScript(() => {
     const damage = ['{"byId":', '[]', '{"days":null,"list":4,"today":{}}', 'null']
     Object.keys(localStorage).forEach((key, index) => localStorage.setItem(key, damage[index % 4]))
   })
   await page.reload()
-  await expect(card.head).toHaveAttribute('aria-expanded', 'false')
+  // Only on a clean start does the night's one game open by itself again.
+  await expect(card.head).toHaveAttribute('aria-expanded', 'true')
   await expect(card.head).toContainText('3 SOG')
 })
 
