@@ -53,14 +53,17 @@ export function createPoller({ store, client }) {
     readWhatIsDue()
   }
 
+  function readIfExpired(reader) {
+    if (isRunning && reader.dueAt() === 0) reader.read()
+  }
+
   return {
     watch,
     readWhatIsDue,
     refreshWhere,
     refresh: (kind, id) => refreshWhere((reader) => reader === readers.get(resourceKey(kind, id))),
-    readCovered() {
-      for (const reader of covered) if (reader.dueAt() === 0) reader.read()
-    },
+    readCovered: () => covered.forEach(readIfExpired),
+    readAhead: (kind) => readIfExpired(readerOf(kind)),
     rooms: () => [...watchers.keys()].map((reader) => reader.room).filter(Boolean),
     resume() {
       isRunning = true

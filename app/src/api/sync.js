@@ -145,5 +145,5 @@ export function createSync({ store, client, socket, appState, network, onPause }
 
   const readUndelayed = async (path) => (await client.get(path)).data
 
-  return { start, watch, retry, readUndelayed }
+  return { start, watch, retry, readUndelayed, readAhead: poller.readAhead }
 }

@@ -1,8 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { createContext, useCallback, useContext } from 'react'
+import { createContext, useCallback, useContext, useEffect } from 'react'
 import { useSelector } from 'react-redux'
 import { resourceKey, selectFailure, selectOldCopyTime } from '../redux'
 import { RESOURCES } from './resources'
+
+/** By then the launch is over, and the cards in sight have their rows. */
+const AHEAD_AFTER_MS = 2500
 
 export const SyncContext = createContext(null)
 
@@ -13,6 +16,15 @@ export function useWatch(kind, id) {
   useFocusEffect(
     useCallback(() => (lacksId ? undefined : sync.watch(kind, id)), [sync, kind, id, lacksId]),
   )
+}
+
+/** Reads `kinds` once, soon after launch, so that their screens open with something to show. */
+export function useReadAhead(kinds) {
+  const sync = useContext(SyncContext)
+  useEffect(() => {
+    const timer = setTimeout(() => kinds.forEach(sync.readAhead), AHEAD_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [sync, kinds])
 }
 
 /** A resource's last `failure`, if its last read failed, and the way to `retry`. */

@@ -1,6 +1,7 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Platform, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useReadAhead } from '../api'
 import { Icon, UpdateBanner } from '../components'
 import { t } from '../i18n'
 import { GamesScreen, LeadersScreen, PlayersScreen, StandingsScreen } from '../screens'
@@ -15,6 +16,7 @@ const TABS = [
   { name: 'Players', icon: 'account-search', component: PlayersScreen },
   { name: 'Standings', icon: 'format-list-numbered', component: StandingsScreen },
 ]
+const TAB_RESOURCES = ['leaders', 'players', 'standings']
 
 const LABEL_SIZE = 11
 // Beyond this, "Standings" no longer fits a quarter of a small phone.
@@ -40,6 +42,7 @@ const renderTabBar = (props) => (
 )
 
 export function Tabs() {
+  useReadAhead(TAB_RESOURCES)
   const { fontScale } = useWindowDimensions()
   const { bottom } = useSafeAreaInsets()
   const tabBarStyle = Platform.select({ web: { height: WEB_HEIGHT + bottom } })
