@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Appbar, Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { t } from '../i18n'
@@ -12,6 +12,8 @@ import { useIsNarrow } from './useIsNarrow'
 // The bar has a fixed height, as the platforms' own have.
 const MAX_FONT_SCALE = 1.3
 
+// On this width, the longest title only just fits at its own size.
+const SMALL_PHONE = 320
 const DOUBLE_TAP_MS = 400
 let wentBackAt = -Infinity
 
@@ -31,6 +33,7 @@ export function Header({ title, action, isTab, isSheet, isModal }) {
   const route = useRoute()
   const simulation = useSelector(selectSimulation)
   const isNarrow = useIsNarrow()
+  const roomToGrow = Math.max(1, useWindowDimensions().width / SMALL_PHONE)
   // `pop` returns to the screen if it is open already, rather than stacking a second one.
   const open = (screen) => () => navigation.navigate(screen, undefined, { pop: true })
 
@@ -54,7 +57,7 @@ export function Header({ title, action, isTab, isSheet, isModal }) {
               variant="titleLarge"
               role="heading"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, roomToGrow)}
             >
               {title}
             </Text>

@@ -1,5 +1,5 @@
 import { isPlaced, toPlace } from '@hockey/rules'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 import { useResource } from '../../api'
@@ -53,7 +53,7 @@ function SeasonsPlaces({ playerId }) {
 }
 
 /** A skater's half rink. `gameId` is tonight's game, once it has started and he is in it. */
-export function WhereHeShoots({ playerId, gameId }) {
+export const WhereHeShoots = memo(function WhereHeShoots({ playerId, gameId }) {
   const [span, setSpan] = useState('tonight')
   const spans = gameId && (
     <PillTabs
@@ -76,7 +76,7 @@ export function WhereHeShoots({ playerId, gameId }) {
       )}
     </Section>
   )
-}
+})
 
 const styles = StyleSheet.create({
   spans: { width: 164 },

@@ -1,8 +1,8 @@
 import { useRef } from 'react'
-import { Pressable, StyleSheet, TextInput, View } from 'react-native'
-import { Icon } from '../../components'
+import { StyleSheet, TextInput, View } from 'react-native'
+import { Icon, ThumbIconButton } from '../../components'
 import { t } from '../../i18n'
-import { colors, pressedStyle, radius, spacing, TOUCH_TARGET } from '../../theme'
+import { colors, radius, spacing, TOUCH_TARGET } from '../../theme'
 
 /** It looks like Paper's Searchbar, whose buttons are too small for a thumb and cannot be sized. */
 export function SearchField({ value, onChange }) {
@@ -31,15 +31,12 @@ export function SearchField({ value, onChange }) {
         style={styles.input}
       />
       {value !== '' && (
-        // Lighter than ThumbIconButton, since the first key has to wait for it.
-        <Pressable
-          role="button"
-          aria-label={t('players.clearSearch')}
+        <ThumbIconButton
+          icon="close"
+          label={t('players.clearSearch')}
           onPress={clear}
-          style={({ pressed }) => [styles.clear, pressed && pressedStyle]}
-        >
-          <Icon name="close" size={24} color={colors.mutedText} />
-        </Pressable>
+          style={styles.clear}
+        />
       )}
     </View>
   )
@@ -53,14 +50,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chipBackground,
   },
   icon: { position: 'absolute', left: spacing.l, pointerEvents: 'none' },
-  clear: {
-    position: 'absolute',
-    right: spacing.xs,
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  clear: { position: 'absolute', right: spacing.xs },
   input: {
     minHeight: TOUCH_TARGET + spacing.s,
     paddingHorizontal: TOUCH_TARGET + spacing.xs,

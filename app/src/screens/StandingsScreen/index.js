@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import { StyleSheet, Text } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useResource } from '../../api'
@@ -22,6 +22,8 @@ import { StandingsTable } from './StandingsTable'
 
 /** The server reads them every 5 minutes, and so does the app. */
 const OLD_AFTER_MS = 15 * 60_000
+/** A tap waits for these alone, and the rest follow just after. */
+const FIRST_ROWS = 8
 
 function Age({ updatedAt }) {
   const isOld = useSelector(
@@ -44,6 +46,7 @@ function titleOf(view, name) {
 function Tables({ standings, view }) {
   const teamsById = useSelector(selectTeamsById)
   const season = useSelector(selectSeason)
+  const isWhole = useDeferredValue(true, false)
 
   if (standings.length === 0) {
     return (
@@ -54,12 +57,14 @@ function Tables({ standings, view }) {
       />
     )
   }
+  const groups = groupStandings(standings, teamsById, view)
+  const shown = isWhole ? groups : [{ ...groups[0], rows: groups[0].rows.slice(0, FIRST_ROWS) }]
   return (
     <Sections>
       {season?.isOver && (
         <Subheading>{t('player.lastSeason', { years: seasonYears(season) })}</Subheading>
       )}
-      {groupStandings(standings, teamsById, view).map(({ name, rows }) => (
+      {shown.map(({ name, rows }) => (
         <Section key={name} title={titleOf(view, name)} testID={`standings-${name}`}>
           <StandingsTable rows={rows} />
         </Section>
