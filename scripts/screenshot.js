@@ -12,21 +12,32 @@ const server = await launchServer({ PORT: '0' }, ['demo'])
 await server.until(/season is up to date/)
 const browser = await chromium.launch(launchOptions)
 const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 })
-const pictures = []
 
 async function capture(testId) {
   await page.getByTestId(testId).first().waitFor()
   await page.waitForTimeout(SETTLE_MS)
-  pictures.push((await page.screenshot()).toString('base64'))
+  return (await page.screenshot()).toString('base64')
 }
 
 await page.goto(server.url)
-await capture(/^pp-/)
-const [{ id: gameId, hottest }] = (await server.get('/games')).games
+const games = (await server.get('/games')).games.filter(({ hottest }) => hottest.length > 0)
+const [{ id: gameId }] = games
 await page.getByTestId(`game-${gameId}`).click()
-await capture(/^skater-/)
-await page.getByTestId(`skater-${gameId}-${hottest[0].playerId}`).click()
-await capture(/^bar-/)
+const card = await capture(/^skater-/)
+await page.getByTestId(`game-${gameId}`).click()
+
+let player
+for (const [index, { hottest }] of games.slice(0, 3).entries()) {
+  const [{ playerId, sog }] = hottest
+  await page.goto(`${server.url}/app/players/${playerId}`)
+  await page.getByTestId(`target-${sog + Math.sign(index)}`).click()
+  player = await capture(/^bar-/)
+}
+await page.goto(server.url)
+const mine = await capture(/^mine-\d/)
+await page.getByRole('tab', { name: 'Leaders' }).click()
+await page.getByRole('tab', { name: 'Upcoming' }).click()
+const pictures = [mine, card, player, await capture(/^upcoming-\d/)]
 
 const { width, height } = PHONE.viewport
 const images = pictures.map((png) => `<img width="${width}" src="data:image/png;base64,${png}">`)
