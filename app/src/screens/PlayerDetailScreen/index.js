@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react'
+import { useDeferredValue, useMemo } from 'react'
 import { useSelector } from 'react-redux'
 import { useResource, useWatch } from '../../api'
 import { FollowButton, GameWarning, Loaded, Screen, Sections, useIsNarrow } from '../../components'
@@ -22,7 +22,7 @@ export default function PlayerDetailScreen({ route }) {
   // A man called up tonight can be opened before the list of players has him.
   const { name, firstTarget } = player ?? row ?? {}
   const isGoalie = player ? player.position === 'G' : row?.saves !== undefined
-  const skater = { playerId, name, firstTarget }
+  const skater = useMemo(() => ({ playerId, name, firstTarget }), [playerId, name, firstTarget])
   const star = name && !isGoalie && <FollowButton testID={`follow-${playerId}`} {...skater} />
 
   return (

@@ -40,7 +40,9 @@ export const PlayerList = memo(function PlayerList({
 }) {
   const list = useRef(null)
   const teams = useSelector(selectTeams)
-  const index = useMemo(() => indexPlayers(players, teams), [players, teams])
+  // The tab opens without waiting for a thousand names to be folded.
+  const indexed = useDeferredValue(players, players.slice(0, SCREENFUL))
+  const index = useMemo(() => indexPlayers(indexed, teams), [indexed, teams])
   const matches = useMemo(
     () => searchPlayers(index, { query, teamId, order }),
     [index, query, teamId, order],

@@ -1,4 +1,5 @@
 import { forecastShots, hasStarted } from '@hockey/rules'
+import { memo } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 import { HeatFrame, HeatLabel } from '../../../components'
@@ -119,7 +120,7 @@ function Fixture({ playerId, game, line, warning }) {
 }
 
 /** The page's first card: his game, as `useTonight` gives it, and a skater's targets. */
-export function Tonight({ player, isGoalie, game, row, line }) {
+export const Tonight = memo(function Tonight({ player, isGoalie, game, row, line }) {
   const { playerId } = player
   const warning = useSelector(
     (state) =>
@@ -145,7 +146,7 @@ export function Tonight({ player, isGoalie, game, row, line }) {
       )}
     </HeatFrame>
   )
-}
+})
 
 const styles = StyleSheet.create({
   card: {
