@@ -32,7 +32,7 @@ export function Header({ title, action, isTab, isSheet, isModal }) {
   const navigation = useNavigation()
   const route = useRoute()
   const simulation = useSelector(selectSimulation)
-  const isNarrow = useIsNarrow()
+  const isCrowded = useIsNarrow() || Boolean(action)
   const roomToGrow = Math.max(1, useWindowDimensions().width / SMALL_PHONE)
   // `pop` returns to the screen if it is open already, rather than stacking a second one.
   const open = (screen) => () => navigation.navigate(screen, undefined, { pop: true })
@@ -68,13 +68,13 @@ export function Header({ title, action, isTab, isSheet, isModal }) {
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.source}
               >
-                {t(`source.${simulation}.${isNarrow ? 'short' : 'full'}`)}
+                {t(`source.${simulation}.${isCrowded ? 'short' : 'full'}`)}
               </Text>
             )}
           </View>
           {action}
           {route.name !== 'Delay' && (
-            <DelayChip isStacked={isNarrow || !isTab} onPress={open('Delay')} />
+            <DelayChip isStacked={isCrowded || !isTab} onPress={open('Delay')} />
           )}
           <Action icon="help-circle-outline" label={t('header.guide')} onPress={open('Guide')} />
           <Action icon="cog" label={t('header.settings')} onPress={open('Settings')} />
