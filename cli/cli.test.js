@@ -43,11 +43,13 @@ test('with the league unreachable it stays up, says why, names the demo and make
   const server = await serve(await unreachableLeague())
   await server.until(/ECONNREFUSED[^]*npm run demo/)
   expect(await server.get('/games')).toMatchObject({ error: 'Service Unavailable' })
-  expect(await server.get('/meta')).toMatchObject({
-    source: 'live',
-    season: null,
-    leagueProblem: expect.stringContaining('ECONNREFUSED'),
-  })
+  await expect
+    .poll(() => server.get('/meta'))
+    .toMatchObject({
+      source: 'live',
+      season: null,
+      leagueProblem: expect.stringContaining('ECONNREFUSED'),
+    })
 })
 
 test('the demo opens on games in progress, labelled, and leaves the data folder alone', async () => {
