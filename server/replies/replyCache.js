@@ -21,22 +21,19 @@ export function createReplyCache() {
   const moments = createMoments()
   const made = new LRUCache({
     maxSize: MOST_CHARACTERS,
-    sizeCalculation: (kept) => kept.reduce((size, { reply }) => size + reply.json.length, 0),
+    sizeCalculation: (reply) => reply.json.length,
+    // Or an evening's outdated replies would stay. One that is still wanted is made again.
+    ttl: LONGEST_DELAY * 1000,
+    ttlAutopurge: true,
   })
 
-  function keep(key, version, reply) {
-    const oldest = moments.versionOf(key, moments.at(LONGEST_DELAY))
-    const reachable = made.get(key)?.filter((kept) => kept.version >= oldest) ?? []
-    made.set(key, [...reachable, { version, reply }])
-  }
-
   function replyAt(moment, key) {
-    const version = moments.versionOf(key, moment)
-    const kept = made.get(key)?.findLast((one) => one.version === version)
-    if (kept) return kept.reply
+    const versionedKey = `${key}@${moments.versionOf(key, moment)}`
+    const kept = made.get(versionedKey)
+    if (kept) return kept
     const answer = buildReply(moment.snapshot, key)
     const reply = answer && ReadyReply.of(answer)
-    if (isKnown(reply)) keep(key, version, reply)
+    if (isKnown(reply)) made.set(versionedKey, reply)
     return reply
   }
 
