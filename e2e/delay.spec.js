@@ -61,7 +61,8 @@ test('with a 30 s delay an overtime winner is on no screen for 30 s, and then on
       path: his,
       before: text('season-figures', /^1GP0G/),
       spoilers: [
-        text('tonight-count', '2'),
+        // The count gives way to the sentence as soon as the game is in his log.
+        (tab) => text('tonight-count', '2')(tab).or(tab.getByText('he had 2 shots')),
         text('season-figures', /^2GP1G/),
         (tab) => tab.getByTestId(`bar-${game.id}`),
       ],
