@@ -120,6 +120,15 @@ test('a target draws its line, and the sentence counts the 5, 10 or 20 games sho
   await expect(page.getByTestId('selected-game')).toContainText('6 shots, 2 goals · 6 attempts')
 })
 
+test('the sentence counts once when the chart is his whole season', async ({ page, serve }) => {
+  const { league, sniper } = leagueWithSniper()
+  await open(page, await serve(league), sniper)
+  await expect(figure(page, 'Games played, 5')).toBeVisible()
+
+  await page.getByTestId('target-4').click()
+  await expect(page.getByTestId('chart-record')).toHaveText('4+ shots in 3 of the last 5')
+})
+
 test('a man past his usual target opens on the ones that he can still reach', async ({
   page,
   serve,

@@ -13,9 +13,10 @@ function selectSeasonName(state) {
 export function TargetRecord({ target, log, stats }) {
   const seasonName = useSelector(selectSeasonName)
   const reached = log.filter(({ sog }) => sog >= target).length
+  const hasOlderGames = stats.gp > log.filter(({ isPlayoff }) => !isPlayoff).length
   // A copy saved by the first release has no such counts.
   const inSeason =
-    stats.isComplete && stats.gp > 0 ? stats.gamesWithAtLeast?.[target - 1] : undefined
+    stats.isComplete && hasOlderGames ? stats.gamesWithAtLeast?.[target - 1] : undefined
 
   return (
     <Text testID="chart-record" style={styles.sentence}>
