@@ -78,6 +78,21 @@ for (const [width, textScale] of [
   })
 }
 
+test('a star and a hat leave the name whole at 320 px', async ({ page, serve }) => {
+  const { league, game } = leafsNight()
+  const sniper = league.player('TOR', 'RW1', { lastName: 'Matthews' })
+  for (let goal = 0; goal < 3; goal += 1) game.goal(sniper)
+  await page.setViewportSize({ width: 320, height: 640 })
+  const row = (await openCard(page, await serve(league), game)).row(sniper)
+  await row.click({ delay: 800 })
+
+  const star = row.getByTestId(`followed-${sniper.id}`)
+  await expect(star).toBeVisible()
+  await expect(row.getByTestId(/^hat-trick-/)).toBeVisible()
+  // The star is pinned over the corner of the slot's chip, so only those two touch.
+  expect(await clippedIn(row)).toEqual(['RW', await star.textContent()])
+})
+
 test('a goal takes the chips’ place for a minute: first its team, then its scorer', async ({
   page,
   serve,

@@ -1,5 +1,6 @@
+import { hatTrickMark } from '@hockey/rules'
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { HatMark, HeatLabel, ShotTimeline } from '../../../../components'
 import { colors, heatColors } from '../../../../theme'
 import { CardText } from '../CardText'
@@ -33,7 +34,13 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
   const heatColor = heatColors[line.heat]?.color
   const isShooter = line.sog > 0 || line.goals > 0
   const isDim = !isShooter && !heatColor
-  const hasRoomForTeam = !(isTight && heatColor && hasFact(line))
+  const hat = hatTrickMark(line.goals) && (
+    <HatMark line={line} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+  )
+  // A tight row's name needs its whole line. The hat then takes the fact's place, but not a penalty's.
+  const isHatBelow = Boolean(isTight && hat && !line.status)
+  const isFactShown = hasFact(line) && !isHatBelow
+  const hasRoomForTeam = !(isTight && heatColor && isFactShown)
   const detailColor = heatColor ? colors.textOnHeat : colors.mutedText
 
   return (
@@ -46,8 +53,8 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
       isDim={isDim}
       marks={
         <>
-          {star}
-          <HatMark line={line} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+          {isTight && star ? <View style={styles.onSlotCorner}>{star}</View> : star}
+          {!isHatBelow && hat}
         </>
       }
       detail={
@@ -56,9 +63,10 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
             <CardText style={[styles.team, { color: detailColor }]}>{team.abbrev}</CardText>
           )}
           {heatColor && <HeatLabel heat={line.heat} maxFontSizeMultiplier={MAX_FONT_SCALE} />}
+          {isHatBelow && hat}
         </>
       }
-      fact={hasFact(line) && <Fact line={line} color={detailColor} lead={!isStacked && '· '} />}
+      fact={isFactShown && <Fact line={line} color={detailColor} lead={!isStacked && '· '} />}
       timeline={(isShooter || line.attempts > 0) && <RowTimeline line={line} />}
       figures={
         <Figures
@@ -75,6 +83,7 @@ export const SkaterRow = memo(function SkaterRow({ line }) {
 
 const styles = StyleSheet.create({
   team: { flexShrink: 0 },
+  onSlotCorner: { position: 'absolute', top: -2, left: -17 },
   timeline: { flexShrink: 0, marginLeft: 'auto' },
   // As near the row's middle as the second line allows.
   lowered: { transform: [{ translateY: 2 }] },
