@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises'
+
 import { Agent } from 'undici'
 
 import { download, retryAfterMs } from '../download.js'
@@ -30,6 +32,10 @@ export function createLeagueClient({ url, rate, memory = new Map(), pace, signal
   signal.addEventListener('abort', () => dispatcher.destroy())
   const limits = { userAgent: USER_AGENT, maxBytes: MAX_REPLY_BYTES, timeoutMs, signal }
 
+  // A burst's replies arrive together. Taking one a turn lets fans' requests in between them.
+  let lastReply = Promise.resolve()
+  const afterEarlierReplies = () => (lastReply = lastReply.then(() => setImmediate()))
+
   async function ask(path, priority, onSent) {
     const endTurn = await queue.turn(priority)
     try {
@@ -56,6 +62,7 @@ export function createLeagueClient({ url, rate, memory = new Map(), pace, signal
      */
     async read(endpoint, args, { priority = UNHURRIED, setsBeat = false, onSent } = {}) {
       const reply = await ask(endpoint.path(args), priority, onSent)
+      await afterEarlierReplies()
       const { status, headers, text } = reply
       const isMissing = status === 404 && endpoint.ifMissing
       if (status !== 200 && !isMissing) throw new Error(`the league answered ${status}`)
