@@ -24,6 +24,7 @@ const numbered = (player) => `${initialAndSurname(player)} ${sweater(player)}`
 function distinctNames(players, forms) {
   const names = new Map()
   for (const form of forms) {
+    if (names.size === players.length) break
     const written = players.map(form)
     players.forEach((player, index) => {
       const name = written[index]

@@ -23,7 +23,7 @@ const CARD_LISTS = {
 const hasFields = (value) => typeof value === 'object' && value !== null
 
 /** For plain data. A game's end compares thousands of rows, too many to serialise. */
-function isSame(a, b) {
+export function isSame(a, b) {
   if (a === b || !hasFields(a) || !hasFields(b)) return a === b
   for (const field in a) if (!isSame(a[field], b[field])) return false
   for (const field in b) if (!(field in a)) return false

@@ -1,7 +1,5 @@
 // Each skater's lines of yesterday, today and tomorrow, which all his followers share.
-import { isDeepStrictEqual } from 'node:util'
-
-import { ascending, isShotless, mayLinesDiffer, rowNames } from '#rules'
+import { ascending, isSame, isShotless, mayLinesDiffer, rowNames } from '#rules'
 
 import { nextRevision } from './revisions.js'
 
@@ -88,9 +86,7 @@ export function updatePlayerGames(before, after) {
   const changed = [...present, ...departed].flatMap((composed) => {
     const { revision = after.revisions.first, ...held } =
       before.playerGames.get(composed.playerId) ?? {}
-    return isDeepStrictEqual(held, composed)
-      ? []
-      : { ...composed, revision: nextRevision(revision) }
+    return isSame(held, composed) ? [] : { revision: nextRevision(revision), ...composed }
   })
 
   const playerGames = changed.length > 0 ? new Map(before.playerGames) : before.playerGames

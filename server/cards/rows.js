@@ -83,7 +83,7 @@ export function composeRows(header, record, { appearances, lineup, season }) {
       .map((tally) => ({ ...identify(tally.player), ...toGoalieLine(tally) })),
     shots: shotsAndGoals
       .filter((play) => play.isShot)
-      .map((play) => ({ ...toEvent(play, header.id), isGoal: play.isGoal })),
+      .map((play) => ({ isGoal: play.isGoal, ...toEvent(play, header.id) })),
     misses: misses ?? [],
     goals: goals.map((play) => ({
       ...toEvent(play, header.id),

@@ -37,7 +37,6 @@ export function createLedger(store, seasonId) {
     const lines = tallyGame(record, boxScore?.iceTime).filter((line) => line.hasPlayed)
     const playerIds = lines.map((line) => line.player.id)
     const game = {
-      ...header,
       order: playOrder(header),
       readAt,
       endedAt,
@@ -47,6 +46,8 @@ export function createLedger(store, seasonId) {
       isWhole: isWhole(record),
       isOutdated: Boolean(record.isOutdated),
       boxScoreReadAt: boxScore?.readAt ?? null,
+      // Last, or Node 20 gives every game a hidden class of its own, and reading them crawls.
+      ...header,
     }
     games.set(header.id, game)
     for (const line of lines) addAppearance(game, line)

@@ -20,7 +20,7 @@ export function listPlayers({ ledger, rosters, teams, nearby: { games, today } }
     .filter(({ abbrev }) => teams.has(abbrev))
     .sort((a, b) => a.readAt - b.readAt)
     .flatMap(({ abbrev, players }) =>
-      players.map((player) => ({ ...player, teamId: teams.get(abbrev).id, isRostered: true })),
+      players.map((player) => ({ teamId: teams.get(abbrev).id, isRostered: true, ...player })),
     )
 
   const everyone = [
@@ -28,7 +28,7 @@ export function listPlayers({ ledger, rosters, teams, nearby: { games, today } }
     ...dressedFor((date) => date < today),
     ...rostered,
     ...rostered.filter(({ id, teamId }) => ledger.players.get(id)?.teamId === teamId),
-    ...dressedFor((date) => date >= today).map((player) => ({ ...player, isRostered: true })),
+    ...dressedFor((date) => date >= today).map((player) => ({ isRostered: true, ...player })),
   ]
   const byId = new Map()
   for (const player of everyone) {

@@ -117,10 +117,9 @@ export function readAttempts(allPlays, { header, cast, penalties }) {
     header,
   ).map((play) => {
     const { scoringPlayerId, shootingPlayerId } = play.details
-    return {
-      ...play,
-      ...cast.credit(isGoal(play) ? scoringPlayerId : shootingPlayerId, play.details),
-    }
+    const takerId = isGoal(play) ? scoringPlayerId : shootingPlayerId
+    const { teamId, playerId } = cast.credit(takerId, play.details)
+    return { teamId, playerId, ...play }
   })
   requireDetails(attempts.filter(isOnGoal))
 

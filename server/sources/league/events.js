@@ -29,7 +29,7 @@ function isInShootout({ periodDescriptor: { number, periodType: type } }, header
 export function inGameOrder(plays, header) {
   return [...new Map(plays.map((play) => [play.eventId, play])).values()]
     .filter((play) => !isInShootout(play, header))
-    .map((play) => ({ ...play, moment: momentOf(play) }))
+    .map((play) => ({ moment: momentOf(play), ...play }))
     .sort(
       inTurn(
         ascending((play) => playTime(play.moment)),

@@ -42,7 +42,7 @@ function readPlayers({ rosterSpots, plays }) {
   return [...new Map(rosterSpots.map((spot) => [spot.playerId, spot])).values()].map((spot) => {
     const player = toPlayer(spot.playerId, spot)
     const position = player.position ?? (isInNet(player.id) ? 'G' : null)
-    return { ...player, position, teamId: spot.teamId }
+    return { teamId: spot.teamId, ...player, position }
   })
 }
 
