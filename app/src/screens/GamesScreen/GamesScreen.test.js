@@ -133,20 +133,27 @@ test('with three cards open, a shot draws again only its row, the goalie and the
   ]
   for (const other of others) await other.start()
   await shoot(game, await league.player('TOR', 'C1'), 1)
+  // Each part words its accessibility label once every time that it is drawn.
+  const heads = jest.spyOn(headWording, 'describeGame')
   await launch(league)
   for (const each of [game, ...others]) await openCard(each)
   await waitFor(() => expect(screen.queryAllByTestId(/^skater-/).length).toBe(3 * 36))
   await waitFor(() => expect(screen.queryAllByText('–').length).toBe(0))
 
-  // Each part words its accessibility label once every time that it is drawn.
   const skaters = jest.spyOn(rowWording, 'describeSkater')
   const goalies = jest.spyOn(rowWording, 'describeGoalie')
-  const heads = jest.spyOn(headWording, 'describeGame')
   const drawn = (spy, key) => [...new Set(spy.mock.calls.map(([subject]) => subject[key]))]
+  // A poll may come at any moment, and rightly draws every head with its new `lastUpdated`.
+  function drawsBeyondPolls({ id }) {
+    const draws = heads.mock.calls.filter(([head]) => head.id === String(id))
+    return draws.length - new Set(draws.map(([head]) => head.lastUpdated)).size
+  }
+  const before = others.map(drawsBeyondPolls)
 
   await game.shot(sniper)
   await expectFigure('sog', game, sniper, 1)
   expect(drawn(skaters, 'playerId')).toEqual([String(sniper.id)])
   expect(drawn(goalies, 'teamId')).toEqual([String(game.awayId)])
-  expect(drawn(heads, 'id')).toEqual([String(game.id)])
+  expect(heads).toHaveBeenCalledWith(expect.objectContaining({ homeSog: 2 }), expect.anything())
+  expect(others.map(drawsBeyondPolls)).toEqual(before)
 })
