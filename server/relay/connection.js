@@ -33,15 +33,25 @@ export function connectRedis(url, { faults, onReady }) {
     faults.clear('Redis')
   }
 
+  async function setUp(connected) {
+    unansweredBeats = 0
+    try {
+      await onReady()
+      answered()
+      endAttempt()
+    } catch (error) {
+      fail(describeFailure(error))
+      // It would answer pings, and so never be made anew.
+      connected.destroy()
+    }
+  }
+
   function open() {
     unansweredBeats = 0
     const socket = { reconnectStrategy: RECONNECT_MS }
     client = createClient({ url, disableOfflineQueue: true, socket })
       .on('error', (error) => fail(`it cannot be reached (${describeFailure(error)})`))
-      .on('ready', () => {
-        answered()
-        onReady().then(endAttempt, (error) => fail(describeFailure(error)))
-      })
+      .on('ready', () => setUp(client))
     // Its failures arrive as `error` events.
     client.connect().catch(() => {})
   }

@@ -2,7 +2,14 @@ import { describe, expect, test } from 'vitest'
 
 import { scriptedLeague } from '../../stand-in/index.js'
 import { launchRedis } from '../testing/processes.js'
-import { eventually, hasRedis, launchOn, restartable, startFleet } from './testing/fleet.js'
+import {
+  eventually,
+  hasRedis,
+  launchOn,
+  restartable,
+  startFleet,
+  tellRedis,
+} from './testing/fleet.js'
 
 describe.skipIf(!hasRedis)('servers that share a Redis', { timeout: 180_000 }, () => {
   test('a fan on either edge gets every update in order, and only the reader calls the league', async () => {
@@ -50,6 +57,21 @@ describe.skipIf(!hasRedis)('servers that share a Redis', { timeout: 180_000 }, (
       'reader ok',
       'standby ok',
     ])
+  })
+
+  test('an edge that may not subscribe says so, and follows the reader once it may', async () => {
+    const redis = await restartable(launchRedis)
+    await tellRedis(redis, 'ACL', 'SETUSER', 'default', '-subscribe')
+    const launch = (ROLE) => launchOn(redis, { league: scriptedLeague(), ROLE })
+    const edge = await launch('edge')
+    await launch('reader')
+    expect(await edge.health()).toMatchObject({
+      sources: { relay: { isOk: false, lastError: expect.stringContaining('NOPERM') } },
+    })
+    expect.soft(edge.output()).not.toContain('Recovered')
+
+    await tellRedis(redis, 'ACL', 'SETUSER', 'default', '+subscribe')
+    await eventually(edge.health).toMatchObject({ status: 'ok' })
   })
 
   test('a password that an old Redis repeats in its refusal reaches no reply and no log', async () => {
