@@ -1,5 +1,6 @@
 import { once } from 'node:events'
 import { readdirSync } from 'node:fs'
+import { createServer } from 'node:http'
 
 import { expect, onTestFinished, test } from 'vitest'
 import WebSocket from 'ws'
@@ -52,6 +53,23 @@ test('with the league unreachable it stays up, says why, names the demo and make
     })
 })
 
+test("the league can be read through a proxy's query, whose key reaches no reply and no log", async () => {
+  const asked = []
+  const proxy = createServer((request, response) => {
+    asked.push(request.url)
+    response.writeHead(502).end(request.url)
+  })
+  await once(proxy.listen(0, '127.0.0.1'), 'listening')
+  onTestFinished(() => void proxy.close())
+  const LEAGUE_URL = `http://127.0.0.1:${proxy.address().port}/?key=secret&path=/v1`
+  const server = await serve({ ...(await unreachableLeague()), LEAGUE_URL })
+
+  await expect.poll(async () => (await server.get('/meta')).leagueProblem).toMatch(/502/)
+  expect(asked).toContainEqual(expect.stringContaining('/?key=secret&path=/v1/score/'))
+  const replies = await Promise.all(['/health', '/meta', '/games'].map(server.get))
+  expect(JSON.stringify(replies) + server.output()).not.toContain('secret')
+})
+
 test('the demo opens on games in progress, labelled, and leaves the data folder alone', async () => {
   const env = await unreachableLeague()
   const server = await serve(env, ['demo'])
@@ -97,6 +115,7 @@ test.each([
   [['--version'], {}, 0, VERSION],
   [['--help'], {}, 0, 'replay'],
   [[], { LEAGUE_RATE: 'fast' }, 1, 'LEAGUE_RATE must be'],
+  [[], { DATA_DIR: import.meta.filename }, 1, 'DATA_DIR cannot hold'],
   [[], { DATA_DIR: `${import.meta.filename}/data` }, 1, 'DATA_DIR cannot hold'],
   [['dmeo'], {}, 1, 'error'],
   [['replay', 'nowhere', '--date', '2023/11/4'], {}, 1, 'nowhere'],

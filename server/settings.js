@@ -1,4 +1,4 @@
-import { existsSync, statSync } from 'node:fs'
+import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { z } from 'zod'
@@ -15,7 +15,6 @@ const loginOf = (url) => new URL(url).username + new URL(url).password
 const webAddress = address(/^https?$/, 'must be an http or https address')
   .refine((url) => !loginOf(url), 'must not hold a user name or password')
   .overwrite(withoutLastSlash)
-const sourceAddress = webAddress.regex(/^[^?#]*$/, 'must have no ? or #, as paths are added to it')
 
 function isPercentEncoded(text) {
   try {
@@ -37,7 +36,6 @@ const redisAddress = address(/^rediss?$/, REDIS_RULE)
   )
 
 const path = z.string().overwrite(expandHome)
-const isFile = (name) => existsSync(name) && !statSync(name).isDirectory()
 const isWebBuild = (folder) => existsSync(join(folder, 'index.html'))
 
 const PORT_RULE = 'must be a port number, 0 to 65535'
@@ -45,7 +43,9 @@ const RATE_RULE = 'must be a number of requests a second, above 0'
 const LIMIT_RULE = 'must be a whole number of requests a minute, or 0 for no limit'
 const PROXY_RULE = "must be true, false, or a list of the proxies' addresses"
 
-const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
+const proxyAddress = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])
+  .refine((range) => !range.endsWith('/0'), 'must not cover every address')
 const trustProxy = z.union(
   [
     // Trusting every hop would let a client name its own address.
@@ -61,14 +61,11 @@ const trustProxy = z.union(
 const VARIABLES = {
   PORT: number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: path.refine((name) => !isFile(name), 'must be a folder, not a file').optional(),
-  LEAGUE_URL: sourceAddress.default('https://api-web.nhle.com/v1'),
+  DATA_DIR: path.optional(),
+  LEAGUE_URL: webAddress.default('https://api-web.nhle.com/v1'),
   LEAGUE_RATE: number(RATE_RULE).positive(RATE_RULE).default(0.9),
   PUCKPEDIA_URL: z
-    .union(
-      [z.literal(''), sourceAddress],
-      'must be an http or https address, or empty for no lineups',
-    )
+    .union([z.literal(''), webAddress], 'must be an http or https address, or empty for no lineups')
     .default('https://depth-charts.puckpedia.com'),
   LATEST_VERSION: z
     .string()

@@ -48,7 +48,6 @@ test('a Redis address may have an encoded password and a database number', () =>
 
 test.each([
   ['LEAGUE_URL', 'http://user:secret@localhost/v1', 'password'],
-  ['LEAGUE_URL', 'http://localhost/v1?key=secret', 'paths are added'],
   ['PUCKPEDIA_URL', 'http://secret@localhost', 'user name'],
   ['APP_STORE_URL', 'https://user:secret@localhost/app', 'password'],
   ['REDIS_URL', 'redis://:100%secret@localhost', '%25'],
@@ -69,8 +68,8 @@ test.each([
   ['APP_STORE_URL', 'javascript:alert(1)'],
   ['RATE_LIMIT', '-1'],
   ['TRUST_PROXY', 'nginx'],
+  ['TRUST_PROXY', '10.0.0.1, 0.0.0.0/0'],
   ['ROLE', 'edge'],
-  ['DATA_DIR', import.meta.filename],
   ['WEB_DIR', 'no/such/folder'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name)
