@@ -1,9 +1,14 @@
 import { expect, test } from 'vitest'
 
-import { PLAYS, bostonAtToronto } from '../testing/stories.js'
+import { PLAYS, SCORE, bostonAtToronto, times } from '../testing/stories.js'
 
 const withEdit = (match, change) =>
   bostonAtToronto({ prepare: (standIn) => standIn.edit(match, change) })
+
+function editHeaders(standIn, change) {
+  standIn.edit(PLAYS, change)
+  standIn.edit(SCORE, ({ games }) => games.forEach(change))
+}
 
 test.each([
   [{ periodDescriptor: { number: 4, periodType: '' } }],
@@ -19,6 +24,46 @@ test.each([
     .poll(() => stack.game(game))
     .toMatchObject({ period: 4, periodType: 'OT', clock: '03:00' })
   await expect.poll(() => stack.row(game, winger)).toMatchObject({ sog: 1 })
+})
+
+test.each([
+  // Only the scoreboard has `period` to fall back on.
+  ['periodDescriptor.number', (game) => delete game.periodDescriptor.number, { period: 2 }],
+  ['gameDate', (game) => (game.gameDate = ''), {}],
+  ['season', (game) => (game.season = null), {}],
+  ['gameType', (game) => (game.gameType = ''), { type: 'regular' }],
+  ['startTimeUTC', (game) => (game.startTimeUTC = ''), { isStartTimeTbd: true }],
+])('with an odd %s in every header, a game goes on and is counted', async (_, spoil, shown) => {
+  const { stack, game, winger } = await bostonAtToronto()
+  editHeaders(stack.standIn, spoil)
+  game.at(2, '10:00').goal(winger)
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ goals: 1 })
+  await expect.poll(() => stack.game(game)).toMatchObject({ homeScore: 1, ...shown })
+  game.finish()
+  await expect.poll(() => stack.stats(winger)).toMatchObject({ gp: 1, goals: 1 })
+})
+
+test('a game still to come is listed although its score and shots are null', async () => {
+  let later
+  const { stack, league } = await bostonAtToronto({
+    script: (cast) => (later = cast.league.addGame({ away: 'VAN', home: 'DET' })),
+    prepare: (standIn) =>
+      editHeaders(
+        standIn,
+        (game) => (game.homeTeam = { score: null, sog: null, ...game.homeTeam }),
+      ),
+  })
+  expect(await stack.gameIdsOn(league.today)).toContain(later.id)
+})
+
+test("one team's missing shots are reported, and never shown as zero", async () => {
+  const { stack, game } = await bostonAtToronto({
+    script: ({ game, visitor }) => times(7, () => game.shot(visitor)),
+  })
+  editHeaders(stack.standIn, ({ awayTeam }) => delete awayTeam.sog)
+  await expect.poll(() => stack.logged.join()).toContain('sog is missing')
+  await stack.asksAgain(SCORE)
+  expect(await stack.game(game)).toMatchObject({ awaySog: 7 })
 })
 
 test('an odd position costs a roster that man, and an odd number only his number', async () => {

@@ -18,6 +18,8 @@ const STATES = {
 }
 // Until a few shots have been taken, a live game may lack its clock, period and counts.
 const OPENING_SHOTS = 5
+// What the league itself gives a game whose time is still to be decided.
+const UNDECIDED_TIME = 'T16:00:00Z'
 
 const team = z.object({
   id,
@@ -26,8 +28,8 @@ const team = z.object({
   commonName: dispensable(localized),
   placeName: dispensable(localized),
   record: dispensable(z.string()),
-  score: count.optional(),
-  sog: count.optional(),
+  score: dispensable(count),
+  sog: dispensable(count),
 })
 
 const series = z.object({
@@ -43,12 +45,15 @@ const goalCredit = z
   .object({ playerId: dispensable(id), assists: z.array(z.object({ playerId: id })).catch([]) })
   .transform((goal) => [goal, ...goal.assists].map(({ playerId }) => playerId).join(' '))
 
-const listing = z.object({ gameType: z.int(), gameScheduleState: z.string().catch('OK') })
+const listing = z.object({
+  id,
+  gameType: dispensable(count),
+  gameScheduleState: z.string().catch('OK'),
+})
 
 const shape = listing.extend({
-  id,
-  season: id,
-  startTimeUTC: z.iso.datetime({ offset: true }),
+  season: dispensable(id),
+  startTimeUTC: dispensable(z.iso.datetime({ offset: true })),
   gameState: z.string(),
   awayTeam: team,
   homeTeam: team,
@@ -69,10 +74,18 @@ const shape = listing.extend({
   goals: dispensable(z.array(goalCredit)),
 })
 
+// A game's id begins with its season's first year, and then its type.
+const typeOf = (game) => TYPES[game.gameType ?? Number(game.id.slice(4, 6))]
+
+function seasonIdOf(game) {
+  const year = Number(game.id.slice(0, 4))
+  return game.season ?? `${year}${year + 1}`
+}
+
 /** False for cancelled, all-star and international games. */
-function isListed(game) {
-  const { gameType, gameScheduleState } = parse(listing, game)
-  return gameType in TYPES && gameScheduleState !== 'CNCL'
+function isListed(reply) {
+  const game = parse(listing, reply)
+  return typeOf(game) !== undefined && game.gameScheduleState !== 'CNCL'
 }
 
 function usualPeriodType(period, type) {
@@ -84,7 +97,7 @@ function usualPeriodType(period, type) {
 function withPeriod({ periodDescriptor, gameOutcome, ...game }) {
   const period = periodDescriptor?.number ?? game.period
   const given = gameOutcome?.lastPeriodType ?? periodDescriptor?.periodType
-  return { ...game, period, periodType: given ?? usualPeriodType(period, TYPES[game.gameType]) }
+  return { ...game, period, periodType: given ?? usualPeriodType(period, typeOf(game)) }
 }
 
 function stateOf(game) {
@@ -110,7 +123,7 @@ function checkFigures({ awayTeam, homeTeam, clock, period, periodType }, state) 
   const isClockDue = hasHadClock && state !== 'final' && periodType !== 'SO'
   const missing = Object.entries({
     score: awayTeam.score === undefined || homeTeam.score === undefined,
-    sog: awayTeam.sog === undefined && homeTeam.sog === undefined,
+    sog: awayTeam.sog === undefined || homeTeam.sog === undefined,
     clock: isClockDue && clock === undefined,
     periodDescriptor: isClockDue && period === undefined,
   }).find(([, isMissing]) => isMissing)
@@ -145,11 +158,11 @@ export function readHeader(reply, { date, hasLiveFigures }) {
 
   return {
     id: game.id,
-    seasonId: game.season,
+    seasonId: seasonIdOf(game),
     date,
-    type: TYPES[game.gameType],
-    startTime: new Date(game.startTimeUTC).toISOString(),
-    isStartTimeTbd: game.gameScheduleState === 'TBD',
+    type: typeOf(game),
+    startTime: new Date(game.startTimeUTC ?? date + UNDECIDED_TIME).toISOString(),
+    isStartTimeTbd: game.gameScheduleState === 'TBD' || !game.startTimeUTC,
     ...teamIds,
     awayAbbrev: away.abbrev,
     homeAbbrev: home.abbrev,

@@ -18,7 +18,7 @@ const rosterSpot = person.extend({
 })
 
 const shape = z.object({
-  gameDate: date,
+  gameDate: dispensable(date),
   rosterSpots: rowsOf(rosterSpot),
   // Only attempts and penalties are read further: most plays are neither.
   plays: rowsOf(z.custom((play) => typeof play?.typeDescKey === 'string', 'no typeDescKey')),
@@ -52,7 +52,9 @@ export const playByPlay = {
 
   read(reply, { gameId } = {}) {
     const game = parse(shape, reply)
-    const header = readHeader(reply, { date: game.gameDate, hasLiveFigures: true })
+    // Unlike the scoreboard, this reply has no `period` to stand in for an odd descriptor.
+    const period = game.plays.at(-1)?.periodDescriptor?.number
+    const header = readHeader({ period, ...reply }, { date: game.gameDate, hasLiveFigures: true })
     if (gameId && header.id !== gameId) throw new Error('the reply is for another game')
 
     requireDescriptions(game.rosterSpots)
