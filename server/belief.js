@@ -85,7 +85,9 @@ export function believedDay(day, heldGames, readsSinceOver) {
 
 export function judgeRoster(players, held = []) {
   if (players.length === 0) return REFUSED
-  return players.length < held.length / 2 ? DOUBTED : BELIEVED
+  const has = (roster, position) => roster.some((player) => player.position === position)
+  const hasLostGroup = ['D', 'G'].some((position) => has(held, position) && !has(players, position))
+  return hasLostGroup || players.length < held.length / 2 ? DOUBTED : BELIEVED
 }
 
 /** The table is empty out of season, when the last one still stands. */
@@ -122,6 +124,18 @@ function hasLostShooter(record, held) {
   return held.shotsAndGoals.some(
     (play) => isNamed(play) && !isDressed(play.playerId) && isUnnamedNow(play),
   )
+}
+
+/** Whether a man has lost a goal that the scoreboard's `header` still gives him. */
+function hasLostScorer(record, held, { goalCredits = [] }) {
+  const scorerIds = goalCredits.map(([scorerId]) => scorerId)
+  return scorerIds.some((id) => {
+    const [now, before] = [record, held].map(
+      ({ shotsAndGoals }) =>
+        shotsAndGoals.filter((play) => play.isGoal && play.playerId === id).length,
+    )
+    return now < Math.min(before, scorerIds.filter((other) => other === id).length)
+  })
 }
 
 /** A record as it is kept. Where it and its `listing` differ, the game belongs where it is listed. */
@@ -164,6 +178,7 @@ export function judgeRecord(record, held, header) {
     (isEarlier(record.header, held.header) && isEarlier(record.header, header)) ||
     (hasLostMany && !addsUp(header, record.shotsAndGoals)) ||
     hasLostShooter(record, held) ||
+    hasLostScorer(record, held, header) ||
     record.players.length < held.players.length / 2
   return isPoorer ? DOUBTED : BELIEVED
 }

@@ -54,6 +54,17 @@ test('plays from just before a goal, at the same whistle, never take it from the
   expect(await stack.row(game, winger)).toMatchObject({ goals: 1, sslg: 0 })
 })
 
+test('plays from before a change of scorer leave the goal with the man on the scoreboard', async () => {
+  const { stack, game, winger, centre } = await bostonAtToronto({ pace: { doubt: DAY_MS } })
+  const goal = game.goal(centre)
+  await expect.poll(() => stack.row(game, centre)).toMatchObject({ goals: 1 })
+  game.amend(goal, { player: winger })
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ goals: 1 })
+  stack.standIn.failWith('stale', { match: PLAYS })
+  await stack.asksAgain(PLAYS, 3)
+  expect(await stack.row(game, winger)).toMatchObject({ goals: 1 })
+})
+
 test('a scoreboard from before the goal is known by its age', async () => {
   const { stack, league, game } = await goalAtAWhistle({ host: { editions: {}, speed: 20 } })
   const match = new RegExp(`score/${league.today}`)
@@ -172,4 +183,17 @@ test('an empty roster replaces none, and is asked for again', async () => {
   travelTo(Date.now() + DAY_MS)
   await stack.asksAgain(/roster\/TOR/, 2)
   expect(await stack.row(game, winger)).toBeDefined()
+})
+
+test('a roster that has suddenly lost all its defencemen is asked for again', async () => {
+  const league = scriptedLeague()
+  const defenceman = league.player('TOR', 'LD1')
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  const stack = await serve(league, { pace: { doubt: DAY_MS } })
+  await expect.poll(() => stack.row(game, defenceman)).toBeDefined()
+
+  stack.standIn.edit(/roster\/TOR/, (roster) => (roster.defensemen = []))
+  travelTo(Date.now() + DAY_MS)
+  await stack.asksAgain(/roster\/TOR/, 2)
+  expect(await stack.row(game, defenceman)).toBeDefined()
 })

@@ -40,10 +40,10 @@ const series = z.object({
   bottomSeedWins: count,
 })
 
-// Read only to notice a change of scorer or assists.
+// The ids of the scorer and then of his helpers, read only to check the plays against.
 const goalCredit = z
   .object({ playerId: dispensable(id), assists: z.array(z.object({ playerId: id })).catch([]) })
-  .transform((goal) => [goal, ...goal.assists].map(({ playerId }) => playerId).join(' '))
+  .transform((goal) => [goal, ...goal.assists].map(({ playerId }) => playerId))
 
 const listing = z.object({
   id,
@@ -182,7 +182,7 @@ export function readHeader(reply, { date, hasLiveFigures }) {
     homeSog: sogOf(home),
     situation: game.situation ? toSituation(game.situation, teamIds) : null,
     series: seriesOf(game),
-    ...(game.goals && { goalCredits: game.goals.join() }),
+    ...(game.goals && { goalCredits: game.goals }),
     ...marks,
   }
 }
