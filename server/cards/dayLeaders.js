@@ -11,9 +11,10 @@ function likelyPlayers({ header, rows, lineup }, season) {
 
 function toUpcomingLine(line, header, season) {
   const { gameId, playerId, teamId, name, shortName, sog, rate, firstTarget } = line
-  const history = season.histories.before(header, { id: playerId, teamId })
-  const recentSog = history.log.slice(0, RECENT_GAMES).map((game) => game.sog)
-  const { sogPerGame } = seasonInBrief(history)
+  const player = { id: playerId, teamId }
+  const { log } = season.histories.likely.before(header, player)
+  const recentSog = log.slice(0, RECENT_GAMES).map((game) => game.sog)
+  const { sogPerGame } = seasonInBrief(season.histories.before(header, player))
   return {
     gameId,
     playerId,

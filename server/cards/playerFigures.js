@@ -10,14 +10,15 @@ import {
 // A log is replaced only when its player has played, so a game's end spares nearly all of these.
 const briefs = new WeakMap()
 
-const firstTargetOf = (player, history) => (player.position === 'G' ? null : firstTarget(history))
+const firstTargetOf = (player, { histories }) =>
+  player.position === 'G' ? null : firstTarget(histories.likely.soFar(player))
 
 /** What a row of the list of players shows of his season. */
 export function composeBrief(player, season) {
   const history = season.histories.soFar(player)
   const kept = briefs.get(history.log)
   if (history.isComplete && kept?.position === player.position) return kept.brief
-  const brief = { ...seasonInBrief(history), firstTarget: firstTargetOf(player, history) }
+  const brief = { ...seasonInBrief(history), firstTarget: firstTargetOf(player, season) }
   if (history.isComplete) briefs.set(history.log, { position: player.position, brief })
   return brief
 }
@@ -32,7 +33,7 @@ export function composeStats(player, season) {
     gamesWithAtLeast: gamesWithAtLeast(games),
     goalStreak: goalStreak(history),
     sslg: seasonSslg(history),
-    firstTarget: firstTargetOf(player, history),
+    firstTarget: firstTargetOf(player, season),
     isComplete: history.isComplete,
   })
   const playoffGames = gamesOf('playoffs')

@@ -26,12 +26,13 @@ export function createForm({ ledger, histories, pastFigures }) {
 
   function workOut(game, player) {
     const history = histories.before(game, player)
-    const rate = shotRate(game, player, { history, league: leagueBefore(game) })
+    const likely = history.isComplete ? history : histories.likely.before(game, player)
+    const rate = shotRate(game, player, { history: likely, league: leagueBefore(game) })
     return {
       sslg: seasonSslg(history),
       goalStreak: goalStreak(history),
       formAverage: knownFormAverage(history),
-      firstTarget: firstTarget(history),
+      firstTarget: firstTarget(likely),
       rate: rate && {
         shots: roundTo(DECIMALS, rate.shots),
         attempts: roundTo(DECIMALS, rate.attempts),

@@ -4,6 +4,10 @@ const SEASON_START = { date: '', teamId: null }
 const NO_GAMES = { log: [], isComplete: true }
 const UNKNOWN = { log: [], isComplete: false }
 
+const isAnyGame = () => true
+const isGameOfHisTeams = ({ homeId, awayId }, stops) =>
+  stops.some(({ teamId }) => teamId === homeId || teamId === awayId)
+
 /**
  * What can be said of a player's past while games are still unread: his newest games, as far back
  * as none of his can be missing. `unread` is null until the schedule is known.
@@ -17,25 +21,26 @@ export function createHistories({ ledger, finished, unread }) {
     }
   }
 
-  // Between two games in a row for one team he played nowhere. After a longer absence he may have
-  // been with any team, so every game in between must have been read.
-  function isGapEmpty(older, newer) {
+  // Between two games in a row for one team he played nowhere.
+  function isGapEmpty(older, newer, mayBeHis) {
     const isBetween = (date) => date > older.date && date < newer.date
     if (older.teamId === newer.teamId && !teamDates.get(newer.teamId)?.some(isBetween)) return true
-    return !unread.some((game) => isBetween(game.date))
+    return !unread.some((game) => isBetween(game.date) && mayBeHis(game, [older, newer]))
   }
 
-  function knownRun(log, end) {
+  function knownRun(log, end, mayBeHis) {
     if (unread === null) return UNKNOWN
     if (unread.length === 0) return { log, isComplete: true }
     const stops = [end, ...log.map(({ game, teamId }) => ({ date: game.date, teamId }))]
-    const firstGap = stops.findIndex((stop, i) => !isGapEmpty(stops[i + 1] ?? SEASON_START, stop))
+    const firstGap = stops.findIndex(
+      (stop, i) => !isGapEmpty(stops[i + 1] ?? SEASON_START, stop, mayBeHis),
+    )
     if (firstGap === -1) return { log, isComplete: true }
     return { log: log.slice(0, firstGap), isComplete: false }
   }
 
-  return {
-    soFar: ({ id, teamId }) => knownRun(ledger.logOf(id), { date: '9999', teamId }),
+  const historiesIf = (mayBeHis) => ({
+    soFar: ({ id, teamId }) => knownRun(ledger.logOf(id), { date: '9999', teamId }, mayBeHis),
 
     before(game, { id, teamId }) {
       const isNewSeason = ledger.seasonId !== null && game.seasonId > ledger.seasonId
@@ -44,7 +49,10 @@ export function createHistories({ ledger, finished, unread }) {
       const earlier = ledger
         .logOf(id)
         .filter((entry) => entry.game.order < order && entry.game.id !== game.id)
-      return knownRun(earlier, { date: game.date, teamId })
+      return knownRun(earlier, { date: game.date, teamId }, mayBeHis)
     },
-  }
+  })
+
+  // While absent he may have been with any team. A count must allow for that, and an estimate need not.
+  return { ...historiesIf(isAnyGame), likely: historiesIf(isGameOfHisTeams) }
 }

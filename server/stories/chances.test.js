@@ -95,6 +95,29 @@ test.each([
   expect([isComplete, idsOf(leaders).includes(winger.id)]).toEqual(Array(2).fill(chance !== null))
 })
 
+test("other clubs' unread game costs no chance, even to a man with one game or none", async () => {
+  const league = scriptedLeague()
+  const [winger, reserve] = ['RW1', 'C5'].map((slot) => league.player('TOR', slot))
+  league.history(winger, gamesOf(3))
+  const unread = league.addGame({ away: 'VAN', home: 'DET', day: -4 }).finish()
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  const stack = await serve(league, {
+    prepare: (standIn) => standIn.serve(new RegExp(`${unread.id}/play-by-play`), null),
+  })
+  await expect.poll(() => stack.get('/health')).toMatchObject({ gamesRead: 1, gamesToRead: 1 })
+
+  for (const player of [winger, reserve]) {
+    await expect
+      .poll(() => forecastOf(stack, game, player))
+      .toMatchObject({ expectedSog: expect.any(Number) })
+  }
+  expect(await stack.row(game, winger)).toMatchObject({ firstTarget: 3, sslg: null })
+  await expect.poll(() => listed(stack, winger)).toMatchObject({ firstTarget: 3, sogPerGame: null })
+  expect(UpcomingLeadersReply.parse(await stack.get('/leaders/upcoming')).leaders).toContainEqual(
+    expect.objectContaining({ playerId: winger.id, recentSog: [3], sogPerGame: null }),
+  )
+})
+
 test('on opening night everyone has a chance, a forward a better one than a defenceman', async () => {
   const league = scriptedLeague({ phase: 'openingDay' })
   const game = league.addGame({ away: 'BOS', home: 'TOR' })
