@@ -32,10 +32,19 @@ const SERVER_IMPORTS = {
   relay: ['replies', 'delay'],
 }
 
-function holdServerFolder([folder, allowed]) {
-  const others = Object.keys(SERVER_IMPORTS).filter((name) => ![folder, ...allowed].includes(name))
-  return barImports(`server/${folder}`, `${OUTSIDE_SERVER}|\\.\\./(${others.join('|')})/`)
+function foldersOtherThan(...allowed) {
+  const others = Object.keys(SERVER_IMPORTS).filter((name) => !allowed.includes(name))
+  return `${OUTSIDE_SERVER}|/(${others.join('|')})/`
 }
+
+/** The files that every folder uses may import no folder, nor may a folder missing from the list. */
+const holdServer = [
+  barImports('server', foldersOtherThan()),
+  { ...barImports('server', OUTSIDE_SERVER), files: ['server/{index,checkSources}.js'] },
+  ...Object.entries(SERVER_IMPORTS).map(([folder, allowed]) =>
+    barImports(`server/${folder}`, foldersOtherThan(folder, ...allowed)),
+  ),
+]
 
 const notInHermes = (api) => ({
   ...api,
@@ -97,8 +106,7 @@ export default defineConfig([
   { files: ['bench/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
   barWhatHermesLacks,
   barImports('rules', '^(?!\\./)'),
-  barImports('server', OUTSIDE_SERVER),
-  ...Object.entries(SERVER_IMPORTS).map(holdServerFolder),
+  ...holdServer,
   barImports('stand-in', '#rules|/(app|cli|rules|server)/'),
   barImports('app', '\\.\\./(cli|server|stand-in)/'),
   barImports('cli', '/app/'),
