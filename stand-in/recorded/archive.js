@@ -7,6 +7,7 @@ import { summarize } from '../feed/summary.js'
 
 // A Mac leaves a hidden `._` twin of each file that it copies.
 const GAME_FILE = /^[^.].*\.json(\.gz)?$/i
+const ENDINGS = ['json', 'json.gz', 'JSON', 'JSON.GZ', 'JSON.gz']
 const UTF_8 = new TextDecoder('utf-8', { fatal: true })
 
 /** `folder` is the one that holds `play-by-play/`, or that folder itself. */
@@ -31,9 +32,7 @@ function readGame(file) {
 /** A game's `boxscore/<id>.json` or `.json.gz`, from beside the play-by-play folder, if it is there. */
 export function readBoxScore(folder, gameId) {
   const file = ['.', '..']
-    .flatMap((parent) =>
-      ['json', 'json.gz'].map((end) => join(folder, parent, 'boxscore', `${gameId}.${end}`)),
-    )
+    .flatMap((parent) => ENDINGS.map((end) => join(folder, parent, 'boxscore', `${gameId}.${end}`)))
     .find(existsSync)
   return file && readGame(file)
 }
