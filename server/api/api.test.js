@@ -25,12 +25,17 @@ test('every route of a busy night answers in its documented shape', async () => 
     ...[...games, { id: log.at(-1).gameId }].flatMap(({ id }) => [
       ['game', `games/${id}`],
       ['preview', `games/${id}/preview`],
+      ['forecast', `games/${id}/forecast`],
+      ['clock', `games/${id}/clock`],
     ]),
+    ['upcomingLeaders', 'leaders/upcoming'],
+    ['finishedLeaders', 'leaders/finished'],
     ['lineup', `games/${games[0].id}/lineup`],
     ['playerGames', `players/${skaters[0].playerId}/games`],
     ...[skaters[0], goalies[0]].flatMap(({ playerId }) => [
       ['stats', `players/${playerId}/stats`],
       ['log', `players/${playerId}/log`],
+      ['places', `players/${playerId}/shots`],
     ]),
   ]
   for (const [kind, path] of paths) {
