@@ -93,9 +93,9 @@ async function playNight({ game, winger, centre, visitor }, fans, seed) {
 
 async function holdToTheUndelayed(server, cast, seed) {
   const { game, winger } = cast
-  const paths = Object.values(REPLIES)
-    .map(({ route }) => route.replace(':id', route.startsWith('/games') ? game.id : winger.id))
-    .filter((path) => path !== '/health')
+  const paths = Object.values(REPLIES).map(({ route }) =>
+    route.replace(':id', route.startsWith('/games') ? game.id : winger.id),
+  )
   const fans = [0, ...DELAYS].map((delay) => seatFan(server.url, game, delay))
   await expect.poll(() => fans.every((fan) => fan.held().every(Boolean))).toBe(true)
 
@@ -109,9 +109,11 @@ async function holdToTheUndelayed(server, cast, seed) {
       ),
     ),
     ...paths.map((subject) =>
-      sightings.look({ subject, delay }, async () =>
-        (await fetch(`${server.url}${subject}?delay=${delay}`)).json(),
-      ),
+      sightings.look({ subject, delay }, async () => {
+        const reply = await (await fetch(`${server.url}${subject}?delay=${delay}`)).json()
+        // The rest of it changes with every read of the league.
+        return subject === '/health' ? reply.gamesRead : reply
+      }),
     ),
   ]
   let isOver = false

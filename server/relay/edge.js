@@ -95,8 +95,8 @@ export function followRedis({ url, role = 'edge', log }) {
     revision: () => (heard?.mark ?? loaded)?.revision ?? 0,
     replies: {
       get(key, delay) {
-        if (key === 'health') return withRelayHealth(held.get(key), { faults, role })
         const reply = held.get(key, delay)
+        if (key === 'health') return withRelayHealth(reply, { faults, role })
         if (reply?.status === 200 || key !== fallbackKeyOf(key)) return reply
         // Only an edge that has every reply can say that an id has none.
         const hasEveryReply = isInStep() && (heard?.mark ?? loaded).isWhole
