@@ -66,7 +66,7 @@ function seatFan(url, game, delay) {
   return fan
 }
 
-async function playNight({ game, winger, centre, visitor }, fans, seed) {
+async function playNight({ game, winger, centre, visitor }, { fans, seed, watchFor }) {
   const oneOf = (table) => fc.constantFrom(...Object.values(table))
   const event = fc.tuple(
     oneOf(PLAYS),
@@ -76,19 +76,21 @@ async function playNight({ game, winger, centre, visitor }, fans, seed) {
     fc.nat(900),
   )
   const night = { game, plays: [] }
-  await sleep(1500)
+  await watchFor(1500)
   for (const [play, player, mishap, fan, pause] of fc.sample(event, {
     seed,
     numRuns: 24,
     unbiased: true,
   })) {
     play(night, player)
+    // Or a removal would bring back an earlier state, and a look at it could not be dated.
+    game.miss(winger)
     mishap(fan)
-    await sleep(pause)
+    await watchFor(pause)
   }
   game.evenStrength().at(3, '00:30').goal(winger)
   game.finish()
-  await sleep((DELAYS.at(-1) + 3) * 1000)
+  await watchFor((DELAYS.at(-1) + 3) * 1000)
 }
 
 async function holdToTheUndelayed(server, cast, seed) {
@@ -116,10 +118,13 @@ async function holdToTheUndelayed(server, cast, seed) {
       }),
     ),
   ]
-  let isOver = false
-  const night = playNight(cast, fans.slice(1), seed).finally(() => (isOver = true))
-  while (!isOver) await Promise.all([...fans.flatMap(lookAt), sleep(250)])
-  await night
+  // It looks at least once, so a slow machine makes the night longer and sees no less of it.
+  async function watchFor(ms) {
+    const end = performance.now() + ms
+    do await Promise.all([...fans.flatMap(lookAt), sleep(250)])
+    while (performance.now() < end)
+  }
+  await playNight(cast, { fans: fans.slice(1), seed, watchFor })
 
   for (const delay of DELAYS) {
     const judged = (subject, wanted) =>
@@ -137,7 +142,7 @@ async function holdToTheUndelayed(server, cast, seed) {
 test('every route and every store is what an undelayed one was, that long before', async () => {
   const cast = await bostonAtToronto()
   await holdToTheUndelayed(cast.stack, cast, 19)
-}, 120_000)
+}, 240_000)
 
 test.skipIf(!which.sync('redis-server', { nothrow: true }))(
   'and so it is through an edge',
@@ -151,5 +156,5 @@ test.skipIf(!which.sync('redis-server', { nothrow: true }))(
     await expect.poll(() => edge.row(cast.game, cast.winger)).toBeDefined()
     await holdToTheUndelayed(edge, cast, 91)
   },
-  120_000,
+  240_000,
 )
