@@ -20,6 +20,8 @@ const answered = (replies) => Object.keys(replies).filter((path) => !replies[pat
 const MISHAPS = {
   async 'readers with empty disks come and go, on this database and the next'(fleet) {
     const league = scriptedLeague()
+    const timesOutOfStep = () => fleet.edges[0].output().match(/have not arrived/g)
+    const before = timesOutOfStep()
     const [second, neighbour] = await Promise.all([
       fleet.launch('reader', { league }),
       fleet.launch('reader', { league, REDIS_URL: `redis://127.0.0.1:${fleet.redis.port}/1` }),
@@ -29,6 +31,7 @@ const MISHAPS = {
     await fleet.agrees()
     expect(await Promise.all([second.kill('SIGTERM'), neighbour.kill('SIGTERM')])).toEqual([0, 0])
     expect(second.feed.requests).toEqual([])
+    expect(timesOutOfStep()).toEqual(before)
   },
 
   async 'Redis is emptied, and an edge is started afterwards'({ redis, reader, edges }) {
