@@ -73,6 +73,12 @@ describe('a depth chart', () => {
     expect(lines.map(([leftWing]) => leftWing.lastName)).toEqual(['1', '2', '3', '4'])
   })
 
+  it('looks past a label to the wrapper that holds the tiles', () => {
+    const labelled = column('<p>Wingers</p>', `<div>${LINES.map(link).join('')}</div>`)
+    const { lines } = parse(page(grid('forward', [labelled, FULL, labelled])))
+    expect(surnames(lines)).toEqual(LINES.map((name) => [name, name, name]))
+  })
+
   it('finds tiles that are only the sibling of their headings', () => {
     const bare = teamPage().replace(/ id="nhl-\w+-tiles"/g, '')
     expect(parse(bare)).toMatchObject({ lines: asTiles(FORWARDS), pairs: asTiles(PAIRS) })

@@ -40,6 +40,13 @@ function partsOf(element) {
   return isWrapper ? partsOf(children) : children
 }
 
+/** A column's cells, also where a label stands beside one wrapper of them all. */
+function cellsOf(column) {
+  const holders = column.children().has(NAME)
+  const isWrapper = holders.length === 1 && holders.find(NAME).length > 1
+  return isWrapper ? cellsOf(holders) : column.children()
+}
+
 /** The given name in a link such as `/player/jack-hughes`, or null if the link has another form. */
 function linkedFirstName(href = '', lastName) {
   const letters = (text) => foldName(text).replace(/[^a-z]/g, '')
@@ -107,7 +114,7 @@ export function readGrid($, name, headings) {
     throw new Error(`the ${name} grid has ${columns.length} columns, not ${headings.length}`)
   }
   const readColumn = (column) =>
-    partsOf($(column))
+    cellsOf($(column))
       .toArray()
       .filter((cell) => !isLabel($(cell)))
       .map((cell) => readTile($, $(cell)))
