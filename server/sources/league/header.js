@@ -18,8 +18,6 @@ const STATES = {
 }
 // Until a few shots have been taken, a live game may lack its clock, period and counts.
 const OPENING_SHOTS = 5
-// What the league itself gives a game whose time is still to be decided.
-const UNDECIDED_TIME = 'T16:00:00Z'
 
 const team = z.object({
   id,
@@ -40,7 +38,7 @@ const series = z.object({
   bottomSeedWins: count,
 })
 
-// The ids of the scorer and then of his helpers, read only to check the plays against.
+// The scorer's id and then the assists', read only to check the plays against.
 const goalCredit = z
   .object({ playerId: dispensable(id), assists: z.array(z.object({ playerId: id })).catch([]) })
   .transform((goal) => [goal, ...goal.assists].map(({ playerId }) => playerId))
@@ -53,7 +51,7 @@ const listing = z.object({
 
 const shape = listing.extend({
   season: dispensable(id),
-  startTimeUTC: dispensable(z.iso.datetime({ offset: true })),
+  startTimeUTC: z.iso.datetime({ offset: true }),
   gameState: z.string(),
   awayTeam: team,
   homeTeam: team,
@@ -161,8 +159,8 @@ export function readHeader(reply, { date, hasLiveFigures }) {
     seasonId: seasonIdOf(game),
     date,
     type: typeOf(game),
-    startTime: new Date(game.startTimeUTC ?? date + UNDECIDED_TIME).toISOString(),
-    isStartTimeTbd: game.gameScheduleState === 'TBD' || !game.startTimeUTC,
+    startTime: new Date(game.startTimeUTC).toISOString(),
+    isStartTimeTbd: game.gameScheduleState === 'TBD',
     ...teamIds,
     awayAbbrev: away.abbrev,
     homeAbbrev: home.abbrev,
