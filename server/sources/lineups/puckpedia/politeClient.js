@@ -10,6 +10,9 @@ const ROBOTS_LIFETIME_MS = 60 * 60_000
 const MAX_REDIRECTS = 3
 const LIMITS = { timeoutMs: 15_000, maxBytes: 5_000_000 }
 
+// Errors reach `/health`, and the rest of the path may hold a proxy's key.
+const nameOf = ({ pathname }) => pathname.slice(pathname.lastIndexOf('/'))
+
 /** Gets pages under `url` with pauses between requests, and only those that robots.txt allows. */
 export function createPoliteClient({ url, userAgent }) {
   const base = new URL(url.endsWith('/') ? url : `${url}/`)
@@ -41,13 +44,13 @@ export function createPoliteClient({ url, userAgent }) {
     let target = start
     for (let hop = 0; hop <= MAX_REDIRECTS; hop++) {
       if (target.origin !== base.origin) throw new Error(`redirected away to ${target.origin}`)
-      if (!isAllowed(target)) throw new Error(`robots.txt forbids reading ${target.pathname}`)
+      if (!isAllowed(target)) throw new Error(`robots.txt forbids reading ${nameOf(start)}`)
       const reply = await request(target, options)
       const location = reply.status >= 300 && reply.status < 400 && reply.headers.get('location')
       if (!location) return reply
       target = new URL(location, target)
     }
-    throw new Error(`too many redirects from ${start.pathname}`)
+    throw new Error(`too many redirects from ${nameOf(start)}`)
   }
 
   /** As RFC 9309 has it: a missing file allows everything, and an unreadable one nothing. */
@@ -70,7 +73,7 @@ export function createPoliteClient({ url, userAgent }) {
     const page = new URL(path, base)
     const isAllowed = (target) => robots.isAllowed(target.href, userAgent)
     const { status, text } = await follow(page, isAllowed, options)
-    if (status !== 200) throw new Error(`${page.pathname} answered HTTP ${status}`)
+    if (status !== 200) throw new Error(`${nameOf(page)} answered HTTP ${status}`)
     return text
   }
 

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest'
 import { BlockedError, SourceDownError } from '../errors.js'
+import { createPuckPedia } from './source.js'
 import { USER_AGENT, startSite } from '../testing/site.js'
 import { teamPage } from '../testing/team.js'
 
@@ -33,6 +34,16 @@ it('never follows a redirect to another site', async () => {
   const site = await startSite({ '/TOR': redirect(`${other.url}/TOR`) })
   await expect(site.source.readChart('TOR', NO_GAP)).rejects.toThrow('redirected away')
   expect(other.paths()).toEqual([])
+})
+
+it.each([
+  [{}, '/TOR answered HTTP 404'],
+  [{ '/robots.txt': 'User-agent: *\nDisallow: /' }, 'robots.txt forbids reading /TOR'],
+  [{ '/key/TOR': redirect('/key/TOR') }, 'too many redirects from /TOR'],
+])("keeps a key in the site's address out of its errors: %j", async (pages, message) => {
+  const site = await startSite(pages)
+  const source = createPuckPedia({ url: `${site.url}/key`, userAgent: USER_AGENT })
+  await expect(source.readChart('TOR', NO_GAP)).rejects.toMatchObject({ message })
 })
 
 it('gives up on a redirect loop', async () => {
