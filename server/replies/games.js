@@ -1,8 +1,9 @@
 import { z } from 'zod'
 
-import { bySlateOrder, forecastShots, roundTo } from '#rules'
+import { bySlateOrder } from '#rules'
 
 import { composeArchivedCard } from '../cards/archivedCard.js'
+import { composeForecast } from '../cards/forecast.js'
 import { composePreview } from '../cards/preview.js'
 import { addDays, datesBetween } from '../gameDay.js'
 import { LINEUP_CREDIT } from '../sources/lineups/index.js'
@@ -57,27 +58,15 @@ function buildDay(snapshot, asked) {
   return found({ date, today, nextGameDate, leadersRevision, games: games.sort(bySlateOrder) })
 }
 
-/** `compose(card)` gives the body, unless the game is an old one whose plays are not held. */
+/** `compose(card, season)` gives the body, unless the game is an old one whose plays are not held. */
 const aboutRows = (compose) =>
-  aboutGame((card, { cards }) => {
+  aboutGame((card, { cards, season }) => {
     const { game } = card
-    if (!game.arePlaysDelayed || cards.has(game.id)) return found(compose(card))
+    if (!game.arePlaysDelayed || cards.has(game.id)) return found(compose(card, season))
     return game.type === 'preseason'
       ? notFound('A preseason game is kept only until the day after it.')
       : notYet('That game has not been read yet.')
   })
-
-function toForecast(game, line) {
-  const { playerId, teamId, sog } = line
-  const { expectedSog, atLeast } = forecastShots(game, line)
-  return {
-    playerId,
-    teamId,
-    sog,
-    expectedSog: roundTo(3, expectedSog),
-    atLeast: atLeast.map((chance) => roundTo(4, chance)),
-  }
-}
 
 export const GAME_REPLIES = {
   day: {
@@ -110,9 +99,7 @@ export const GAME_REPLIES = {
     route: '/games/:id/forecast',
     summary: "Each skater's chance of ending a game with so many shots",
     schema: ForecastReply,
-    ...aboutRows(({ game, rows }) => ({
-      skaters: rows.skaters.map((line) => toForecast(game, line)),
-    })),
+    ...aboutRows(composeForecast),
   },
 
   lineup: {

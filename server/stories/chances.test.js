@@ -54,6 +54,21 @@ test('a shot that the league takes back reopens his target, and the end of the g
   await expect.poll(chanceOfTwo).toBe(0)
 })
 
+test('a man left out of the lineup has a chance until the game starts without him', async () => {
+  const league = scriptedLeague()
+  const [winger, reserve] = ['RW1', 'C5'].map((slot) => league.player('TOR', slot))
+  const game = league.addGame({ away: 'BOS', home: 'TOR' })
+  league.releaseLineup('TOR')
+  const stack = await serve(league)
+  await expect.poll(() => stack.row(game, winger)).toMatchObject({ slot: 'RW1' })
+  const forecast = () => forecastOf(stack, game, reserve)
+  await expect.poll(forecast).toMatchObject({ sog: 0, expectedSog: expect.any(Number) })
+  expect(await stack.row(game, reserve)).toBeUndefined()
+
+  game.start().shot(winger)
+  await expect.poll(forecast).toBeUndefined()
+})
+
 test('before a game, a season of shooting outranks three good nights', async () => {
   const league = scriptedLeague()
   const [steady, streaky] = ['C1', 'LW4'].map((slot) => league.player('TOR', slot))
