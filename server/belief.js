@@ -63,6 +63,12 @@ export function judgeVanished(vanished, { isDayEmpty }) {
   return vanished.some(hasStarted) || (vanished.length > 0 && isDayEmpty) ? DOUBTED : BELIEVED
 }
 
+const isIn = (games, { id }) => games.some((game) => game.id === id)
+
+/** The schedule's finished games that a scoreboard of their day lacks. They were still played. */
+export const playedButOmitted = (scoreboard, scheduled = []) =>
+  scheduled.filter((game) => game.state === 'final' && !isIn(scoreboard, game))
+
 /**
  * A day of the schedule as it is kept, and whether it need never be read again. `day` is null if
  * the reply left it out. A game that was played never leaves its day.
@@ -71,7 +77,6 @@ export function believedDay(day, heldGames, readsSinceOver) {
   if (day === null) return { games: heldGames, isSettled: false }
   const isOver = readsSinceOver > 0
   const isSuspect = isOver && day.games.length === 0 && readsSinceOver < READS_OF_AN_EMPTY_DAY
-  const isIn = (games, { id }) => games.some((game) => game.id === id)
   const missed = heldGames.filter(
     (game) =>
       !isIn(day.games, game) && (isSuspect || game.state === 'final' || isIn(day.unreadable, game)),

@@ -24,7 +24,7 @@ export function reportUnreadable(faults, subject, [first]) {
 
 /** Reads the scoreboard of the slate's three days: at every edition while games are on. */
 export function readScores(parts) {
-  const { readsOf, wakeIn, league, slate, publisher, faults, pace, log } = parts
+  const { readsOf, wakeIn, league, slate, season, publisher, faults, pace, log } = parts
   const reads = readsOf('scores', { isLive: true })
   const unknownStates = new Set()
   let hint = parts.outageHint
@@ -42,7 +42,8 @@ export function readScores(parts) {
 
   function quietInterval(date, now) {
     const games = slate.headersOn(date)
-    if (isGameNear(games, now)) return pace.scoreNearStart
+    const isOddlyEmpty = games.length === 0 && season.calendar.day(date)?.games.length > 0
+    if (isGameNear(games, now) || isOddlyEmpty) return pace.scoreNearStart
     const isGameDay = date === slate.today() && untilStarts(games, now).length > 0
     return isGameDay ? pace.scoreGameDay : pace.schedule
   }

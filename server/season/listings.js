@@ -1,5 +1,6 @@
 import { ascending } from '#rules'
 
+import { playedButOmitted } from '../belief.js'
 import { addDays, datesBetween } from '../gameDay.js'
 
 const isPlayable = (game) => game.state !== 'postponed'
@@ -14,7 +15,9 @@ export function listGames({ calendar, nearby, span }) {
       .map((date) => [date, calendar.day(date)]),
   )
   const days = new Map([...scheduled].map(([date, { games }]) => [date, games]))
-  for (const [date, headers] of nearby.days) days.set(date, headers)
+  for (const [date, headers] of nearby.days) {
+    days.set(date, [...headers, ...playedButOmitted(headers, days.get(date))])
+  }
 
   // A postponed game comes back under the same id, and the old day may go on listing it.
   const byId = new Map()

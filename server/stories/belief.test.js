@@ -168,6 +168,17 @@ test('a past day that is empty at its first reading is looked at again', async (
   await expect.poll(() => stack.stats(winger)).toMatchObject({ gp: 1 })
 })
 
+test("yesterday's scoreboard, empty at its first reading, hides no game of the schedule", async () => {
+  const { stack, game, winger } = await pastGame({
+    day: -1,
+    pace: { schedule: DAY_MS },
+    prepare: (standIn) => standIn.edit(SCORE, (day) => (day.games = [])),
+  })
+  await expect.poll(() => stack.stats(winger)).toMatchObject({ gp: 1 })
+  stack.standIn.heal()
+  await expect.poll(() => stack.gameIdsOn(game.date)).toEqual([game.id])
+})
+
 test('an empty roster replaces none, and is asked for again', async () => {
   const league = scriptedLeague()
   const winger = league.player('TOR', 'RW1')
