@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises'
 
 import { scriptedLeague } from '../stand-in/index.js'
 import { expect, test } from './fixtures.js'
-import { leafsNight, shoot, tapSocket } from './gamesPage.js'
+import { isApi, leafsNight, shoot, tapSocket } from './gamesPage.js'
 
 const mine = (page, player) => page.getByTestId(`mine-${player.id}`)
 const summary = (page) => page.getByTestId('my-players-head')
@@ -126,6 +126,28 @@ test('a star gives his usual target, which holds on each day and through a damag
   await expect(summary(page)).toBeHidden()
   await page.getByRole('tab', { name: 'Tomorrow' }).click()
   await expect(mine(page, sniper)).toContainText(/@ MTL0\/3\d+%upcoming/)
+})
+
+test('a new target for tonight leaves last night’s result as it was', async ({ page, serve }) => {
+  const { league, sniper } = leafsNight()
+  league.history(sniper, [{ sog: 3 }])
+  const stack = await serve(league)
+  // The server has no clock to wind back, so its replies are made to name the day before.
+  await page.route(isApi, async (route) => {
+    const response = await route.fetch()
+    await route.fulfill({ response, json: { ...(await response.json()), today: league.date(-1) } })
+  })
+  await follow(page, stack, sniper, 3)
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
+
+  await page.goto(stack.url)
+  await mine(page, sniper).filter({ hasText: '0/3' }).click()
+  await page.getByTestId('target-5').click()
+  await button(page, 'Back').click()
+  await expect(mine(page, sniper)).toContainText('0/5')
+  await page.getByRole('tab', { name: 'Yesterday' }).click()
+  await expect(mine(page, sniper)).toContainText(/3\/3.*reached/)
+  await expect(summary(page)).toContainText('1 of 1 reached')
 })
 
 test('while his game’s plays fail he has a warning and no chance, folded or not', async ({

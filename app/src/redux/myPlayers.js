@@ -11,7 +11,7 @@ import {
 } from './copies/ConnectionSlice'
 import { selectGame, selectGamesOn, selectUnpushedRevision } from './copies/GamesSlice'
 import { selectGameWarning, selectOldRowsWarning } from './copies/trust'
-import { selectFollowedIds, selectFollows, selectIsFollowed } from './own/FollowsSlice'
+import { selectFollowedIds, selectFollows, selectIsFollowed, targetOn } from './own/FollowsSlice'
 
 export const selectGamesByPlayer = (state) => state.replies.playerGames.byId
 
@@ -27,11 +27,13 @@ export const selectMyPlayersOn = createSelector(
   selectGamesOn,
   (follows, gamesByPlayer, games) =>
     follows
-      .flatMap(({ id: playerId, name, target }) => {
+      .flatMap((follow) => {
+        const { id: playerId, name } = follow
         const { shortName, games: lines = [] } = gamesByPlayer[playerId] ?? {}
         return lines.flatMap((line) => {
           const game = games.find(({ id }) => id === line.gameId)
           if (!game) return []
+          const target = targetOn(follow, game.date)
           const outcome = targetOutcome(game, line, target)
           return { playerId, name, shortName, target, game, line, outcome }
         })
