@@ -92,6 +92,10 @@ test('the Preview has goal streaks and the starter, or says that there are none'
   await expect(seattle.getByRole('button').last()).toHaveText(
     `${league.player('SEA', 'G1').name}3 games played.800 SV%`,
   )
+
+  game.swapGoalie('SEA').shot(sniper)
+  await expect(seattle).toContainText(`Starter${league.player('SEA', 'G2').name}`)
+  await expect(toronto).toContainText('The starter isn’t known.')
 })
 
 test('the Guide opens from a header, with the thresholds, slots and acronyms', async ({

@@ -1,3 +1,4 @@
+import { hasStarted } from '@hockey/rules'
 import { useSelector } from 'react-redux'
 import {
   GameHeading,
@@ -37,11 +38,12 @@ function Streaks({ teamId, streaks, areStreaksKnown }) {
 }
 
 function Goalies({ game, teamId, goalies }) {
-  const isAwaited = useWhyNoLineup(game)(teamId) === 'notReleased'
+  const isAwaited = useWhyNoLineup(game)(teamId) === 'notReleased' && !hasStarted(game)
   const starter = goalies.find((goalie) => goalie.isProbableStarter)
+  const role = hasStarted(game) ? 'lineup.starter' : 'preview.probableGoalie'
   return (
     <>
-      <Subheading>{t(starter ? 'preview.probableGoalie' : 'preview.goalies')}</Subheading>
+      <Subheading>{t(starter ? role : 'preview.goalies')}</Subheading>
       {!starter && <Remark>{t(isAwaited ? 'preview.noStarter' : 'preview.unknownStarter')}</Remark>}
       {(starter ? [starter] : goalies).map(({ playerId, name, gp, svPct }) => (
         <PlayerItem
