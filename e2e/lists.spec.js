@@ -180,3 +180,40 @@ test.describe('Standings', () => {
     await expect(page.getByText('No standings yet')).toBeVisible()
   })
 })
+
+/** In the page: once the first rows show, the window resizes and then the store changes, as the rest are drawn. */
+async function disturbFirstRows({ prefix, frames }) {
+  const nextFrame = () => new Promise(requestAnimationFrame)
+  while (!document.querySelector(`[data-testid^="${prefix}"]`)) await nextFrame()
+  document.getElementById('root').style.height = '790px'
+  for (let frame = 0; frame < frames; frame += 1) await nextFrame()
+  Object.defineProperty(navigator, 'onLine', { value: false })
+  dispatchEvent(new Event('offline'))
+}
+
+for (const [tab, prefix] of [
+  ['Upcoming', 'upcoming-'],
+  ['Players', 'player-'],
+]) {
+  test(`${tab} fills the screen although a notice interrupts its drawing`, async ({
+    page,
+    serve,
+  }) => {
+    const league = scriptedLeague()
+    league.addGame({ away: 'OTT', home: 'TOR' })
+    const { url } = await serve(league)
+    const devTools = await page.context().newCDPSession(page)
+    const slowDown = (rate) => devTools.send('Emulation.setCPUThrottlingRate', { rate })
+
+    for (const frames of [1, 2, 3, 4]) {
+      await page.goto(`${url}/app/leaders`)
+      await expect(page.getByText('No live games right now')).toBeVisible()
+      await slowDown(4)
+      const disturbed = page.evaluate(disturbFirstRows, { prefix, frames })
+      await page.getByRole('tab', { name: tab }).click()
+      await disturbed
+      await slowDown(1)
+      await expect(page.getByTestId(new RegExp(`^${prefix}`)).nth(7)).toBeVisible()
+    }
+  })
+}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
-import { useDeferredValue } from 'react'
 import { RowCell } from './RowCell'
+import { useAfterFrame } from './useAfterFrame'
 
 // By default the list holds on to its top row, and is dragged along when that row changes rank.
 const NO_ANCHOR = { disabled: true }
@@ -29,7 +29,7 @@ const IN_ONE_PASS = { initialDrawBatchSize: FIRST_ROWS }
 
 /** Opens with its first rows and draws the rest just after, so that a tap need not wait for them. */
 export function GradualList({ data, ...props }) {
-  const isWhole = useDeferredValue(true, false)
+  const isWhole = useAfterFrame(true, false)
   return (
     <RowList
       data={isWhole ? data : data.slice(0, FIRST_ROWS)}

@@ -1,7 +1,7 @@
-import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react'
+import { memo, useEffect, useMemo, useRef } from 'react'
 import { Keyboard } from 'react-native'
 import { useSelector } from 'react-redux'
-import { EmptyState, GradualList, ThumbButton } from '../../components'
+import { EmptyState, GradualList, ThumbButton, useAfterFrame } from '../../components'
 import { t } from '../../i18n'
 import { selectTeam, selectTeams } from '../../redux'
 import { MatchesProvider, MatchHeadings, MatchRow } from './MatchRow'
@@ -14,7 +14,7 @@ const renderRow = ({ item }) => <MatchRow rank={item} />
 
 /** The list takes its new length just after the key is answered, unless it would show empty rows. */
 function useRanks(count) {
-  const lateCount = useDeferredValue(count)
+  const lateCount = useAfterFrame(count)
   const length = count < SCREENFUL ? Math.min(count, lateCount) : lateCount
   return useMemo(() => [...Array(length).keys()], [length])
 }
@@ -41,7 +41,7 @@ export const PlayerList = memo(function PlayerList({
   const list = useRef(null)
   const teams = useSelector(selectTeams)
   // The tab opens without waiting for a thousand names to be folded.
-  const indexed = useDeferredValue(players, players.slice(0, SCREENFUL))
+  const indexed = useAfterFrame(players, players.slice(0, SCREENFUL))
   const index = useMemo(() => indexPlayers(indexed, teams), [indexed, teams])
   const matches = useMemo(
     () => searchPlayers(index, { query, teamId, order }),
