@@ -11,6 +11,10 @@ module.exports = async () => {
 
   // The web build has its version compiled in, and Metro's cache would keep the last release's.
   config.cacheVersion = expo.version
+  // A browser runs each module when it is first used, so that the first cards need not wait for all.
+  config.transformer.getTransformOptions = async (entries, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  })
   config.resolver.assetExts.push('woff2')
   config.resolver.resolveRequest = (context, name, platform) => {
     const found = context.resolveRequest(context, name, platform)
