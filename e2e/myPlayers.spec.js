@@ -31,13 +31,15 @@ test('four players in three games are read with no tap or scroll, by socket and 
   ])
     league.addGame({ away, home }).start()
   const [centre, scratch] = [league.player('BUF', 'C1'), league.player('COL', 'C1')]
-  const socket = await tapSocket(page)
   const stack = await serve(league)
   const players = [sniper, rival, centre, scratch]
   for (const [index, target] of [2, 3, 4, 5].entries())
     await follow(page, stack, players[index], target)
 
+  const socket = await tapSocket(page)
   await page.goto(stack.url)
+  // The rows show from the cache, before their rooms have been joined.
+  for (const { id } of players) await socket.joined(`player:${id}`)
   await expect(mine(page, scratch)).toContainText(/0\/5.*%upcoming/)
   await expect(mine(page, centre)).toContainText(/0\/4.*%needs 4/)
   await expect(page.getByTestId(/^mine-/)).toHaveCount(4)
