@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures.js'
-import { cardOf, leafsNight, openCard, shoot } from './gamesPage.js'
+import { cardOf, leafsNight, openCard, shoot, tapSocket } from './gamesPage.js'
 
 test('acceptance 2: heat goes from none to Heating Up to On Fire', async ({ page, serve }) => {
   const { league, game, sniper } = leafsNight()
@@ -124,10 +124,12 @@ test('a goalie has a dash until his fifth shot, then a tier', async ({ page, ser
 
 test('a closed card names its hottest players, by push', async ({ page, serve }) => {
   const { league, game, sniper } = leafsNight()
+  const socket = await tapSocket(page)
   await page.goto((await serve(league)).url)
   const { head, close } = cardOf(page, game)
   await close()
   await expect(head).toContainText('No hot shooters yet')
+  await socket.joined('games')
   await page.route('**/games?*', () => {})
   shoot(game, sniper, 5)
   await expect(head).toContainText(`${sniper.lastName}5`)
